@@ -1,0 +1,55 @@
+const expo = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+
+const TESTS = ["**/*.test.ts", "**/*.test.tsx", "e2e/**", "supabase/tests/**"];
+const SUPABASE = "@supabase/*";
+
+const layer = (files, group) => ({
+  files,
+  ignores: TESTS,
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      {
+        patterns: [{ group, message: "This layer may not import that; see docs/architecture.md." }],
+      },
+    ],
+  },
+});
+
+module.exports = defineConfig([
+  expo,
+  { ignores: [".tmp", ".expo", "dist"] },
+  { files: ["*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: TESTS,
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "max-lines": ["error", 250],
+    },
+  },
+  layer(["src/core/**"], ["@/domain/*", "@/data/*", "@/presentation/*", "../*", SUPABASE]),
+  layer(
+    ["src/domain/**"],
+    ["@/data/*", "@/presentation/*", "@/core/storage/*", "../*", "react*", "expo*", SUPABASE],
+  ),
+  layer(["src/data/**"], ["@/presentation/*", "../*"]),
+  layer(["src/presentation/**"], ["../*", SUPABASE]),
+  layer(["app/**"], ["@/data/*", SUPABASE]),
+  {
+    files: ["app/**", "src/**"],
+    ignores: ["src/presentation/theme/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]",
+          message: "Colours come from the theme.",
+        },
+      ],
+    },
+  },
+]);

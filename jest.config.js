@@ -1,0 +1,37 @@
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  "^@shared/(.*)$": "<rootDir>/supabase/functions/_shared/$1",
+  "^@testing/(.*)$": "<rootDir>/testing/$1",
+};
+
+const project = (displayName, patterns, options) => ({
+  displayName,
+  testMatch: patterns.map((pattern) => `<rootDir>/${pattern}`),
+  modulePathIgnorePatterns: ["<rootDir>/.tmp"],
+  moduleNameMapper,
+  ...options,
+});
+
+const phone = (platform) =>
+  project(platform, ["e2e/phone/*.test.tsx"], {
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ["<rootDir>/e2e/phone/setup.ts"],
+    transformIgnorePatterns: [
+      "node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation))",
+    ],
+  });
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    project("rules", [
+      "src/**/*.test.ts",
+      "scripts/**/*.test.ts",
+      "supabase/functions/**/*.test.ts",
+    ]),
+    project("database", ["supabase/tests/*.test.ts"]),
+    project("catalog", ["supabase/tests/catalog/*.test.ts"]),
+    phone("ios"),
+    phone("android"),
+  ],
+};
