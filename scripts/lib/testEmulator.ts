@@ -1,0 +1,85 @@
+import { generateKeyPairSync, type KeyObject } from "node:crypto";
+import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { basename, join } from "node:path";
+import { type Emulator, startEmulator, supabaseCli } from "./emulator";
+import { FUNCTION_SECRETS_FILE, writeEnvFile } from "./settings";
+
+const WORKDIR = ".tmp/emulator";
+const STATUS_FILE = join(WORKDIR, "status.json");
+const DEFAULT_API_PORT = 54321;
+// Below the ports that the system hands to outgoing connections, so that none is taken by chance.
+const API_PORT = Number(process.env.TEST_PORT ?? 24321);
+
+export const TEST_PORTS = { usda: API_PORT + 10, stores: API_PORT + 11, web: API_PORT + 12 };
+export const TEST_REFRESH_SECRET = "refresh-secret-for-tests";
+export const TEST_APP_ID = "app.under.test";
+
+const pem = ({ privateKey }: { privateKey: KeyObject }): string =>
+  privateKey.export({ type: "pkcs8", format: "pem" }).toString().replaceAll("\n", "");
+
+/** The Docker CLI takes its ports from config.toml; the light emulator takes --port. */
+const takesPortFlag = (): boolean => supabaseCli(["--help"]).includes("--port");
+const instanceFlags = (): string[] => [
+  "--workdir",
+  WORKDIR,
+  ...(takesPortFlag() ? ["--port", String(API_PORT)] : []),
+];
+
+function copyProject(): void {
+  rmSync(WORKDIR, { recursive: true, force: true });
+  cpSync("supabase", join(WORKDIR, "supabase"), {
+    recursive: true,
+    filter: (path) => !/^(\.|tests$)|\.test\.ts$/.test(basename(path)),
+  });
+  const config = readFileSync("supabase/config.toml", "utf8")
+    .replace(/^project_id = "(.*)"/, 'project_id = "$1-test"')
+    .replace(
+      /port = (\d+)/g,
+      (_, port: string) => `port = ${Number(port) - DEFAULT_API_PORT + API_PORT}`,
+    );
+  writeFileSync(join(WORKDIR, "supabase/config.toml"), config);
+
+  const host = takesPortFlag() ? "127.0.0.1" : "host.docker.internal";
+  const stores = `http://${host}:${TEST_PORTS.stores}`;
+  writeEnvFile(join(WORKDIR, FUNCTION_SECRETS_FILE), {
+    CATALOG_REFRESH_SECRET: TEST_REFRESH_SECRET,
+    USDA_API_KEY: "key-for-tests",
+    USDA_API_URL: `http://${host}:${TEST_PORTS.usda}/fdc/v1`,
+    ALLOW_LOCAL_PURCHASES: "true",
+    APPLE_API_URL: stores,
+    APPLE_BUNDLE_ID: TEST_APP_ID,
+    APPLE_ISSUER_ID: "issuer",
+    APPLE_KEY_ID: "key",
+    APPLE_PRIVATE_KEY: pem(generateKeyPairSync("ec", { namedCurve: "P-256" })),
+    GOOGLE_API_URL: stores,
+    GOOGLE_TOKEN_URL: `${stores}/token`,
+    GOOGLE_PACKAGE_NAME: TEST_APP_ID,
+    GOOGLE_CLIENT_EMAIL: "verifier@example.test",
+    GOOGLE_PRIVATE_KEY: pem(generateKeyPairSync("rsa", { modulusLength: 2048 })),
+  });
+}
+
+export const TEST_SECRETS_FILE = join(WORKDIR, FUNCTION_SECRETS_FILE);
+
+export const resetTestDatabase = (): void => void supabaseCli(["db", "reset", ...instanceFlags()]);
+
+export const stopTestEmulator = (): void => void supabaseCli(["stop", ...instanceFlags()]);
+
+/** Functions read their secrets when they start. */
+export function restartTestEmulator(): void {
+  stopTestEmulator();
+  startEmulator(instanceFlags());
+}
+
+/** A fresh instance apart from the one behind `npm start`, and from any project in settings. */
+export function startTestEmulator(): Emulator {
+  copyProject();
+  if (takesPortFlag()) resetTestDatabase();
+  const emulator = startEmulator(instanceFlags());
+  if (!takesPortFlag()) resetTestDatabase();
+  writeFileSync(STATUS_FILE, JSON.stringify(emulator));
+  return emulator;
+}
+
+/** The running test instance, for the test processes. */
+export const testEmulator = (): Emulator => JSON.parse(readFileSync(STATUS_FILE, "utf8"));

@@ -1,0 +1,115 @@
+import type { SupabaseClient } from "@supabase/supabase-js";
+import { chunk, uniqBy } from "es-toolkit";
+import { fromColumns, toColumns } from "../_shared/columns.ts";
+import { type FoodFacts, foodFactsSchema, type ReadyMeal } from "../_shared/foodShapes.ts";
+import { isRecipe } from "./readyMeals.ts";
+import type { StagedFood } from "./stagedFood.ts";
+import type { DataType } from "./usdaShapes.ts";
+
+const STARTER_LIST_VERSION = 1;
+/** Ids travel in the URL, whose length is limited. */
+const IDS_PER_QUERY = 200;
+
+const recordsOf = (rows: { record: StagedFood }[]): StagedFood[] =>
+  rows.map(({ record }) => record);
+
+/** Every query the refresh makes. */
+export class CatalogTables {
+  constructor(private readonly database: SupabaseClient) {}
+
+  /** The unfinished run, or else a new one. */
+  async openRun(): Promise<{ version: number; step: unknown }> {
+    const runs = () => this.database.from("catalog_runs");
+    const { data } = await runs()
+      .select()
+      .order("version", { ascending: false })
+      .limit(1)
+      .throwOnError();
+    const [latest] = data;
+    if (latest && !latest.finished_at) return latest;
+    const run = { version: (latest?.version ?? STARTER_LIST_VERSION) + 1, step: {} };
+    await runs().insert(run).throwOnError();
+    return run;
+  }
+
+  async saveStep(version: number, step: unknown): Promise<void> {
+    await this.database.from("catalog_runs").update({ step }).eq("version", version).throwOnError();
+  }
+
+  async finishRun(version: number): Promise<{ foods: number; meals: number; changed: number }> {
+    return (await this.database.rpc("finish_catalog_run", { run_version: version }).throwOnError())
+      .data;
+  }
+
+  async stage(dataType: DataType, records: StagedFood[]): Promise<void> {
+    const rows = uniqBy(records, ({ food }) => food.fdcId).map((record) =>
+      toColumns({
+        fdcId: record.food.fdcId,
+        id: record.food.id,
+        dataType,
+        isRecipe: isRecipe(record),
+        record,
+      }),
+    );
+    await this.database
+      .from("catalog_staging")
+      .upsert(rows, { onConflict: "fdc_id" })
+      .throwOnError();
+  }
+
+  async unstage(dataType: DataType): Promise<void> {
+    await this.database.from("catalog_staging").delete().eq("data_type", dataType).throwOnError();
+  }
+
+  async countStaged(dataType: DataType): Promise<number> {
+    const query = this.database
+      .from("catalog_staging")
+      .select("fdc_id", { count: "exact", head: true });
+    return (await query.eq("data_type", dataType).throwOnError()).count ?? 0;
+  }
+
+  async nextStaged(
+    needing: "portions" | "meals",
+    afterFdcId: number,
+    count: number,
+  ): Promise<StagedFood[]> {
+    const later = this.database.from("catalog_staged").select("record").gt("fdc_id", afterFdcId);
+    const wanted =
+      needing === "meals" ? later.eq("is_recipe", true) : later.neq("data_type", "Survey (FNDDS)");
+    return recordsOf((await wanted.order("fdc_id").limit(count).throwOnError()).data);
+  }
+
+  async stagedFoods(ids: string[]): Promise<FoodFacts[]> {
+    return recordsOf(await this.rowsById("catalog_staged", ids)).map(({ food }) => food);
+  }
+
+  async publishedFoods(ids: string[]): Promise<FoodFacts[]> {
+    const rows = await this.rowsById<Record<string, unknown>>("foods", ids);
+    return rows.map((row) => foodFactsSchema.parse(fromColumns(row)));
+  }
+
+  async publishFoods(
+    version: number,
+    foods: FoodFacts[],
+    options: { onlyNew: boolean },
+  ): Promise<void> {
+    const batch = { rows: foods.map(toColumns) };
+    await this.database
+      .rpc("publish_foods", { batch, run_version: version, only_new: options.onlyNew })
+      .throwOnError();
+  }
+
+  async publishMeals(version: number, meals: ReadyMeal[]): Promise<void> {
+    const batch = { rows: meals.map(toColumns) };
+    await this.database.rpc("publish_meals", { batch, run_version: version }).throwOnError();
+  }
+
+  private async rowsById<Row>(table: string, ids: string[]): Promise<Row[]> {
+    const answers = await Promise.all(
+      chunk(ids, IDS_PER_QUERY).map((some) =>
+        this.database.from(table).select().in("id", some).throwOnError(),
+      ),
+    );
+    return answers.flatMap(({ data }) => data);
+  }
+}
