@@ -1,0 +1,38 @@
+import { z } from "zod";
+
+const SHORTEST_PASSWORD = 8;
+// The limit of bcrypt, which Supabase Auth uses.
+const LONGEST_PASSWORD = 72;
+
+export type SignInMethod = "password" | "signUp" | "code";
+
+const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, "That email address is too long.")
+  .pipe(z.email("Enter an email address, like name@example.com."));
+
+const PASSWORD_RULES: Record<SignInMethod, z.ZodString> = {
+  password: z.string().min(1, "Enter your password."),
+  signUp: z
+    .string()
+    .min(SHORTEST_PASSWORD, `Choose a password of at least ${SHORTEST_PASSWORD} characters.`)
+    .max(LONGEST_PASSWORD, `A password can have at most ${LONGEST_PASSWORD} characters.`),
+  code: z.string(),
+};
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export const credentialsSchema = (method: SignInMethod): z.ZodType<Credentials, Credentials> =>
+  z.object({ email, password: PASSWORD_RULES[method] });
+
+export const codeSchema = z.object({
+  code: z
+    .string()
+    .transform((code) => code.replace(/[\s-]/g, ""))
+    .pipe(z.string().regex(/^\d{6,10}$/, "The code has 6 to 10 digits.")),
+});

@@ -1,0 +1,31 @@
+import { z } from "zod";
+import { type Day, daySchema } from "@/domain/diary/days";
+import type { Goals } from "@/domain/goals/goals";
+import { goalStatus } from "@/domain/nutrients/goalStatus";
+import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
+import type { Totals } from "@/domain/nutrients/tally";
+
+export const alertSentSchema = z.object({
+  id: z.string(),
+  date: daySchema,
+  nutrient: z.enum(NUTRIENT_KEYS),
+});
+
+export type AlertSent = z.infer<typeof alertSentSchema>;
+
+export const alertFor = (date: Day, nutrient: NutrientKey): AlertSent => ({
+  id: `${date}_${nutrient}`,
+  date,
+  nutrient,
+});
+
+export const nutrientsOver = (totals: Totals, goals: Goals): NutrientKey[] =>
+  NUTRIENT_KEYS.filter((key) => goalStatus(totals[key].known, goals[key]) === "over");
+
+export function alertTitle(nouns: string[]): string {
+  const list =
+    nouns.length > 1
+      ? `${nouns.slice(0, -1).join(", ")} and ${nouns.at(-1)} are over your goals`
+      : `${nouns[0]} is over your goal`;
+  return list.charAt(0).toUpperCase() + list.slice(1);
+}

@@ -1,0 +1,128 @@
+import { nutrientsSchema } from "@shared/foodShapes";
+import { z } from "zod";
+import type { Loggable } from "@/domain/foods/loggable";
+import { perNutrient } from "@/domain/nutrients/nutrientTable";
+import { isComplete, sumTotals, type Totals } from "@/domain/nutrients/tally";
+import { daySchema } from "./days";
+import { MEAL_SLOTS } from "./mealSlots";
+import { type Part, partSchema, partsTotals, scaleParts } from "./part";
+import {
+  gramsOf,
+  measuringUnits,
+  millilitre,
+  portionText,
+  type Quantity,
+  quantityText,
+  type Unit,
+  unitSchema,
+} from "./quantity";
+
+export const QUICK_FLUID_ML = 250;
+
+export const entrySchema = z.object({
+  id: z.string(),
+  date: daySchema,
+  mealSlot: z.enum(MEAL_SLOTS),
+  refType: z.enum(["food", "meal", "fluid"]),
+  refId: z.string().nullable(),
+  name: z.string(),
+  amount: z.number().positive(),
+  unit: unitSchema.shape.kind,
+  unitLabel: z.string(),
+  unitGrams: z.number().positive(),
+  grams: z.number().nullable(),
+  fluidMl: z.number().nullable(),
+  density: z.number().positive().nullable(),
+  parts: z.array(partSchema).min(1),
+  snapshot: nutrientsSchema,
+  /** An ingredient was changed after logging. */
+  adjusted: z.boolean(),
+  createdAt: z.string(),
+});
+
+export type LogEntry = z.infer<typeof entrySchema>;
+export type Placement = Pick<LogEntry, "date" | "mealSlot">;
+type Identity = Placement & Pick<LogEntry, "id" | "createdAt">;
+
+export const quantityOf = ({ amount, unit, unitLabel, unitGrams }: LogEntry): Quantity => ({
+  amount,
+  unit: { kind: unit, label: unitLabel, grams: unitGrams },
+});
+
+export function entryPortionText(entry: LogEntry): string {
+  if (entry.refType === "fluid") return quantityText(quantityOf(entry));
+  return portionText(quantityOf(entry)) + (entry.adjusted ? " · adjusted" : "");
+}
+
+export function unitsOfEntry(entry: LogEntry): Unit[] {
+  const { unit } = quantityOf(entry);
+  if (entry.refType === "fluid") return [unit];
+  return [...(unit.kind === "serving" ? [unit] : []), ...measuringUnits(entry.density)];
+}
+
+const totalsByParts = new WeakMap<Part[], Totals>();
+
+export function entryTotals({ parts }: LogEntry): Totals {
+  const totals = totalsByParts.get(parts) ?? partsTotals(parts);
+  totalsByParts.set(parts, totals);
+  return totals;
+}
+
+export const totalsOf = (entries: readonly LogEntry[]): Totals =>
+  sumTotals(entries.map(entryTotals));
+
+type Unmeasured = Identity & Pick<LogEntry, "refType" | "refId" | "name" | "density" | "adjusted">;
+
+function measured(entry: Unmeasured, quantity: Quantity, parts: Part[]): LogEntry {
+  const totals = partsTotals(parts);
+  const isFluid = entry.refType === "fluid";
+  return {
+    ...entry,
+    amount: quantity.amount,
+    unit: quantity.unit.kind,
+    unitLabel: quantity.unit.label,
+    unitGrams: quantity.unit.grams,
+    grams: isFluid ? null : gramsOf(quantity),
+    fluidMl: isFluid ? quantity.amount : null,
+    parts,
+    snapshot: perNutrient((key) => (isComplete(totals[key]) ? totals[key].known : null)),
+  };
+}
+
+export const partsFor = (item: Loggable, quantity: Quantity): Part[] =>
+  scaleParts(item.parts, gramsOf(quantity) / item.partsWeightG);
+
+export function newEntry(identity: Identity, item: Loggable, quantity: Quantity): LogEntry {
+  const { refType, id: refId, name, density } = item;
+  return measured(
+    { ...identity, refType, refId, name, density, adjusted: false },
+    quantity,
+    partsFor(item, quantity),
+  );
+}
+
+export function newFluidEntry(identity: Identity): LogEntry {
+  const water = { name: "Fluid", density: 1 };
+  const per100 = perNutrient((key) => (key === "waterMl" ? 100 : 0));
+  return measured(
+    { ...identity, ...water, refType: "fluid", refId: null, adjusted: false },
+    { amount: QUICK_FLUID_ML, unit: millilitre(1) },
+    [{ ...water, grams: QUICK_FLUID_ML, per100, fluidShare: 1, source: "fluid", fdcId: null }],
+  );
+}
+
+/** Rescales the stored parts. The food itself is never read again. */
+export const withQuantity = (entry: LogEntry, quantity: Quantity): LogEntry =>
+  measured(
+    entry,
+    quantity,
+    scaleParts(entry.parts, gramsOf(quantity) / gramsOf(quantityOf(entry))),
+  );
+
+/** Zero removes the ingredient; null means that nothing is left of the entry. */
+export function withPartGrams(entry: LogEntry, partIndex: number, grams: number): LogEntry | null {
+  const parts = entry.parts
+    .map((part, index) => (index === partIndex ? { ...part, grams } : part))
+    .filter((part) => part.grams > 0);
+  return parts.length > 0 ? measured({ ...entry, adjusted: true }, quantityOf(entry), parts) : null;
+}

@@ -1,0 +1,33 @@
+import { componentSchema, foodFactsSchema, readyMealSchema } from "@shared/foodShapes";
+import { z } from "zod";
+import { unitSchema } from "@/domain/diary/quantity";
+
+/** Set on what the user deleted or USDA dropped. It stays readable for the meals that use it. */
+const deletedAt = z.string().nullable();
+
+export const foodSchema = foodFactsSchema.extend({
+  source: z.enum(["usda", "custom"]),
+  servingUnit: z.enum(["g", "mL"]),
+  deletedAt,
+});
+
+export const mealSchema = readyMealSchema.extend({
+  isPreset: z.boolean(),
+  servings: z.number().positive(),
+  components: z.array(componentSchema.extend({ unit: unitSchema.optional() })).min(1),
+  // An own meal's serving is its share of the components' weight.
+  servingG: z.number().positive().nullable(),
+  servingLabel: z.string().nullable(),
+  deletedAt,
+});
+
+/** Its id is its refId, which a dish keeps whether the catalog has it as a food or as a meal. */
+export const favoriteSchema = z.object({
+  id: z.string(),
+  refType: z.enum(["food", "meal"]),
+  refId: z.string(),
+});
+
+export type Food = z.infer<typeof foodSchema>;
+export type Meal = z.infer<typeof mealSchema>;
+export type MealComponent = Meal["components"][number];

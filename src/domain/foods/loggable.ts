@@ -1,0 +1,92 @@
+import type { Portion } from "@shared/foodShapes";
+import { sumBy } from "es-toolkit";
+import type { Part } from "@/domain/diary/part";
+import { measuringUnits, type Quantity, type Unit } from "@/domain/diary/quantity";
+import type { Food, Meal } from "./food";
+
+/** Every food and meal on this phone: the catalog's and the user's own. */
+export interface Pantry {
+  food(id: string): Food | undefined;
+  meal(id: string): Meal | undefined;
+}
+
+/** A food or a meal, in the one shape that logging needs. */
+export interface Loggable {
+  refType: "food" | "meal";
+  id: string;
+  name: string;
+  isOwn: boolean;
+  fdcId: number | null;
+  density: number | null;
+  serving: Quantity;
+  units: Unit[];
+  parts: Part[];
+  /** The weight as eaten that `parts` make; cooking can make it differ from their sum. */
+  partsWeightG: number;
+}
+
+export const defaultFluidShare = (food: Food): number => (food.isDrink ? 1 : 0);
+
+export const componentName = (food: Food): string =>
+  food.source === "custom" && food.deletedAt ? `${food.name} (deleted)` : food.name;
+
+export function partOf(food: Food, grams: number, fluidShare: number): Part {
+  const { per100, density, source, fdcId } = food;
+  return { name: componentName(food), grams, per100, fluidShare, density, source, fdcId };
+}
+
+function served(
+  { id, name, fdcId, density, portions }: Food | Meal,
+  serving: Portion,
+): Omit<Loggable, "refType" | "isOwn" | "parts" | "partsWeightG"> {
+  const unitOf = (portion: Portion): Unit => ({ kind: "serving", ...portion });
+  const others = portions.filter(({ label }) => label !== serving.label).map(unitOf);
+  const unit = unitOf(serving);
+  return {
+    id,
+    name,
+    fdcId,
+    density,
+    serving: { amount: 1, unit },
+    units: [unit, ...measuringUnits(density), ...others],
+  };
+}
+
+export const loggableFood = (food: Food): Loggable => ({
+  ...served(food, { label: food.servingLabel, grams: food.servingG }),
+  refType: "food",
+  isOwn: food.source === "custom",
+  parts: [partOf(food, 1, defaultFluidShare(food))],
+  partsWeightG: 1,
+});
+
+/** Undefined until every component has reached this phone: a meal short of one would give wrong totals. */
+function loggableMeal(meal: Meal, pantry: Pantry): Loggable | undefined {
+  const parts = meal.components.flatMap(({ foodId, grams, fluidShare }) => {
+    const food = pantry.food(foodId);
+    return food ? [partOf(food, grams, fluidShare)] : [];
+  });
+  if (parts.length < meal.components.length) return undefined;
+  const servingG = meal.servingG ?? sumBy(parts, ({ grams }) => grams) / meal.servings;
+  return {
+    ...served(meal, { label: meal.servingLabel ?? "1 serving", grams: servingG }),
+    refType: "meal",
+    isOwn: !meal.isPreset,
+    parts,
+    partsWeightG: servingG * meal.servings,
+  };
+}
+
+/** A dish shares its id with its ready-made meal: it is the meal while that lasts, then the plain food again. */
+export function findLoggable(pantry: Pantry, id: string): Loggable | undefined {
+  const [meal, food] = [pantry.meal(id), pantry.food(id)];
+  const asMeal = meal && !meal.deletedAt ? loggableMeal(meal, pantry) : undefined;
+  return (
+    asMeal ?? (food && (food.source === "usda" || !food.deletedAt) ? loggableFood(food) : undefined)
+  );
+}
+
+export function kindText({ refType, isOwn }: Loggable): string {
+  if (refType === "meal") return isOwn ? "Your own meal" : "Ready-made meal";
+  return isOwn ? "Your own food" : "USDA food";
+}

@@ -1,0 +1,58 @@
+import { TOLERANCE } from "@/domain/numbers/fields";
+import { formatFixed, formatLoose } from "@/domain/numbers/numberText";
+import { goalPercent, goalStatus } from "./goalStatus";
+import type { Nutrient } from "./nutrientTable";
+import { isComplete, type Tally } from "./tally";
+
+export const NOT_LISTED = "Not listed";
+
+export const figureText = (nutrient: Nutrient, amount: number): string =>
+  formatFixed((amount + TOLERANCE) / nutrient.divisor, nutrient.decimals);
+
+export const amountText = (nutrient: Nutrient, amount: number): string =>
+  `${figureText(nutrient, amount)} ${nutrient.unit}`;
+
+/** A goal reads as it was typed: 60 g, not 60.0 g. */
+export const goalText = (nutrient: Nutrient, goal: number): string =>
+  nutrient.divisor === 1 ? `${formatLoose(goal)} ${nutrient.unit}` : amountText(nutrient, goal);
+
+export const atLeast = (tally: Tally): string => (isComplete(tally) ? "" : "at least ");
+
+export const tallyText = (nutrient: Nutrient, tally: Tally): string =>
+  tally.coverage === "none" ? NOT_LISTED : atLeast(tally) + amountText(nutrient, tally.known);
+
+export const progressText = (nutrient: Nutrient, tally: Tally, goal: number): string =>
+  `${atLeast(tally)}${figureText(nutrient, tally.known)} of ${goalText(nutrient, goal)}`;
+
+export const goalPercentText = (amount: number, goal: number): string =>
+  `${formatFixed(goalPercent(amount, goal), 0)}%`;
+
+/** A real difference never reads as zero. */
+export function gapText(nutrient: Nutrient, gap: number): string {
+  const smallestShown = nutrient.divisor / 10 ** nutrient.decimals;
+  const size = Math.abs(gap);
+  return size > TOLERANCE && size < smallestShown / 2
+    ? `under ${amountText(nutrient, smallestShown)}`
+    : amountText(nutrient, size);
+}
+
+export function balanceText(nutrient: Nutrient, tally: Tally, goal: number): string {
+  const gap = gapText(nutrient, goal - tally.known);
+  if (goalStatus(tally.known, goal) === "over") return `${atLeast(tally)}${gap} over`;
+  return `${isComplete(tally) ? "" : "at most "}${gap} left`;
+}
+
+export function shareText(part: number, whole: number): string {
+  const percent = whole > 0 ? (part / whole) * 100 : 0;
+  return percent > 0 && percent < 0.5 ? "<1%" : `${formatFixed(percent, 0)}%`;
+}
+
+/** How much of what the day has left an amount would take. */
+export function remainingShareText(amount: Tally, eaten: Tally, goal: number): string {
+  if (goalStatus(eaten.known, goal) === "over") return "already over";
+  if (amount.coverage === "none") return "share not known";
+  const left = goal - eaten.known;
+  if (left <= TOLERANCE) return amount.known > 0 ? "already over with any more" : "none left";
+  const hedge = amount.known > 0 ? atLeast(amount) || atLeast(eaten) : atLeast(amount);
+  return `${hedge}${goalPercentText(amount.known, left)} of what is left`;
+}
