@@ -1,0 +1,140 @@
+import { uniq } from "es-toolkit";
+import { SLOT_NAMES } from "@/domain/diary/mealSlots";
+import { originText, type Part } from "@/domain/diary/part";
+import { gramsText, quantityText } from "@/domain/diary/quantity";
+import { goalStatus } from "@/domain/nutrients/goalStatus";
+import type { Nutrient } from "@/domain/nutrients/nutrientTable";
+import {
+  amountText,
+  atLeast,
+  gapText,
+  goalPercentText,
+  shareText,
+  tallyText,
+} from "@/domain/nutrients/nutrientText";
+import { isComplete } from "@/domain/nutrients/tally";
+import { TOLERANCE } from "@/domain/numbers/fields";
+import { formatPrecise } from "@/domain/numbers/numberText";
+import { type Breakdown, ingredientsOf, rankSources, type Scope, type Source } from "./breakdown";
+import { everydayName } from "./everydayName";
+import type { Allowance, Preview } from "./otherAmount";
+
+/** Text with the figures that deserve emphasis marked. */
+export type Sentence = (string | { strong: string })[];
+
+const subjectOf = (scope: Scope): string =>
+  scope.kind === "meal" ? SLOT_NAMES[scope.slot] : `This ${scope.kind}`;
+
+function ingredientPhrase({ name, part, entry }: Source): string {
+  const ingredient = part?.source === "usda" ? everydayName(name) : name;
+  return `The ${ingredient} in the ${everydayName(entry.name)}`;
+}
+
+export function summarySentence(
+  { scope, sources, totals, goals }: Breakdown,
+  { key, noun }: Nutrient,
+): Sentence {
+  const total = totals[key];
+  const [largest] = rankSources(sources, key).ranked;
+  if (sources.length === 0) return [`Nothing is logged for this ${scope.kind}.`];
+  if (!largest) return [`No food here lists its ${noun}, so the amount is not known.`];
+
+  const used = [
+    `${subjectOf(scope)} used ${atLeast(total)}`,
+    { strong: goalPercentText(total.known, goals[key]) },
+    ` of your ${noun} goal.`,
+  ];
+  if (total.known === 0) return used;
+
+  const shareOf = (source: Source): { strong: string } => ({
+    strong: shareText(source.totals[key].known, total.known),
+  });
+  const [ingredient, runnerUp] = rankSources(ingredientsOf(largest), key).ranked;
+  return [
+    ...used,
+    ` The largest ${isComplete(total) ? "" : "known "}source, at `,
+    shareOf(largest),
+    `, was ${largest.name}.`,
+    ...(ingredient && runnerUp
+      ? [` ${ingredientPhrase(ingredient)} alone was `, shareOf(ingredient), "."]
+      : []),
+  ];
+}
+
+/** Names every food and ingredient that lacks the nutrient. */
+export function unknownsSentence(sources: Source[], { key, label }: Nutrient): string | null {
+  const lacksIt = (source: Source): boolean => !isComplete(source.totals[key]);
+  const names = sources.filter(lacksIt).flatMap((source) =>
+    source.part
+      ? source.name
+      : ingredientsOf(source)
+          .filter(lacksIt)
+          .map(({ name }) => `${name} (in ${source.name})`),
+  );
+  return names.length > 0
+    ? `${label} is not listed for ${uniq(names).join("; ")}. The real total may be higher.`
+    : null;
+}
+
+/** The sum that gives a line's figure, to check by hand. */
+export function workingText(part: Part, nutrient: Nutrient): string {
+  const per100 = part.per100[nutrient.key];
+  const share = nutrient.key === "waterMl" ? part.fluidShare : 1;
+  const origin = originText(part);
+  if (share === 0) return `Water in solid food is not counted · ${origin}`;
+  if (per100 === null) return `${nutrient.label} is not listed · ${origin}`;
+  const value =
+    nutrient.divisor === 1
+      ? `${formatPrecise(per100)} ${nutrient.unit}`
+      : amountText(nutrient, per100);
+  const kept = share < 1 ? ` × ${shareText(share, 1)} left after cooking` : "";
+  return `${value} per ${gramsText(100)} × ${formatPrecise(part.grams)} g${kept} · ${origin}`;
+}
+
+export function previewSentence(
+  { dayTotals, goals }: Breakdown,
+  source: Source,
+  preview: Preview,
+  nutrient: Nutrient,
+): Sentence {
+  const { key, noun } = nutrient;
+  const [day, goal] = [preview.dayTotals[key], goals[key]];
+  const change = day.known - dayTotals[key].known;
+  const known = isComplete(source.totals[key]) ? "" : " known";
+  const difference =
+    Math.abs(change) <= TOLERANCE
+      ? `No${known} change in ${noun}`
+      : `${gapText(nutrient, change)} ${change < 0 ? "less" : "more"}`;
+  const gap = gapText(nutrient, goal - day.known);
+  const under = isComplete(day)
+    ? `, ${gap} under your goal.`
+    : ". Some values are not listed, so it could be over your goal.";
+  const verdict =
+    goalStatus(day.known, goal) === "over" ? `, ${atLeast(day)}${gap} over your goal.` : under;
+  return [
+    `${difference}. The day would be ${isComplete(day) ? "at " : ""}`,
+    { strong: tallyText(nutrient, day) },
+    verdict,
+  ];
+}
+
+export function allowanceSentence(allowance: Allowance, { noun }: Nutrient): Sentence {
+  switch (allowance.kind) {
+    case "upTo":
+      return [
+        "Up to ",
+        { strong: quantityText(allowance.quantity) },
+        ` would have kept the day within your ${noun} goal.`,
+      ];
+    case "onlyWithout":
+      return [`Only leaving this out would have kept the day within your ${noun} goal.`];
+    case "notAlone":
+      return [
+        `This food alone cannot bring the day back to your ${noun} goal: it is over even without it.`,
+      ];
+    case "unknown":
+      return [
+        `Some ${noun} values are not listed, so the amount that would meet your goal is not known.`,
+      ];
+  }
+}
