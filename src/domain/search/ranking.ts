@@ -1,0 +1,102 @@
+import type { Food } from "@/domain/foods/food";
+import { FILING_HEAD, FILLER, ORDINARY, UNUSUAL } from "./vocabulary";
+import { wordsOf } from "./words";
+
+/**
+ * A name starts in debt for each word that narrows it, and a query earns that back for the words it
+ * asks for. So the plainest food that holds all the typed words comes first.
+ */
+export interface Ranking {
+  base: number;
+  gains: Map<string, number>;
+}
+
+export type Searchable = Pick<Food, "id" | "name"> &
+  Partial<Pick<Food, "aliases" | "foodGroup" | "per100">>;
+
+const COST = {
+  head: 3,
+  filingHead: 0.5,
+  detail: 1,
+  aside: 0.2,
+  ordinary: 0.1,
+  unusual: 3,
+  rawMeat: 3,
+};
+const GAIN = { head: 3, headNoun: 1, detail: 1.5, alias: 0, wholeAlias: 2.5 };
+const PRIOR = {
+  asEaten: 2.5,
+  typical: 1,
+  rawProduce: 0.6,
+  brand: -3,
+  incomplete: -3,
+  plain: 0,
+  dish: -1,
+  niche: -7,
+};
+/** Raw foods above either figure are meat, fish, grain and dry beans, which people eat cooked. */
+const MOST_IN_PRODUCE = { proteinG: 9, kcal: 300 };
+
+const BRAND = /\b(?!NFS|USDA)[A-Z]{3,}/;
+const TYPICAL = /\bNFS\b|\bNS as to/;
+const ASIDE = /\([^)]*\)/g;
+/** Clauses that say nothing was added or specified. */
+const EMPTY_CLAUSE = /^(ns as to|no added fat|without (added )?salt|all commercial|year round)/;
+const ADDITION = / (?:with|on|in|from|made) .*/;
+
+function priorOf({ id, name, foodGroup = "plain", per100 }: Searchable): number {
+  return (
+    PRIOR[foodGroup] +
+    (id.startsWith("fndds") ? PRIOR.asEaten : 0) +
+    (TYPICAL.test(name) ? PRIOR.typical : 0) +
+    (BRAND.test(name) ? PRIOR.brand : 0) +
+    (per100 && Object.values(per100).includes(null) ? PRIOR.incomplete : 0)
+  );
+}
+
+export function rankingOf(item: Searchable, termOf: (word: string) => string): Ranking {
+  const gains = new Map<string, number>();
+  let base = priorOf(item);
+  const isEatenCooked =
+    (item.per100?.proteinG ?? 0) > MOST_IN_PRODUCE.proteinG ||
+    (item.per100?.kcal ?? 0) > MOST_IN_PRODUCE.kcal;
+
+  function costOf(term: string, usualCost: number): number {
+    if (usualCost === 0 || FILLER.has(term)) return 0;
+    if (term === "raw") return isEatenCooked ? COST.rawMeat : -PRIOR.rawProduce;
+    if (UNUSUAL.has(term)) return COST.unusual;
+    return ORDINARY.has(term) && usualCost < COST.head ? COST.ordinary : usualCost;
+  }
+
+  function count(text: string, usualCost: number, gain: number, noun?: string): void {
+    for (const word of wordsOf(text)) {
+      const term = termOf(word);
+      if (gains.has(term)) continue;
+      const cost = costOf(term, usualCost);
+      base -= cost;
+      gains.set(term, cost + gain + (word === noun ? GAIN.headNoun : 0));
+    }
+  }
+
+  const name = item.name.toLowerCase().replace("dry heat", "");
+  const clauses = name.replace(ASIDE, "").split(/ ?, ?/);
+  const headIndex = clauses.length > 1 && FILING_HEAD.test(clauses[0] ?? "") ? 1 : 0;
+  clauses.forEach((clause, index) => {
+    if (clause === "nfs" || EMPTY_CLAUSE.test(clause)) count(clause, 0, GAIN.alias);
+    else if (index < headIndex) count(clause, COST.filingHead, GAIN.head + GAIN.headNoun);
+    else if (index > headIndex) count(clause, COST.detail, GAIN.detail);
+    // The last word says what a thing is: chocolate milk is milk, a milk shake is not.
+    else
+      count(
+        clause,
+        headIndex === 0 ? COST.head : COST.detail,
+        GAIN.head,
+        wordsOf(clause.replace(ADDITION, "")).pop(),
+      );
+  });
+  for (const aside of name.match(ASIDE) ?? [])
+    count(aside, aside.startsWith("(includes") ? 0 : COST.aside, GAIN.detail);
+  for (const alias of item.aliases ? item.aliases.split(";") : [])
+    count(alias, 0, alias.includes(" ") ? GAIN.alias : GAIN.wholeAlias);
+  return { base, gains };
+}
