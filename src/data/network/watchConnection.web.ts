@@ -1,0 +1,9 @@
+/** In Chromium, NetInfo misses the browser's online and offline events. */
+export function watchConnection(listener: (isOnline: boolean) => void): () => void {
+  const watching = new AbortController();
+  const report = (): void => listener(navigator.onLine);
+  for (const event of ["online", "offline"])
+    window.addEventListener(event, report, { signal: watching.signal });
+  report();
+  return () => watching.abort();
+}

@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { alertSentSchema } from "@/domain/alerts/alerts";
+import { entrySchema } from "@/domain/diary/entry";
+import { favoriteSchema, foodSchema, mealSchema } from "@/domain/foods/food";
+import { datedGoalsSchema } from "@/domain/goals/goals";
+
+const CONTENT = {
+  goals: datedGoalsSchema,
+  foods: foodSchema,
+  meals: mealSchema,
+  log_entries: entrySchema,
+  favorites: favoriteSchema,
+  alerts_sent: alertSentSchema,
+};
+
+const stampsSchema = z.object({
+  id: z.string(),
+  updatedAt: z.string(),
+  deletedAt: z.string().nullable(),
+  /** Set by the server; 0 until it has the row. */
+  rev: z.coerce.number(),
+});
+
+export type Table = keyof typeof CONTENT;
+export type Content<Name extends Table> = z.infer<(typeof CONTENT)[Name]>;
+export type Row<Name extends Table = Table> = Content<Name> & z.infer<typeof stampsSchema>;
+
+export interface SyncMark {
+  syncState: "pending" | "synced" | "failed";
+  /** Why the server refused the row. */
+  failure: string | null;
+}
+
+/** A row as screens see it. */
+export type Held<Name extends Table> = Row<Name> & SyncMark;
+
+export const TABLES = Object.keys(CONTENT) as Table[];
+export const DAILY_TABLES: Table[] = ["log_entries", "alerts_sent"];
+
+export const perTable = <Value>(valueOf: (table: Table) => Value): Record<Table, Value> =>
+  Object.fromEntries(TABLES.map((table) => [table, valueOf(table)])) as Record<Table, Value>;
+
+export const ROW_SCHEMAS = perTable(
+  (table) =>
+    z.object({ ...CONTENT[table].shape, ...stampsSchema.shape }) as unknown as z.ZodType<Row>,
+);
+
+/** Rows are stored a shelf to a key: a day's worth for the daily tables, and all together for the rest. */
+export const UNDATED = "all";
+
+export const periodOf = (row: Content<Table>): string => ("date" in row ? row.date : UNDATED);
+
+export const shelfName = (table: Table, period: string): string => `rows/${table}/${period}`;
