@@ -1,5 +1,5 @@
-const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
 
 const TESTS = ["**/*.test.ts", "**/*.test.tsx", "e2e/**", "supabase/tests/**"];
 const SUPABASE = "@supabase/*";
@@ -20,6 +20,19 @@ const layer = (files, group) => ({
 module.exports = defineConfig([
   expo,
   { ignores: [".tmp", ".expo", "dist"] },
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          pathGroups: [{ pattern: "@{,shared,testing}/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ["*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.ts", "**/*.tsx"],

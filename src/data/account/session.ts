@@ -1,4 +1,3 @@
-import { type PurchaseStatus, purchaseStatusSchema, type Receipt } from "@shared/purchaseShapes";
 import type { SupabaseClient } from "@supabase/supabase-js";
 import { z } from "zod";
 import { type Result, success } from "@/core/result";
@@ -11,6 +10,7 @@ import {
 } from "@/data/auth/signIn";
 import { callFunction } from "@/data/supabase/callFunction";
 import { connect, type ConnectionOptions, SESSION_KEY } from "@/data/supabase/connection";
+import { type PurchaseStatus, purchaseStatusSchema, type Receipt } from "@shared/purchaseShapes";
 import { type Account, type Host, openAccount } from "./account";
 
 const IDENTITY = "identity";

@@ -1,4 +1,3 @@
-import { fromColumns } from "@shared/columns";
 import type { SupabaseClient } from "@supabase/supabase-js";
 import { chunk, delay, once } from "es-toolkit";
 import type { z } from "zod";
@@ -8,6 +7,7 @@ import type { KeyValueStorage } from "@/core/storage/keyValue";
 import { catalogExtentSchema, type CatalogHead } from "@/data/sync/accountServer";
 import { type Food, foodSchema, type Meal, mealSchema } from "@/domain/foods/food";
 import { FoodIndex } from "@/domain/search/foodIndex";
+import { fromColumns } from "@shared/columns";
 import { CachedTable, CHUNK_SIZE } from "./cachedTable";
 import { FOOD_CHUNKS, MEAL_CHUNKS } from "./chunkFormat";
 

@@ -1,7 +1,7 @@
-import type { Portion } from "@shared/foodShapes";
 import { z } from "zod";
 import { type Food, foodSchema, type Meal } from "@/domain/foods/food";
 import { NUTRIENT_KEYS, perNutrient } from "@/domain/nutrients/nutrientTable";
+import type { Portion } from "@shared/foodShapes";
 
 /** The catalog is cached as tuples, with each chunk's portion labels written once: a quarter of the size of rows. */
 export interface ChunkFormat<Item> {

@@ -40,6 +40,11 @@ export class Outbox {
     return [...this.changes.values()];
   }
 
+  /** Alert records are the app's own bookkeeping, not something the user would count. */
+  madeByUser(): Change[] {
+    return this.all().filter(({ table }) => table !== "alerts_sent");
+  }
+
   /** `stamp` runs in turn, so that it sees every change made before it. */
   add(table: Table, stamp: () => Row): Promise<void> {
     return this.inTurn(() => this.put({ table, row: stamp(), failure: null }));

@@ -1,4 +1,3 @@
-import { fromColumns, toColumns } from "@shared/columns";
 import type { SupabaseClient } from "@supabase/supabase-js";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
@@ -6,6 +5,7 @@ import type { Cursors } from "@/data/store/ledger";
 import { perTable, type Row, ROW_SCHEMAS, type Table } from "@/data/store/tables";
 import type { Day } from "@/domain/diary/days";
 import { FREE_CUSTOM_ITEMS, planSchema } from "@/domain/premium/plan";
+import { fromColumns, toColumns } from "@shared/columns";
 
 /** The server no longer takes this phone for the user: it was signed out, or the account was deleted. */
 export class AccountEnded extends Error {

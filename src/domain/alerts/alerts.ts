@@ -2,7 +2,7 @@ import { z } from "zod";
 import { type Day, daySchema } from "@/domain/diary/days";
 import type { Goals } from "@/domain/goals/goals";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
-import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
+import { NUTRIENT_KEYS, type NutrientKey, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import type { Totals } from "@/domain/nutrients/tally";
 
 export const alertSentSchema = z.object({
@@ -26,6 +26,6 @@ export function alertTitle(nouns: string[]): string {
   const list =
     nouns.length > 1
       ? `${nouns.slice(0, -1).join(", ")} and ${nouns.at(-1)} are over your goals`
-      : `${nouns[0]} is over your goal`;
+      : `${nouns[0]} ${nouns[0] === NUTRIENTS.kcal.noun ? "are" : "is"} over your goal`;
   return list.charAt(0).toUpperCase() + list.slice(1);
 }

@@ -1,7 +1,7 @@
-import { MEAL_SLOTS, type MealSlot } from "@/domain/diary/mealSlots";
-import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { TOLERANCE } from "@/domain/numbers/fields";
 import { sumBy } from "es-toolkit";
+import { MEAL_SLOTS, type MealSlot } from "@/domain/diary/mealSlots";
+import { TOLERANCE } from "@/domain/numbers/fields";
+import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
 import type { Breakdown } from "./breakdown";
 
 interface Segment {

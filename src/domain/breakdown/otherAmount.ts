@@ -28,19 +28,18 @@ export type Allowance =
   | { kind: "notAlone" }
   | { kind: "unknown" };
 
-/** `amount` is in the source's own unit. */
 export function previewAmount(
   { dayEntries }: Breakdown,
   source: Source,
-  amount: number,
+  quantity: Quantity,
 ): Result<Preview> {
-  const quantity = { amount, unit: source.quantity.unit };
+  const grams = gramsOf(quantity);
   let entry: LogEntry | null = null;
   if (source.partIndex !== null) {
-    if (amount > MOST_AMOUNT)
+    if (grams > MOST_AMOUNT)
       return failure(`The amount must be ${gramsText(MOST_AMOUNT)} or less.`);
-    entry = withPartGrams(source.entry, source.partIndex, amount);
-  } else if (amount > 0) {
+    entry = withPartGrams(source.entry, source.partIndex, grams);
+  } else if (grams > 0) {
     const allowed = withinLimits(quantity);
     if (!allowed.ok) return allowed;
     entry = withQuantity(source.entry, quantity);

@@ -1,9 +1,12 @@
-import { uniq } from "es-toolkit";
+import { partition, sumBy, uniq } from "es-toolkit";
+import { entryPortionText } from "@/domain/diary/entry";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { originText, type Part } from "@/domain/diary/part";
 import { gramsText, quantityText } from "@/domain/diary/quantity";
+import { TOLERANCE } from "@/domain/numbers/fields";
+import { formatPrecise } from "@/domain/numbers/numberText";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
-import type { Nutrient } from "@/domain/nutrients/nutrientTable";
+import { type Nutrient, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import {
   amountText,
   atLeast,
@@ -13,9 +16,14 @@ import {
   tallyText,
 } from "@/domain/nutrients/nutrientText";
 import { isComplete } from "@/domain/nutrients/tally";
-import { TOLERANCE } from "@/domain/numbers/fields";
-import { formatPrecise } from "@/domain/numbers/numberText";
-import { type Breakdown, ingredientsOf, rankSources, type Scope, type Source } from "./breakdown";
+import {
+  type Breakdown,
+  type Drink,
+  ingredientsOf,
+  rankSources,
+  type Scope,
+  type Source,
+} from "./breakdown";
 import { everydayName } from "./everydayName";
 import type { Allowance, Preview } from "./otherAmount";
 
@@ -24,6 +32,9 @@ export type Sentence = (string | { strong: string })[];
 
 const subjectOf = (scope: Scope): string =>
   scope.kind === "meal" ? SLOT_NAMES[scope.slot] : `This ${scope.kind}`;
+
+const sourcePhrase = ({ name, entry, quantity }: Source): string =>
+  entry.refType === "fluid" ? `${quantityText(quantity)} of plain fluid` : name;
 
 function ingredientPhrase({ name, part, entry }: Source): string {
   const ingredient = part?.source === "usda" ? everydayName(name) : name;
@@ -36,7 +47,7 @@ export function summarySentence(
 ): Sentence {
   const total = totals[key];
   const [largest] = rankSources(sources, key).ranked;
-  if (sources.length === 0) return [`Nothing is logged for this ${scope.kind}.`];
+
   if (!largest) return [`No food here lists its ${noun}, so the amount is not known.`];
 
   const used = [
@@ -54,7 +65,7 @@ export function summarySentence(
     ...used,
     ` The largest ${isComplete(total) ? "" : "known "}source, at `,
     shareOf(largest),
-    `, was ${largest.name}.`,
+    `, was ${sourcePhrase(largest)}.`,
     ...(ingredient && runnerUp
       ? [` ${ingredientPhrase(ingredient)} alone was `, shareOf(ingredient), "."]
       : []),
@@ -89,6 +100,21 @@ export function workingText(part: Part, nutrient: Nutrient): string {
       : amountText(nutrient, per100);
   const kept = share < 1 ? ` × ${shareText(share, 1)} left after cooking` : "";
   return `${value} per ${gramsText(100)} × ${formatPrecise(part.grams)} g${kept} · ${origin}`;
+}
+
+/** What was drunk beside the water that counted. Plain fluid is one line, however many glasses. */
+export function drinkTexts(drinks: Drink[]): string[] {
+  const { waterMl } = NUTRIENTS;
+  const [plain, others] = partition(drinks, ({ entry }) => entry.refType === "fluid");
+  const lines = others.map(({ entry, volumeMl, counted }) => {
+    const drunk =
+      volumeMl === null ? entryPortionText(entry) : `${amountText(waterMl, volumeMl)} drunk`;
+    return `${entry.name}: ${drunk}, ${atLeast(counted)}${amountText(waterMl, counted.known)} of water counted.`;
+  });
+  const plainMl = sumBy(plain, ({ counted }) => counted.known);
+  return plain.length > 0
+    ? [`Plain fluid: ${amountText(waterMl, plainMl)} drunk, all counted.`, ...lines]
+    : lines;
 }
 
 export function previewSentence(

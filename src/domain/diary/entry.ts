@@ -1,8 +1,8 @@
-import { nutrientsSchema } from "@shared/foodShapes";
 import { z } from "zod";
 import type { Loggable } from "@/domain/foods/loggable";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
 import { isComplete, sumTotals, type Totals } from "@/domain/nutrients/tally";
+import { nutrientsSchema } from "@shared/foodShapes";
 import { daySchema } from "./days";
 import { MEAL_SLOTS } from "./mealSlots";
 import { type Part, partSchema, partsTotals, scaleParts } from "./part";

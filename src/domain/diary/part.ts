@@ -1,7 +1,7 @@
-import { nutrientsSchema } from "@shared/foodShapes";
 import { z } from "zod";
 import { type NutrientKey, perNutrient } from "@/domain/nutrients/nutrientTable";
 import { sumTallies, tallyOf, type Totals } from "@/domain/nutrients/tally";
+import { nutrientsSchema } from "@shared/foodShapes";
 
 /** One food inside an entry, with its values as they were when logged. */
 export const partSchema = z.object({

@@ -7,6 +7,8 @@ import {
   type Quantity,
   quantityText,
 } from "@/domain/diary/quantity";
+import { nameField, TOLERANCE, valueOrIssue } from "@/domain/numbers/fields";
+import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import {
   isMineral,
   type NutrientKey,
@@ -14,8 +16,6 @@ import {
   type PerNutrient,
   perNutrient,
 } from "@/domain/nutrients/nutrientTable";
-import { nameField, TOLERANCE, valueOrIssue } from "@/domain/numbers/fields";
-import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import type { Food } from "./food";
 
 const MOST_MINERAL_PER_SERVING_MG = 50_000;

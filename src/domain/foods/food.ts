@@ -1,6 +1,6 @@
-import { componentSchema, foodFactsSchema, readyMealSchema } from "@shared/foodShapes";
 import { z } from "zod";
 import { unitSchema } from "@/domain/diary/quantity";
+import { componentSchema, foodFactsSchema, readyMealSchema } from "@shared/foodShapes";
 
 /** Set on what the user deleted or USDA dropped. It stays readable for the meals that use it. */
 const deletedAt = z.string().nullable();

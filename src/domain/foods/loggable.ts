@@ -1,7 +1,7 @@
-import type { Portion } from "@shared/foodShapes";
 import { sumBy } from "es-toolkit";
 import type { Part } from "@/domain/diary/part";
 import { measuringUnits, type Quantity, type Unit } from "@/domain/diary/quantity";
+import type { Portion } from "@shared/foodShapes";
 import type { Food, Meal } from "./food";
 
 /** Every food and meal on this phone: the catalog's and the user's own. */

@@ -3,9 +3,9 @@ import { z } from "zod";
 import { failure, type Result } from "@/core/result";
 import { type Part, partsTotals, scaleParts } from "@/domain/diary/part";
 import { draftOf, GRAM, gramsOf, parseQuantity, type QuantityDraft } from "@/domain/diary/quantity";
-import type { Totals } from "@/domain/nutrients/tally";
 import { nameField, parsedField, valueOrIssue } from "@/domain/numbers/fields";
 import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
+import type { Totals } from "@/domain/nutrients/tally";
 import type { Food, Meal, MealComponent } from "./food";
 import { defaultFluidShare, loggableFood, type Pantry, partOf } from "./loggable";
 
@@ -27,17 +27,22 @@ export interface MealDraft {
 
 export const BLANK_MEAL: MealDraft = { name: "", servings: "1", isDrink: false, components: [] };
 
-export const mealDraftOf = (meal: Meal, pantry: Pantry): MealDraft => ({
-  name: meal.name,
-  servings: toFieldText(meal.servings),
-  isDrink: meal.isDrink,
-  components: meal.components.flatMap(({ foodId, grams, fluidShare, unit = GRAM }) => {
+/** Null until every component has reached this phone, since saving would drop the missing ones. */
+export function mealDraftOf(meal: Meal, pantry: Pantry): MealDraft | null {
+  const components = meal.components.flatMap(({ foodId, grams, fluidShare, unit = GRAM }) => {
     const food = pantry.food(foodId);
     return food
       ? [{ food, fluidShare, quantity: draftOf({ amount: grams / unit.grams, unit }) }]
       : [];
-  }),
-});
+  });
+  if (components.length < meal.components.length) return null;
+  return {
+    name: meal.name,
+    servings: toFieldText(meal.servings),
+    isDrink: meal.isDrink,
+    components,
+  };
+}
 
 /** In a soup or drink everything's water counts; otherwise only a drink's. */
 export const fluidShareIn = (isDrinkMeal: boolean, food: Food): number =>

@@ -2,6 +2,8 @@ import { sortBy } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result } from "@/core/result";
 import { type Day, daySchema } from "@/domain/diary/days";
+import { parsedField } from "@/domain/numbers/fields";
+import { formatLoose, parseNumber } from "@/domain/numbers/numberText";
 import {
   type GoalField,
   NUTRIENT_KEYS,
@@ -10,8 +12,6 @@ import {
   type PerNutrient,
   perNutrient,
 } from "@/domain/nutrients/nutrientTable";
-import { parsedField } from "@/domain/numbers/fields";
-import { formatLoose, parseNumber } from "@/domain/numbers/numberText";
 
 export type Goals = PerNutrient<number>;
 

@@ -47,6 +47,10 @@ export function shareText(part: number, whole: number): string {
   return percent > 0 && percent < 0.5 ? "<1%" : `${formatFixed(percent, 0)}%`;
 }
 
+/** A share of an incomplete sum says so. */
+export const shareOfText = (part: Tally, whole: Tally, wholeName: string): string =>
+  `${shareText(part.known, whole.known)} of ${isComplete(whole) ? wholeName : `${wholeName}'s known total`}`;
+
 /** How much of what the day has left an amount would take. */
 export function remainingShareText(amount: Tally, eaten: Tally, goal: number): string {
   if (goalStatus(eaten.known, goal) === "over") return "already over";

@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { difference, memoize } from "es-toolkit";
 import SearchableMap from "minisearch/SearchableMap";
 import { rankingOf, type Searchable } from "./ranking";
 import { readingsOf } from "./readings";
@@ -50,6 +50,7 @@ export class FoodIndex {
   private readonly exactTerms = new Map<string, Postings>();
   private readonly items = new Map<string, Indexed>();
   private readonly termOf = memoize(stem);
+  private ownItems: readonly Searchable[] = [];
   private pass = 0;
 
   put(item: Searchable): void {
@@ -67,6 +68,13 @@ export class FoodIndex {
       postings.items.push(indexed);
       postings.gains.push(gain);
     });
+  }
+
+  /** Replaces the user's own foods and meals, which are searched together with the catalog. */
+  setOwnItems(items: readonly Searchable[]): void {
+    for (const item of difference(this.ownItems, items)) this.remove(item.id);
+    for (const item of difference(items, this.ownItems)) this.put(item);
+    this.ownItems = items;
   }
 
   remove(id: string): void {

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BLOCK_GAP, RADIUS } from "@/presentation/theme/layout";
+import { themedStyles } from "@/presentation/theme/theme";
+import { AppText, Heading } from "./AppText";
+import { Button, type ButtonProps } from "./Button";
+
+interface Props {
+  title: string;
+  text?: string;
+  confirm: ButtonProps;
+  cancelLabel?: string;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export const DIALOG_PADDING = 16;
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: colors.scrim },
+  dialog: {
+    flexGrow: 0,
+    width: "92%",
+    minWidth: 310,
+    maxWidth: 400,
+    marginVertical: BLOCK_GAP,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { padding: DIALOG_PADDING, gap: BLOCK_GAP },
+}));
+
+/** Our own, because Alert.alert does nothing in a browser. */
+export function Dialog({
+  title,
+  text,
+  confirm,
+  cancelLabel = "Cancel",
+  onCancel,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+          <Heading>{title}</Heading>
+          {text ? <AppText>{text}</AppText> : null}
+          {children}
+          <Button {...confirm} />
+          <Button kind="outlined" label={cancelLabel} onPress={onCancel} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

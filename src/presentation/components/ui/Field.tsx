@@ -1,0 +1,102 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { layout, RADIUS } from "@/presentation/theme/layout";
+import { themedStyles } from "@/presentation/theme/theme";
+import { TYPE } from "@/presentation/theme/typography";
+import { AppText, Caption } from "./AppText";
+import { Icon } from "./Icon";
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  isNumber?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+// The decimal pads lack the slash and the space that fractions need.
+const NUMBER_INPUT: TextInputProps = {
+  keyboardType: Platform.select({
+    ios: "numbers-and-punctuation",
+    android: "phone-pad",
+    default: "decimal-pad",
+  }),
+  autoCorrect: false,
+  selectTextOnFocus: true,
+  returnKeyType: "done",
+};
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    ...TYPE.body.style,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    color: colors.ink,
+  },
+  focused: {
+    borderColor: colors.green,
+    outlineColor: colors.green,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.red, outlineColor: colors.red },
+}));
+
+export function InlineError({ message }: { message: string }): ReactNode {
+  return (
+    <View role="alert" aria-live="polite" style={layout.row}>
+      <Icon name="alert-circle" color="red" size={18} />
+      <AppText type="caption" color="red" style={layout.shrink}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+export function Field({ label, hint, error, isNumber, ...props }: Props): ReactNode {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={layout.tightStack}>
+      <AppText type="label">{label}</AppText>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        style={[styles.input, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        {...(isNumber && NUMBER_INPUT)}
+        {...props}
+      />
+      {error ? <InlineError message={error} /> : null}
+      {hint ? <Caption>{hint}</Caption> : null}
+    </View>
+  );
+}
+
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Props & { control: Control<Values, unknown, Output>; name: FieldPath<Values> }): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

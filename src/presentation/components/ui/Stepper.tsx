@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { layout } from "@/presentation/theme/layout";
+import { AppText } from "./AppText";
+import { IconButton } from "./Button";
+
+interface Props {
+  unit: "day" | "month";
+  text: string;
+  onStep(step: -1 | 1): void;
+  children?: ReactNode;
+}
+
+export function Stepper({ unit, text, onStep, children }: Props): ReactNode {
+  return (
+    <View style={layout.row}>
+      <IconButton label={`Previous ${unit}`} icon="chevron-left" onPress={() => onStep(-1)} />
+      <AppText aria-live="polite" type="calendarDay" style={[layout.fill, layout.centered]}>
+        {text}
+      </AppText>
+      <IconButton label={`Next ${unit}`} icon="chevron-right" onPress={() => onStep(1)} />
+      {children}
+    </View>
+  );
+}
