@@ -1,0 +1,5 @@
+import { hasPremium } from "@/domain/premium/plan";
+import { useAccount } from "@/presentation/state/session";
+
+export const useHasPremium = (): boolean =>
+  useAccount(({ store }) => hasPremium(store.ledger.plan, new Date()));

@@ -1,0 +1,30 @@
+import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+import type { Scope } from "@/domain/breakdown/breakdown";
+import type { Day } from "@/domain/diary/days";
+import type { Placement } from "@/domain/diary/entry";
+import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
+
+export type TabRoutes = Record<"Today" | "Favorites" | "Trends" | "Settings", undefined>;
+
+export type AuthRoutes = { SignIn: undefined; Code: { email: string } };
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Breakdown: { date: Day; scope: Scope; nutrient?: NutrientKey };
+  FoodSearch: Placement;
+  FoodDetail: Placement & { id: string };
+  EditEntry: { date: Day; id: string };
+  /** With `thenLog`, saving goes on to Food Detail. */
+  CustomFood: { id?: string; name?: string; thenLog?: Placement };
+  MealBuilder: { id?: string; thenLog?: Placement };
+  Goals: undefined;
+  Upgrade: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useRoutes = (): NativeStackNavigationProp<Routes> => useNavigation();

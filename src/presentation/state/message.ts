@@ -1,0 +1,42 @@
+import { AccessibilityInfo } from "react-native";
+import { create } from "zustand";
+import { buzz } from "@/presentation/utils/haptics";
+
+export interface Message {
+  text: string;
+  isError?: boolean;
+  actions?: { label: string; onPress(): void }[];
+}
+
+/** Long enough to read slowly and reach Undo. An error stays until dismissed. */
+const SHOWN_FOR_MS = 12_000;
+
+export const useMessage = create<{ message: Message | null }>(() => ({ message: null }));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissMessage(): void {
+  clearTimeout(timer);
+  useMessage.setState({ message: null });
+}
+
+export function showMessage(message: Message): void {
+  clearTimeout(timer);
+  useMessage.setState({ message });
+  AccessibilityInfo.announceForAccessibility(message.text);
+  buzz(message.isError ? "Error" : "Success");
+  if (!message.isError) timer = setTimeout(dismissMessage, SHOWN_FOR_MS);
+}
+
+export const NOT_SAVED =
+  "Not saved: this phone could not store the change. Free some space and try again.";
+
+/** Every write to the phone goes through here, so that none fails unseen. */
+export const isSaved = (write: Promise<unknown>): Promise<boolean> =>
+  write.then(
+    () => true,
+    () => {
+      showMessage({ text: NOT_SAVED, isError: true });
+      return false;
+    },
+  );

@@ -1,0 +1,60 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { supabaseSettings } from "@/core/settings";
+import { deviceStorage } from "@/core/storage/deviceStorage";
+import type { Account } from "@/data/account/account";
+import { Session } from "@/data/account/session";
+import { announceCrossing } from "./announceCrossing";
+import { catalog } from "./catalog";
+
+interface SessionState {
+  isSignedIn: boolean;
+  endedBy: Session["endedBy"];
+  /** Kept after sign-out, for the screens that are still on their way out. */
+  latestAccount: Account | null;
+}
+
+export const useSession = create<SessionState>(() => ({
+  isSignedIn: false,
+  endedBy: null,
+  latestAccount: null,
+}));
+
+let instance: Session | undefined;
+
+export function session(): Session {
+  return (instance ??= new Session(
+    {
+      ...supabaseSettings(),
+      sessionStorage: AsyncStorage,
+      fetch: (input, init) => fetch(input, init),
+    },
+    {
+      storage: deviceStorage,
+      now: () => new Date(),
+      onChange() {
+        const { account, endedBy } = session();
+        useSession.setState({
+          isSignedIn: account !== null,
+          endedBy,
+          ...(account && { latestAccount: account }),
+        });
+      },
+      onCrossed: (crossing) => void announceCrossing(crossing),
+      onCatalogHead: (head) => void catalog.update(session().client, head),
+    },
+  ));
+}
+
+export function currentAccount(): Account {
+  const { latestAccount } = useSession.getState();
+  if (!latestAccount) throw new Error("Nobody is signed in.");
+  return latestAccount;
+}
+
+/** Redraws when the selected value changes; arrays and objects are compared one level deep. */
+export const useAccount = <Value>(select: (account: Account) => Value): Value =>
+  useSession(useShallow(() => select(currentAccount())));
+
+export const syncNow = async (): Promise<void> => session().account?.sync.run();
