@@ -1,0 +1,12 @@
+import type { ReactNode } from "react";
+import { DEFAULT_GOALS } from "@/domain/goals/goals";
+import { GoalsForm } from "@/presentation/components/goals/GoalsForm";
+import { TitleBar } from "@/presentation/components/ui/TitleBar";
+
+export const OnboardingGoalsScreen = (): ReactNode => (
+  <GoalsForm
+    header={<TitleBar eyebrow="Before you start" title="Your daily goals" />}
+    note="These starting numbers are only placeholders. Confirm your goals with your clinician."
+    goals={DEFAULT_GOALS}
+  />
+);

@@ -1,0 +1,79 @@
+import { uniq } from "es-toolkit";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { type AlertSent, alertTitle } from "@/domain/alerts/alerts";
+import { longDate } from "@/domain/diary/days";
+import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
+import { progressText } from "@/domain/nutrients/nutrientText";
+import { Caption } from "@/presentation/components/ui/AppText";
+import { Button } from "@/presentation/components/ui/Button";
+import { Notice } from "@/presentation/components/ui/Notice";
+import { Pinned } from "@/presentation/components/ui/Pinned";
+import { useDay } from "@/presentation/hooks/diary/useDiary";
+import { useRoutes } from "@/presentation/navigation/routes";
+import { useToday } from "@/presentation/state/calendar";
+import { isSaved } from "@/presentation/state/message";
+import { useNutrients } from "@/presentation/state/preferences";
+import { currentAccount, useAccount } from "@/presentation/state/session";
+import { layout } from "@/presentation/theme/layout";
+
+const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: "60%" } });
+
+function AlertLine({
+  alert: { date, nutrient: key },
+  isNamed,
+}: {
+  alert: AlertSent;
+  isNamed: boolean;
+}): ReactNode {
+  const navigation = useRoutes();
+  const today = useToday();
+  const nutrient = useNutrients()[key];
+  const { totals, goals, isLoaded } = useDay(date);
+  const words = [
+    date !== today && `${longDate(date, today)}:`,
+    isNamed && nutrient.label,
+    isLoaded && progressText(nutrient, totals[key], goals[key]),
+  ];
+  return (
+    <View style={layout.spread}>
+      <Caption color="ink" style={styles.amount}>
+        {words.filter(Boolean).join(" ")}
+      </Caption>
+      <Button
+        kind="link"
+        label="See why"
+        aria-label={isNamed ? `See why ${nutrient.noun} is over` : "See why"}
+        onPress={() =>
+          navigation.push("Breakdown", { date, scope: { kind: "day" }, nutrient: key })
+        }
+      />
+    </View>
+  );
+}
+
+/** With `onlyNew`, alerts that were up before this screen opened are left to Today. */
+export function AlertBanner({ onlyNew }: { onlyNew?: boolean }): ReactNode {
+  const banner = useAccount(({ alerts }) => alerts.banner);
+  const [earlier] = useState(onlyNew ? banner : []);
+  const alerts = banner.filter((alert) => !earlier.includes(alert));
+  if (alerts.length === 0) return null;
+  return (
+    <Pinned>
+      <Notice
+        isError
+        isHeadline
+        testID="goal-alert"
+        text={alertTitle(uniq(alerts.map(({ nutrient }) => NUTRIENTS[nutrient].noun)))}
+        dismiss={{
+          label: "Dismiss alert",
+          onPress: () => void isSaved(currentAccount().alerts.dismiss()),
+        }}
+      >
+        {alerts.map((alert) => (
+          <AlertLine key={alert.id} alert={alert} isNamed={alerts.length > 1} />
+        ))}
+      </Notice>
+    </Pinned>
+  );
+}

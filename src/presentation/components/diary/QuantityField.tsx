@@ -1,0 +1,53 @@
+import { isEqual } from "es-toolkit";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Result } from "@/core/result";
+import { type QuantityDraft, type Unit, withUnit } from "@/domain/diary/quantity";
+import { Choices } from "@/presentation/components/ui/Choices";
+import { Field } from "@/presentation/components/ui/Field";
+import { layout } from "@/presentation/theme/layout";
+
+interface Props {
+  draft: QuantityDraft;
+  reading: Result<unknown>;
+  units: Unit[];
+  /** The food's default serving among `units`. */
+  serving?: Unit;
+  /** Tells several fields on one screen apart when they are read aloud. */
+  foodName?: string;
+  onChange(draft: QuantityDraft): void;
+}
+
+export function QuantityField({
+  draft,
+  reading,
+  units,
+  serving,
+  foodName,
+  onChange,
+}: Props): ReactNode {
+  const named = (label: string): string => (foodName ? `${label} of ${foodName}` : label);
+  return (
+    <View style={layout.stack}>
+      <Field
+        isNumber
+        label="Quantity"
+        aria-label={named("Quantity")}
+        value={draft.text}
+        error={reading.ok ? undefined : reading.message}
+        onChangeText={(text) => onChange({ text, unit: draft.unit })}
+      />
+      <Choices
+        label={named("Unit")}
+        options={units}
+        value={draft.unit}
+        textOf={(unit) =>
+          isEqual(unit, serving) && !unit.label.includes("serving")
+            ? `serving (${unit.label})`
+            : unit.label
+        }
+        onChange={(unit) => onChange(withUnit(draft, unit))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Day } from "@/domain/diary/days";
+import { goalStatus } from "@/domain/nutrients/goalStatus";
+import { NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
+import { remainingShareText } from "@/domain/nutrients/nutrientText";
+import type { Totals } from "@/domain/nutrients/tally";
+import { Amount } from "@/presentation/components/nutrients/Amount";
+import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
+import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
+import { AppText } from "@/presentation/components/ui/AppText";
+import { Card } from "@/presentation/components/ui/Card";
+import { useDay } from "@/presentation/hooks/diary/useDiary";
+import { useNutrients } from "@/presentation/state/preferences";
+import { layout } from "@/presentation/theme/layout";
+
+/** An amount's six nutrients, each against what the day has left. */
+export function ImpactCard({
+  title,
+  amounts,
+  date,
+}: {
+  title: string;
+  amounts: Totals;
+  date: Day;
+}): ReactNode {
+  const nutrients = useNutrients();
+  const { totals: eaten, goals, hasArrived } = useDay(date);
+  return (
+    <Card title={title} testID="impact-table">
+      {!hasArrived && <NotArrivedNotice />}
+      {NUTRIENT_KEYS.map((key) => (
+        <View key={key} accessible>
+          <View style={layout.spread}>
+            <AppText type="label">{nutrients[key].label}</AppText>
+            <Amount nutrient={nutrients[key]} tally={amounts[key]} type="heading" />
+          </View>
+          <StatusLine
+            status={goalStatus(eaten[key].known + amounts[key].known, goals[key])}
+            text={remainingShareText(amounts[key], eaten[key], goals[key])}
+          />
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { SyncMark } from "@/data/store/tables";
+import { Caption } from "@/presentation/components/ui/AppText";
+import { Icon } from "@/presentation/components/ui/Icon";
+import { layout } from "@/presentation/theme/layout";
+
+export function SyncBadge({ mark: { syncState, failure } }: { mark: SyncMark }): ReactNode {
+  if (syncState === "synced") return null;
+  const color = failure ? "red" : "softInk";
+  return (
+    <View style={layout.row}>
+      <Icon name={failure ? "alert-circle" : "cloud-upload-outline"} color={color} size={18} />
+      <Caption color={color} style={layout.shrink}>
+        {failure ? `Sync failed. ${failure}` : "Pending sync"}
+      </Caption>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { memo, type ReactNode } from "react";
+import { entryPortionText, entryTotals } from "@/domain/diary/entry";
+import { NutrientLine } from "@/presentation/components/nutrients/NutrientLine";
+import { SyncBadge } from "@/presentation/components/sync/SyncBadge";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
+import { useSurfaces } from "@/presentation/components/ui/Card";
+import { Tap } from "@/presentation/components/ui/Tap";
+import type { DiaryEntry } from "@/presentation/hooks/diary/useDiary";
+import { useRoutes } from "@/presentation/navigation/routes";
+
+export const EntryRow = memo(function EntryRow({ entry }: { entry: DiaryEntry }): ReactNode {
+  const navigation = useRoutes();
+  return (
+    <Tap
+      testID="entry"
+      accessibilityHint="Edits this entry"
+      style={useSurfaces().smallCard}
+      onPress={() => navigation.navigate("EditEntry", { date: entry.date, id: entry.id })}
+    >
+      <AppText type="label">{entry.name}</AppText>
+      <Caption>{entryPortionText(entry)}</Caption>
+      {entry.refType !== "fluid" && <NutrientLine totals={entryTotals(entry)} />}
+      <SyncBadge mark={entry} />
+    </Tap>
+  );
+});

@@ -1,0 +1,94 @@
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Day } from "@/domain/diary/days";
+import type { Goals } from "@/domain/goals/goals";
+import { goalPercent, goalStatus } from "@/domain/nutrients/goalStatus";
+import { type Nutrient, NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
+import {
+  balanceText,
+  goalPercentText,
+  goalText,
+  progressText,
+} from "@/domain/nutrients/nutrientText";
+import type { Tally, Totals } from "@/domain/nutrients/tally";
+import { Amount } from "@/presentation/components/nutrients/Amount";
+import { STATUS_LOOK, StatusLine } from "@/presentation/components/nutrients/StatusLine";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
+import { Bar } from "@/presentation/components/ui/Bar";
+import { useSurfaces } from "@/presentation/components/ui/Card";
+import { Grid } from "@/presentation/components/ui/Grid";
+import { Tap } from "@/presentation/components/ui/Tap";
+import { useRoutes } from "@/presentation/navigation/routes";
+import { useNutrients } from "@/presentation/state/preferences";
+import { layout } from "@/presentation/theme/layout";
+
+const GoalBar = memo(function GoalBar({
+  date,
+  nutrient,
+  goal,
+  ...tally
+}: Tally & { date: Day; nutrient: Nutrient; goal: number }): ReactNode {
+  const navigation = useRoutes();
+  const status = goalStatus(tally.known, goal);
+  const percent = goalPercentText(tally.known, goal);
+  const balance = balanceText(nutrient, tally, goal);
+  const spoken = `${progressText(nutrient, tally, goal)}, ${percent}, ${STATUS_LOOK[status].words.toLowerCase()}, ${balance}`;
+  return (
+    <Tap
+      aria-label={`${nutrient.label}: ${spoken}`}
+      accessibilityHint="Shows where it came from"
+      style={[useSurfaces().smallCard, layout.grow]}
+      onPress={() =>
+        navigation.navigate("Breakdown", { date, scope: { kind: "day" }, nutrient: nutrient.key })
+      }
+    >
+      <View
+        role="progressbar"
+        aria-label={nutrient.label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.min(100, goalPercent(tally.known, goal))}
+        aria-valuetext={spoken}
+        style={layout.tightStack}
+      >
+        <View style={layout.spread}>
+          <AppText type="label">{nutrient.label}</AppText>
+          <Caption>{percent}</Caption>
+        </View>
+        <Amount
+          nutrient={nutrient}
+          tally={tally}
+          type="heading"
+          suffix={`/ ${goalText(nutrient, goal)}`}
+        />
+        <Bar share={tally.known / goal} color={STATUS_LOOK[status].fill} />
+        <StatusLine status={status} text={status === "near" ? `Near: ${balance}` : balance} />
+      </View>
+    </Tap>
+  );
+});
+
+interface Props {
+  date: Day;
+  totals: Totals;
+  goals: Goals;
+  hasArrived: boolean;
+}
+
+export function GoalBars({ date, totals, goals, hasArrived }: Props): ReactNode {
+  const nutrients = useNutrients();
+  return (
+    <Grid columns={2} cellWidth={134}>
+      {NUTRIENT_KEYS.map((key) => (
+        <GoalBar
+          key={key}
+          date={date}
+          nutrient={nutrients[key]}
+          goal={goals[key]}
+          known={totals[key].known}
+          coverage={hasArrived ? totals[key].coverage : "partial"}
+        />
+      ))}
+    </Grid>
+  );
+}
