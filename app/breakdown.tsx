@@ -1,0 +1,91 @@
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { View } from "react-native";
+import { buildBreakdown } from "@/domain/breakdown/breakdown";
+import { longDate } from "@/domain/diary/days";
+import { slotAt } from "@/domain/diary/mealSlots";
+import { countOf } from "@/domain/numbers/numberText";
+import { AlertBanner } from "@/presentation/components/alerts/AlertBanner";
+import { AnswerCard } from "@/presentation/components/breakdown/AnswerCard";
+import { FactCards } from "@/presentation/components/breakdown/FactCards";
+import { FullTable } from "@/presentation/components/breakdown/FullTable";
+import { scopeName, ScopeTabs } from "@/presentation/components/breakdown/ScopeTabs";
+import { SixNutrientsCard } from "@/presentation/components/breakdown/SixNutrientsCard";
+import { SourcesCard } from "@/presentation/components/breakdown/SourcesCard";
+import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
+import { Caption } from "@/presentation/components/ui/AppText";
+import { Button, IconButton } from "@/presentation/components/ui/Button";
+import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
+import { Screen } from "@/presentation/components/ui/Screen";
+import { BackBar } from "@/presentation/components/ui/TitleBar";
+import { useNutrientSelection } from "@/presentation/hooks/breakdown/useNutrientSelection";
+import { useDay } from "@/presentation/hooks/diary/useDiary";
+import type { ScreenProps } from "@/presentation/navigation/routes";
+import { useToday } from "@/presentation/state/calendar";
+import { useNutrients } from "@/presentation/state/preferences";
+import { layout } from "@/presentation/theme/layout";
+
+export function BreakdownScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<"Breakdown">): ReactNode {
+  const { date } = params;
+  const today = useToday();
+  const [scope, setScope] = useState(params.scope);
+  const { entries, goals, isLoaded, hasArrived } = useDay(date);
+  const breakdown = useMemo(() => buildBreakdown(entries, goals, scope), [entries, goals, scope]);
+  const foodCount = breakdown.sources.length;
+  const { key, select, scrollRef, aboveSourcesRef } = useNutrientSelection(
+    params.nutrient ?? breakdown.leading,
+    `${scopeName(scope)} ${foodCount > 0}`,
+  );
+  const explained = { breakdown, nutrient: useNutrients()[key] };
+  // The answer is painted first; what lies below the fold follows.
+  const isPainted = useDeferredValue(true, false);
+  const addFood = (): void =>
+    navigation.navigate("FoodSearch", {
+      date,
+      mealSlot: scope.kind === "meal" ? scope.slot : slotAt(new Date()),
+    });
+
+  const header = (
+    <>
+      <BackBar
+        title={scopeName(scope)}
+        eyebrow={`${longDate(date, today)} · ${countOf(foodCount, "food")}`}
+        trailing={<IconButton label="Add food" icon="plus" onPress={addFood} />}
+      />
+      <AlertBanner onlyNew />
+    </>
+  );
+
+  return (
+    <Screen header={header} scrollRef={scrollRef}>
+      <View ref={aboveSourcesRef} collapsable={false} style={layout.stack}>
+        <ScopeTabs value={scope} onChange={setScope} />
+        {!hasArrived && <NotArrivedNotice />}
+        {foodCount > 0 && <AnswerCard {...explained} />}
+        {foodCount > 0 && <SixNutrientsCard {...explained} onSelect={select} />}
+      </View>
+      {foodCount === 0 && isLoaded && hasArrived && (
+        <EmptyCard
+          icon="silverware-fork-knife"
+          title="Nothing logged here"
+          hint="Add a food to see what it brings to the day."
+        >
+          <Button icon="plus" label="Add" onPress={addFood} />
+        </EmptyCard>
+      )}
+      {foodCount > 0 && isPainted && (
+        <>
+          <SourcesCard {...explained} />
+          <FactCards breakdown={breakdown} />
+          <FullTable breakdown={breakdown} />
+          <Caption>
+            Values are from USDA FoodData Central or your own foods, as logged. Lines are rounded,
+            so they may not add up exactly.
+          </Caption>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Source } from "@/domain/breakdown/breakdown";
+import { entryPortionText } from "@/domain/diary/entry";
+import { SLOT_NAMES } from "@/domain/diary/mealSlots";
+import { quantityText } from "@/domain/diary/quantity";
+import { shareOfText } from "@/domain/nutrients/nutrientText";
+import { Amount } from "@/presentation/components/nutrients/Amount";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
+import { Bar } from "@/presentation/components/ui/Bar";
+import { Icon } from "@/presentation/components/ui/Icon";
+import { Tap } from "@/presentation/components/ui/Tap";
+import { layout } from "@/presentation/theme/layout";
+import type { Explained } from "./explained";
+
+interface Props extends Explained {
+  source: Source;
+  isOpen: boolean;
+  onOpen(id: string | null): void;
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexBasis: "68%" },
+  portion: { flexGrow: 1, flexBasis: "45%" },
+});
+
+export const sourcePortionText = ({ partIndex, entry, quantity }: Source): string =>
+  partIndex === null ? entryPortionText(entry) : quantityText(quantity);
+
+export const SourceLine = memo(function SourceLine({
+  breakdown: { scope, totals },
+  nutrient,
+  source,
+  isOpen,
+  onOpen,
+}: Props): ReactNode {
+  const [own, whole] = [source.totals[nutrient.key], totals[nutrient.key]];
+  const { mealSlot } = source.entry;
+  const isListed = own.coverage !== "none";
+  const meal =
+    scope.kind === "day" && source.partIndex === null ? `${SLOT_NAMES[mealSlot]} · ` : "";
+  return (
+    <Tap
+      aria-expanded={isOpen}
+      style={layout.tightStack}
+      onPress={() => onOpen(isOpen ? null : source.id)}
+    >
+      <View style={layout.spread}>
+        <AppText type="label" style={styles.name}>
+          {source.name}
+        </AppText>
+        <Amount nutrient={nutrient} tally={own} type="heading" />
+      </View>
+      {isListed && <Bar share={own.known / whole.known} color={mealSlot} />}
+      <View style={layout.spread}>
+        <Caption style={styles.portion}>{meal + sourcePortionText(source)}</Caption>
+        {isListed && <Caption>{shareOfText(own, whole, scope.kind)}</Caption>}
+        <Icon name={isOpen ? "chevron-up" : "chevron-down"} />
+      </View>
+    </Tap>
+  );
+});
