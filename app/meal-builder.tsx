@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { BLANK_MEAL, mealDraftOf } from "@/domain/foods/mealForm";
+import { MealForm } from "@/presentation/components/editors/MealForm";
+import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
+import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
+import { Screen } from "@/presentation/components/ui/Screen";
+import { BackBar } from "@/presentation/components/ui/TitleBar";
+import { usePantry } from "@/presentation/hooks/foods/usePantry";
+import type { ScreenProps } from "@/presentation/navigation/routes";
+
+export function MealBuilderScreen({ route: { params } }: ScreenProps<"MealBuilder">): ReactNode {
+  const pantry = usePantry();
+  // The user's own meal is edited; a ready-made one is copied.
+  const origin = params.id ? pantry.meal(params.id) : undefined;
+  const initial = origin ? mealDraftOf(origin, pantry) : BLANK_MEAL;
+  if (initial) return <MealForm origin={origin} initial={initial} thenLog={params.thenLog} />;
+  return (
+    <Screen header={<BackBar title="Edit meal" />}>
+      <EmptyCard
+        icon="cloud-download-outline"
+        title="One moment"
+        hint="This meal opens once all its foods are on this phone."
+      />
+      <CatalogNotices />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from "react";
+import type { Food } from "@/domain/foods/food";
+import { loggableFood } from "@/domain/foods/loggable";
+import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
+import { SearchField } from "@/presentation/components/search/SearchField";
+import { Caption } from "@/presentation/components/ui/AppText";
+import { Card } from "@/presentation/components/ui/Card";
+import { useFoodSearch } from "@/presentation/hooks/search/useFoodSearch";
+
+const MOST_SHOWN = 10;
+
+export function ComponentSearch({ onPick }: { onPick(food: Food): void }): ReactNode {
+  const [typed, setTyped] = useState("");
+  const { query, results, pantry } = useFoodSearch(typed, "All");
+  // A component is always a food, so a ready-made dish goes in as USDA's food of the same id.
+  const foods = results.flatMap(({ id }) => pantry.food(id) ?? []).slice(0, MOST_SHOWN);
+
+  function pick(food: Food): void {
+    setTyped("");
+    onPick(food);
+  }
+
+  return (
+    <Card title="Add a food">
+      <SearchField value={typed} onChangeText={setTyped} />
+      {query !== "" && foods.length === 0 && <Caption>No foods match. Try fewer words.</Caption>}
+      {typed !== "" &&
+        foods.map((food) => {
+          const item = loggableFood(food);
+          return (
+            <HelpingCard
+              key={food.id}
+              item={item}
+              quantity={item.serving}
+              onOpen={() => pick(food)}
+            />
+          );
+        })}
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from "react";
+import type { Food, Meal } from "@/domain/foods/food";
+import { FREE_CUSTOM_ITEMS } from "@/domain/premium/plan";
+import { Button } from "@/presentation/components/ui/Button";
+import { Dialog } from "@/presentation/components/ui/Dialog";
+import { DiscardQuestion } from "@/presentation/components/ui/DiscardQuestion";
+import { InlineError } from "@/presentation/components/ui/Field";
+import { Notice } from "@/presentation/components/ui/Notice";
+import { Screen } from "@/presentation/components/ui/Screen";
+import { BackBar } from "@/presentation/components/ui/TitleBar";
+import type { OwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
+import { useRoutes } from "@/presentation/navigation/routes";
+import { useAccount } from "@/presentation/state/session";
+
+interface Props {
+  noun: "food" | "meal";
+  editor: OwnItemEditor;
+  saved: Food | Meal | undefined;
+  hasChanges: boolean;
+  /** Why saving was refused, where no single field can show it. */
+  problem?: string;
+  onSave(): void;
+  children: ReactNode;
+}
+
+/** Save, Cancel and Delete for a custom food or meal, with the questions that each can raise. */
+export function EditorScreen({
+  noun,
+  editor,
+  saved,
+  hasChanges,
+  problem,
+  onSave,
+  children,
+}: Props): ReactNode {
+  const navigation = useRoutes();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const refusal = useAccount(({ store }) => store.rowsById(`${noun}s`).get(editor.id)?.failure);
+
+  function upgrade(): void {
+    editor.dismissLimit();
+    navigation.navigate("Upgrade");
+  }
+
+  function remove(item: Food | Meal): void {
+    setIsDeleting(false);
+    void editor.remove(item);
+  }
+
+  return (
+    <Screen
+      header={<BackBar title={`${saved ? "Edit" : "New"} ${noun}`} />}
+      footer={
+        <>
+          {problem ? <InlineError message={problem} /> : null}
+          <Button label="Save" onPress={onSave} />
+        </>
+      }
+    >
+      {refusal ? <Notice isError text={refusal} /> : null}
+      {children}
+      <Button kind="outlined" label="Cancel" onPress={navigation.goBack} />
+      {saved && (
+        <Button
+          kind="danger"
+          icon="trash-can-outline"
+          label="Delete"
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
+      {saved && isDeleting && (
+        <Dialog
+          title={`Delete “${saved.name}”?`}
+          text="What you have already logged keeps its values."
+          confirm={{ label: `Delete ${noun}`, kind: "danger", onPress: () => remove(saved) }}
+          onCancel={() => setIsDeleting(false)}
+        />
+      )}
+      {editor.isOverLimit && (
+        <Dialog
+          title="Free limit reached"
+          text={`A free account holds ${FREE_CUSTOM_ITEMS} custom foods and meals. Upgrade to Premium to save this one. What you typed is kept.`}
+          confirm={{ label: "Upgrade", onPress: upgrade }}
+          cancelLabel="Not now"
+          onCancel={editor.dismissLimit}
+        />
+      )}
+      <DiscardQuestion hasChanges={hasChanges} guard={editor.guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useController, useForm, useWatch } from "react-hook-form";
+import type { Placement } from "@/domain/diary/entry";
+import type { Meal } from "@/domain/foods/food";
+import {
+  fluidShareIn,
+  type MealDraft,
+  mealFormSchema,
+  newComponent,
+} from "@/domain/foods/mealForm";
+import { Card } from "@/presentation/components/ui/Card";
+import { FormField } from "@/presentation/components/ui/Field";
+import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
+import { useOwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
+import { ComponentCard } from "./ComponentCard";
+import { ComponentSearch } from "./ComponentSearch";
+import { EditorScreen } from "./EditorScreen";
+import { RunningTotals } from "./RunningTotals";
+
+export function MealForm({
+  origin,
+  initial,
+  thenLog,
+}: {
+  origin?: Meal;
+  initial: MealDraft;
+  thenLog?: Placement;
+}): ReactNode {
+  const saved = origin?.isPreset ? undefined : origin;
+  const editor = useOwnItemEditor(saved?.id, thenLog);
+  const { control, setValue, handleSubmit, formState } = useForm<MealDraft, unknown, Meal>({
+    resolver: zodResolver(mealFormSchema(editor.id, origin)),
+    defaultValues: initial,
+  });
+  const [servings, isDrink] = useWatch({ control, name: ["servings", "isDrink"] });
+  const {
+    field: { value: components, onChange: setComponents },
+    fieldState: { error },
+  } = useController({ control, name: "components" });
+
+  function setIsDrink(isOn: boolean): void {
+    setValue("isDrink", isOn, { shouldDirty: true });
+    setComponents(
+      components.map((component) => ({
+        ...component,
+        fluidShare: fluidShareIn(isOn, component.food),
+      })),
+    );
+  }
+
+  return (
+    <EditorScreen
+      noun="meal"
+      editor={editor}
+      saved={saved}
+      hasChanges={formState.isDirty}
+      onSave={handleSubmit(editor.save)}
+      problem={error && (error.message ?? "Correct the quantity marked above.")}
+    >
+      <Card>
+        <FormField control={control} name="name" label="Name" />
+        <FormField isNumber control={control} name="servings" label="Servings it makes" />
+        <SwitchRow label="This is a soup or drink" isOn={isDrink} onChange={setIsDrink} />
+      </Card>
+      {components.map((component, index) => (
+        <ComponentCard
+          key={index}
+          component={component}
+          isDrinkMeal={isDrink}
+          onChange={(changed) =>
+            setComponents(
+              components.flatMap((each) => (each === component ? (changed ?? []) : each)),
+            )
+          }
+        />
+      ))}
+      <ComponentSearch
+        onPick={(food) => setComponents([...components, newComponent(food, isDrink)])}
+      />
+      {components.length > 0 && <RunningTotals draft={{ ...initial, servings, components }} />}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { View } from "react-native";
+import { daysEnding, dayTitle } from "@/domain/diary/days";
+import type { Nutrient } from "@/domain/nutrients/nutrientTable";
+import { progressText } from "@/domain/nutrients/nutrientText";
+import { buildTrend, type Period, PERIOD_DAYS } from "@/domain/trends/trends";
+import { Amount } from "@/presentation/components/nutrients/Amount";
+import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
+import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
+import { Card } from "@/presentation/components/ui/Card";
+import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
+import { useDays } from "@/presentation/hooks/diary/useDiary";
+import { useToday } from "@/presentation/state/calendar";
+import { useAccount } from "@/presentation/state/session";
+import { layout } from "@/presentation/theme/layout";
+import { TrendChart } from "./TrendChart";
+
+const Figure = ({ label, children }: { label: string; children: ReactNode }): ReactNode => (
+  <View accessible style={layout.spread}>
+    <AppText>{label}</AppText>
+    {children}
+  </View>
+);
+
+export function TrendReport({
+  period,
+  nutrient,
+}: {
+  period: Period;
+  nutrient: Nutrient;
+}): ReactNode {
+  const today = useToday();
+  const days = useMemo(() => daysEnding(today, PERIOD_DAYS[period]), [today, period]);
+  const { entriesByDay, isLoaded, hasArrived } = useDays(days);
+  const goalHistory = useAccount(({ store }) => store.rows("goals"));
+  // The chart is painted first; the list below it follows.
+  const showsList = useDeferredValue(isLoaded, false);
+  if (!isLoaded) return null;
+
+  const diary = days.map((day, index) => ({ day, entries: entriesByDay[index] ?? [] }));
+  const { points, average, daysOver, daysLogged } = buildTrend(diary, goalHistory, nutrient.key);
+  if (!average) {
+    return hasArrived ? (
+      <EmptyCard
+        icon="chart-line"
+        title="No days logged"
+        hint="Log food on Today and each day's total shows here."
+      />
+    ) : (
+      <NotArrivedNotice />
+    );
+  }
+  return (
+    <>
+      {!hasArrived && <NotArrivedNotice />}
+      <Card title={`${nutrient.label}, last ${days.length} days`} testID="trend-summary">
+        <View style={layout.tightStack}>
+          <Figure label="Daily average">
+            <Amount nutrient={nutrient} tally={average} type="heading" />
+          </Figure>
+          <Figure label="Days over goal">
+            <AppText type="heading">{daysOver}</AppText>
+          </Figure>
+          <Figure label="Days logged">
+            <AppText type="heading">{daysLogged}</AppText>
+          </Figure>
+        </View>
+        <TrendChart points={points} nutrient={nutrient} />
+      </Card>
+      {showsList && (
+        <Card title="Day by day" testID="trend-days">
+          {[...points].reverse().map(
+            ({ day, goal, logged }) =>
+              logged && (
+                <View key={day} accessible style={layout.spread}>
+                  <AppText type="label">{dayTitle(day, today)}</AppText>
+                  <StatusLine
+                    status={logged.status}
+                    text={`${progressText(nutrient, logged.total, goal)}, ${logged.status}`}
+                  />
+                </View>
+              ),
+          )}
+        </Card>
+      )}
+    </>
+  );
+}
