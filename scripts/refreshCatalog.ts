@@ -8,7 +8,7 @@ main(async () => {
   const project = projectIn(settings);
   const target = project
     ? { ...project, refreshSecret: settings.CATALOG_REFRESH_SECRET }
-    : startLocalProject(settings);
+    : await startLocalProject(settings);
   if (!target.refreshSecret)
     throw new Error("Set CATALOG_REFRESH_SECRET to the refresh-catalog function's secret.");
   await refreshCatalog(target, target.refreshSecret, console.log);

@@ -5,7 +5,7 @@ import { lanAddress, offerOnAddress } from "./lib/phoneAccess";
 import { appSettings, projectIn, readSettings } from "./lib/settings";
 
 async function emulatorSettings(settings: Environment): Promise<Environment> {
-  const emulator = startLocalProject(settings);
+  const emulator = await startLocalProject(settings);
   console.log(`Supabase is at ${emulator.url}. Sign-in codes arrive in ${emulator.mail}`);
 
   if (settings.USDA_API_KEY) {

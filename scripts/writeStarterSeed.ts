@@ -45,7 +45,7 @@ function batchOf(rows: Row[]): string {
 
 main(async () => {
   const settings = readSettings();
-  const { url, key } = projectIn(settings) ?? startLocalProject(settings);
+  const { url, key } = projectIn(settings) ?? (await startLocalProject(settings));
 
   async function rowsWhere(
     table: string,

@@ -30,11 +30,16 @@ export function supabaseCli(args: string[]): string {
   return stdout;
 }
 
-export function startEmulator(instanceFlags: string[] = []): Emulator {
+export async function startEmulator(instanceFlags: string[] = []): Promise<Emulator> {
   const report = supabaseCli(["start", ...instanceFlags]);
   const status = statusSchema.parse(
     JSON.parse(supabaseCli(["status", "-o", "json", ...instanceFlags])),
   );
+  // The data API finishes its set-up on the first request, which others must not race.
+  await fetch(`${status.API_URL}/rest/v1/foods?limit=1`, {
+    method: "HEAD",
+    headers: { apikey: status.PUBLISHABLE_KEY },
+  });
   return {
     url: status.API_URL,
     key: status.PUBLISHABLE_KEY,

@@ -9,7 +9,7 @@ interface LocalProject extends Emulator {
 }
 
 /** Starts the emulator behind `npm start`, with the secrets its functions need. */
-export function startLocalProject(settings: Environment): LocalProject {
+export async function startLocalProject(settings: Environment): Promise<LocalProject> {
   const stored = readEnvFile(FUNCTION_SECRETS_FILE);
   const refreshSecret =
     settings.CATALOG_REFRESH_SECRET || stored.CATALOG_REFRESH_SECRET || randomUUID();
@@ -28,7 +28,7 @@ export function startLocalProject(settings: Environment): LocalProject {
     writeEnvFile(FUNCTION_SECRETS_FILE, secrets);
   }
   console.log("Starting the local Supabase emulator…");
-  const emulator = startEmulator();
+  const emulator = await startEmulator();
   supabaseCli(["migration", "up"]);
   return { ...emulator, refreshSecret };
 }

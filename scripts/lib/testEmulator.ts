@@ -61,24 +61,24 @@ function copyProject(): void {
 
 export const TEST_SECRETS_FILE = join(WORKDIR, FUNCTION_SECRETS_FILE);
 
-export const resetTestDatabase = (): void => void supabaseCli(["db", "reset", ...instanceFlags()]);
+const resetDatabase = (): void => void supabaseCli(["db", "reset", ...instanceFlags()]);
 
 export const stopTestEmulator = (): void => void supabaseCli(["stop", ...instanceFlags()]);
 
 /** Functions read their secrets when they start. */
-export function restartTestEmulator(): void {
+export async function restartTestEmulator(): Promise<void> {
   stopTestEmulator();
-  startEmulator(instanceFlags());
+  await startEmulator(instanceFlags());
 }
 
 /** A fresh instance apart from the one behind `npm start`, and from any project in settings. */
-export function startTestEmulator(): Emulator {
+export async function startTestEmulator(): Promise<void> {
   copyProject();
-  if (takesPortFlag()) resetTestDatabase();
-  const emulator = startEmulator(instanceFlags());
-  if (!takesPortFlag()) resetTestDatabase();
+  // The Docker CLI resets only a running instance; the light one would first apply migrations to old data.
+  if (takesPortFlag()) resetDatabase();
+  const emulator = await startEmulator(instanceFlags());
+  if (!takesPortFlag()) resetDatabase();
   writeFileSync(STATUS_FILE, JSON.stringify(emulator));
-  return emulator;
 }
 
 /** The running test instance, for the test processes. */

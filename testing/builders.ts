@@ -1,0 +1,83 @@
+import { randomUUID } from "node:crypto";
+import { type LogEntry, newEntry } from "@/domain/diary/entry";
+import { GRAM, type Quantity } from "@/domain/diary/quantity";
+import type { Food, Meal } from "@/domain/foods/food";
+import {
+  defaultFluidShare,
+  type Loggable,
+  loggableFood,
+  type Pantry,
+} from "@/domain/foods/loggable";
+import { perNutrient } from "@/domain/nutrients/nutrientTable";
+import type { Nutrients } from "@shared/foodShapes";
+
+export const SOME_DAY = "2027-01-06";
+
+/** A made-up own food: every nutrient not given is zero. */
+export function foodWith(values: Partial<Nutrients>, fields: Partial<Food> = {}): Food {
+  const id = randomUUID();
+  return {
+    id,
+    name: `Food ${id.slice(0, 8)}`,
+    source: "custom",
+    fdcId: null,
+    aliases: "",
+    foodGroup: "plain",
+    per100: { ...perNutrient(() => 0), ...values },
+    servingG: 50,
+    servingLabel: "50 g",
+    servingUnit: "g",
+    portions: [],
+    isDrink: false,
+    density: null,
+    deletedAt: null,
+    ...fields,
+  };
+}
+
+export const mealOf = (components: [Food, number][], fields: Partial<Meal> = {}): Meal => ({
+  id: randomUUID(),
+  name: "Test meal",
+  isPreset: false,
+  fdcId: null,
+  components: components.map(([food, grams]) => ({
+    foodId: food.id,
+    grams,
+    fluidShare: defaultFluidShare(food),
+  })),
+  servings: 1,
+  servingG: null,
+  servingLabel: null,
+  isDrink: false,
+  portions: [],
+  deletedAt: null,
+  density: null,
+  ...fields,
+});
+
+export function pantryOf(foods: Food[], meals: Meal[] = []): Pantry {
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
+  const mealsById = new Map(meals.map((meal) => [meal.id, meal]));
+  return { food: (id) => foodsById.get(id), meal: (id) => mealsById.get(id) };
+}
+
+let entriesMade = 0;
+
+/** A bare number is grams. Entries sort in the order they were made. */
+export function entryOf(
+  item: Food | Loggable,
+  quantity: number | Quantity,
+  fields: Partial<LogEntry> = {},
+): LogEntry {
+  return newEntry(
+    {
+      id: randomUUID(),
+      date: SOME_DAY,
+      mealSlot: "dinner",
+      createdAt: new Date(Date.UTC(2020, 0) + entriesMade++).toISOString(),
+      ...fields,
+    },
+    "per100" in item ? loggableFood(item) : item,
+    typeof quantity === "number" ? { amount: quantity, unit: GRAM } : quantity,
+  );
+}
