@@ -27,13 +27,12 @@ export const progressText = (nutrient: Nutrient, tally: Tally, goal: number): st
 export const goalPercentText = (amount: number, goal: number): string =>
   `${formatFixed(goalPercent(amount, goal), 0)}%`;
 
-/** A real difference never reads as zero. */
+/** A real difference never reads as zero: it gets the decimals it needs. */
 export function gapText(nutrient: Nutrient, gap: number): string {
-  const smallestShown = nutrient.divisor / 10 ** nutrient.decimals;
   const size = Math.abs(gap);
-  return size > TOLERANCE && size < smallestShown / 2
-    ? `under ${amountText(nutrient, smallestShown)}`
-    : amountText(nutrient, size);
+  if (size <= TOLERANCE) return amountText(nutrient, 0);
+  const needed = Math.ceil(-Math.log10((2 * size) / nutrient.divisor));
+  return amountText({ ...nutrient, decimals: Math.max(nutrient.decimals, needed) }, size);
 }
 
 export function balanceText(nutrient: Nutrient, tally: Tally, goal: number): string {
