@@ -1,3 +1,6 @@
+// A zone with clock changes, so that day arithmetic is tested across them.
+process.env.TZ = "America/New_York";
+
 const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@shared/(.*)$": "<rootDir>/supabase/functions/_shared/$1",

@@ -10,8 +10,9 @@ const FUNCTIONS = ["delete-account", "refresh-catalog", "verify-purchase"].map(
 // Hermes' compiler has no Linux build for Arm.
 const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 
+// Expected texts are written with US number marks.
 const jest = (...args: string[]): Promise<void> =>
-  run("jest", ["--selectProjects", ...args], testAppSettings());
+  run("jest", ["--selectProjects", ...args], { ...testAppSettings(), LC_ALL: "C" });
 
 const STAGES: Record<string, () => Promise<void>> = {
   async lint() {
@@ -25,7 +26,7 @@ const STAGES: Record<string, () => Promise<void>> = {
   },
   rules: () => jest("rules"),
   // One file at a time: some of them restart the emulator or switch a trigger off.
-  database: () => jest("database", "--runInBand"),
+  database: () => jest("database", "--runInBand", "--silent"),
   phones: () => jest("ios", "android"),
   async browser() {
     await installChromium();

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
+import type { Sentence } from "@/domain/breakdown/sentences";
 import { type LogEntry, newEntry } from "@/domain/diary/entry";
 import { GRAM, type Quantity } from "@/domain/diary/quantity";
 import type { Food, Meal } from "@/domain/foods/food";
 import {
   defaultFluidShare,
+  findLoggable,
   type Loggable,
   loggableFood,
   type Pantry,
@@ -60,6 +62,15 @@ export function pantryOf(foods: Food[], meals: Meal[] = []): Pantry {
   const mealsById = new Map(meals.map((meal) => [meal.id, meal]));
   return { food: (id) => foodsById.get(id), meal: (id) => mealsById.get(id) };
 }
+
+export function dishOf(components: [Food, number][], fields: Partial<Meal> = {}): Loggable {
+  const meal = mealOf(components, fields);
+  const foods = components.map(([food]) => food);
+  return findLoggable(pantryOf(foods, [meal]), meal.id) as Loggable;
+}
+
+export const plainText = (sentence: Sentence): string =>
+  sentence.map((piece) => (typeof piece === "string" ? piece : piece.strong)).join("");
 
 let entriesMade = 0;
 

@@ -1,4 +1,5 @@
 import { spawnSync } from "node:child_process";
+import { retry } from "es-toolkit";
 import { z } from "zod";
 import type { Project } from "./settings";
 
@@ -36,9 +37,10 @@ export async function startEmulator(instanceFlags: string[] = []): Promise<Emula
     JSON.parse(supabaseCli(["status", "-o", "json", ...instanceFlags])),
   );
   // The data API finishes its set-up on the first request, which others must not race.
-  await fetch(`${status.API_URL}/rest/v1/foods?limit=1`, {
-    method: "HEAD",
-    headers: { apikey: status.PUBLISHABLE_KEY },
+  const firstRequest = { method: "HEAD", headers: { apikey: status.PUBLISHABLE_KEY } };
+  await retry(() => fetch(`${status.API_URL}/rest/v1/foods?limit=1`, firstRequest), {
+    retries: 5,
+    delay: 200,
   });
   return {
     url: status.API_URL,

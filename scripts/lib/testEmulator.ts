@@ -1,11 +1,12 @@
 import { generateKeyPairSync, type KeyObject } from "node:crypto";
-import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { basename, join } from "node:path";
 import { type Emulator, startEmulator, supabaseCli } from "./emulator";
 import { FUNCTION_SECRETS_FILE, writeEnvFile } from "./settings";
 
 const WORKDIR = ".tmp/emulator";
 const STATUS_FILE = join(WORKDIR, "status.json");
+const MIGRATIONS = "supabase/migrations";
 const DEFAULT_API_PORT = 54321;
 // Below the ports that the system hands to outgoing connections, so that none is taken by chance.
 const API_PORT = Number(process.env.TEST_PORT ?? 24321);
@@ -71,9 +72,23 @@ export async function restartTestEmulator(): Promise<void> {
   await startEmulator(instanceFlags());
 }
 
+/** Brings a database that was started at an earlier migration up to date. */
+export function migrateTestDatabase(): void {
+  cpSync(MIGRATIONS, join(WORKDIR, MIGRATIONS), { recursive: true });
+  supabaseCli(["migration", "up", ...instanceFlags()]);
+}
+
+function rewindProject(lastMigration: number): void {
+  writeFileSync(join(WORKDIR, "supabase/seed.sql"), "");
+  for (const name of readdirSync(MIGRATIONS)) {
+    if (parseInt(name) > lastMigration) rmSync(join(WORKDIR, MIGRATIONS, name));
+  }
+}
+
 /** A fresh instance apart from the one behind `npm start`, and from any project in settings. */
-export async function startTestEmulator(): Promise<void> {
+export async function startTestEmulator(lastMigration?: number): Promise<void> {
   copyProject();
+  if (lastMigration) rewindProject(lastMigration);
   // The Docker CLI resets only a running instance; the light one would first apply migrations to old data.
   if (takesPortFlag()) resetDatabase();
   const emulator = await startEmulator(instanceFlags());

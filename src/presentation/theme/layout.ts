@@ -13,7 +13,7 @@ export const layout = StyleSheet.create({
   stack: { gap: BLOCK_GAP },
   tightStack: { gap: 4 },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, maxWidth: "100%" },
   /** Two ends of a line, which become two lines when text is large. */
   spread: {
     flexDirection: "row",

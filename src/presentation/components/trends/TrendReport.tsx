@@ -7,7 +7,7 @@ import { buildTrend, type Period, PERIOD_DAYS } from "@/domain/trends/trends";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
-import { AppText, Caption } from "@/presentation/components/ui/AppText";
+import { AppText } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { useDays } from "@/presentation/hooks/diary/useDiary";

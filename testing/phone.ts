@@ -1,0 +1,122 @@
+import type { Account } from "@/data/account/account";
+import { Session } from "@/data/account/session";
+import type { Crossing } from "@/data/alerts/alertKeeper";
+import type { DeviceStore } from "@/data/store/deviceStore";
+import type { Held } from "@/data/store/tables";
+import { SESSION_KEY } from "@/data/supabase/connection";
+import type { CatalogHead } from "@/data/sync/accountServer";
+import type { Credentials } from "@/domain/account/credentials";
+import type { LogEntry } from "@/domain/diary/entry";
+import { testEmulator } from "../scripts/lib/testEmulator";
+import { REALTIME } from "./backend";
+import { SOME_DAY } from "./builders";
+import { storageOver } from "./memoryDisk";
+
+/** Decides what becomes of a request; `send` passes it on to the emulator. */
+export type Network = (
+  send: () => Promise<Response>,
+  url: string,
+  init?: RequestInit,
+) => Promise<Response>;
+
+export const ONLINE: Network = (send) => send();
+export const OFFLINE: Network = () => Promise.reject(new TypeError("Network request failed"));
+
+/** The app's real data layer, on a disk, a clock and a network that a test controls. */
+export class Phone {
+  network = ONLINE;
+  time = new Date(`${SOME_DAY}T12:00`).getTime();
+  isDiskFull = false;
+  /** The app is killed when it tries one storage write more than this. */
+  writesUntilKill = Infinity;
+  readonly crossings: Crossing[] = [];
+  catalogHead: CatalogHead | undefined;
+  session: Session;
+  private launches = 0;
+
+  constructor(readonly disk = new Map<string, string>()) {
+    this.session = this.newSession();
+  }
+
+  static async of(user: Credentials): Promise<Phone> {
+    const phone = new Phone();
+    await phone.signIn(user);
+    await phone.sync();
+    return phone;
+  }
+
+  get account(): Account {
+    if (!this.session.account) throw new Error("Nobody is signed in.");
+    return this.session.account;
+  }
+
+  get store(): DeviceStore {
+    return this.account.store;
+  }
+
+  async signIn({ email, password }: Credentials): Promise<void> {
+    const result = await this.session.signIn({ method: "password", email, password });
+    if (!result.ok) throw new Error(result.message);
+  }
+
+  /** Forgets everything but the disk. */
+  async relaunch(): Promise<void> {
+    this.writesUntilKill = Infinity;
+    this.session = this.newSession();
+    await this.session.resume();
+  }
+
+  sync(): Promise<void> {
+    return this.account.sync.run();
+  }
+
+  async log(entry: LogEntry): Promise<void> {
+    await this.store.save("log_entries", entry);
+    await this.account.alerts.review(entry.date);
+  }
+
+  async entries(day = SOME_DAY): Promise<readonly Held<"log_entries">[]> {
+    await this.store.shelves.load("log_entries", [day]);
+    return this.store.rows("log_entries", day);
+  }
+
+  expireToken(changes: object = {}): void {
+    const stored = JSON.parse(this.disk.get(SESSION_KEY) ?? "");
+    this.disk.set(SESSION_KEY, JSON.stringify({ ...stored, expires_at: 1, ...changes }));
+  }
+
+  private newSession(): Session {
+    const launch = ++this.launches;
+    const requireAlive = (): void => {
+      if (launch !== this.launches || this.writesUntilKill < 0)
+        throw new Error("The app was killed.");
+    };
+    const storage = storageOver(this.disk, () => {
+      if (launch === this.launches) this.writesUntilKill -= 1;
+      requireAlive();
+      if (this.isDiskFull) throw new Error("The disk is full.");
+    });
+    return new Session(
+      {
+        ...testEmulator(),
+        realtime: REALTIME,
+        sessionStorage: {
+          getItem: (key) => this.disk.get(key) ?? null,
+          setItem: (key, value) => storage.write([[key, value]]),
+          removeItem: (key) => storage.remove([key]),
+        },
+        fetch: async (input, init) => {
+          requireAlive();
+          return this.network(() => fetch(input, init), String(input), init);
+        },
+      },
+      {
+        storage,
+        now: () => new Date(this.time),
+        onChange: () => undefined,
+        onCrossed: (crossing) => this.crossings.push(crossing),
+        onCatalogHead: (head) => (this.catalogHead = head),
+      },
+    );
+  }
+}

@@ -1,0 +1,20 @@
+import { once } from "node:events";
+import { createServer, type IncomingMessage } from "node:http";
+import { text } from "node:stream/consumers";
+
+export type Answer = [status: number, body: unknown];
+
+/** Answers in JSON on loopback. Gives the function that stops it. */
+export async function serveStandIn(
+  port: number,
+  answer: (request: IncomingMessage, body: string) => Answer | Promise<Answer>,
+): Promise<() => Promise<void>> {
+  const server = createServer(async (request, response) => {
+    const [status, body] = await answer(request, await text(request));
+    response
+      .writeHead(status, { "content-type": "application/json", connection: "close" })
+      .end(JSON.stringify(body));
+  }).listen(port, "127.0.0.1");
+  await once(server, "listening");
+  return async () => void (await once(server.close(), "close"));
+}
