@@ -1,0 +1,59 @@
+import { datedGoals, DEFAULT_GOALS } from "@/domain/goals/goals";
+import { newUser, rowsOf, seed } from "@testing/backend";
+import { entryOf, foodWith, SOME_DAY } from "@testing/builders";
+import { Phone } from "@testing/phone";
+
+const potassium = (potassiumMg, date = SOME_DAY) =>
+  entryOf(foodWith({ potassiumMg }), 100, { date });
+let user, phone;
+
+beforeEach(async () => {
+  user = await newUser();
+  await seed(user, "goals", [datedGoals("2027-01-01", DEFAULT_GOALS)]);
+  phone = await Phone.of(user);
+});
+
+it("fires once past the goal, and again only after the total has been back under", async () => {
+  const [atGoal, extra] = [potassium(2000), potassium(1)];
+  await phone.log(atGoal);
+  expect(phone.crossings).toEqual([]);
+  await phone.log(extra);
+  await phone.relaunch();
+  await phone.log(potassium(1));
+  await phone.sync();
+  expect([phone.crossings.length, phone.account.alerts.banner.length]).toEqual([1, 1]);
+  expect(await rowsOf("alerts_sent", user.id)).toMatchObject([
+    { nutrient: "potassiumMg", deleted_at: null },
+  ]);
+
+  await phone.store.remove("log_entries", atGoal);
+  await phone.sync();
+  expect(phone.account.alerts.banner).toEqual([]);
+  expect((await rowsOf("alerts_sent", user.id))[0].deleted_at).not.toBeNull();
+  await phone.log(atGoal);
+  expect(phone.crossings).toHaveLength(2);
+});
+
+it("lists all the nutrients that one food crosses in one alert", async () => {
+  await phone.log(entryOf(foodWith({ sodiumMg: 2500, phosphorusMg: 900 }), 100));
+  expect(phone.crossings).toMatchObject([{ nutrients: ["sodiumMg", "phosphorusMg"] }]);
+});
+
+it("reaches the patient for today, though the caregiver saw it first, and not for past days", async () => {
+  const caregiver = await Phone.of(user);
+  await caregiver.log(potassium(2500));
+  await caregiver.log(potassium(2500, "2027-01-05"));
+  await caregiver.account.alerts.dismiss();
+  await caregiver.sync();
+  await phone.sync();
+  expect(caregiver.crossings).toHaveLength(2);
+  expect(phone.crossings).toMatchObject([{ day: SOME_DAY }]);
+});
+
+it("waits for a planned day to become today", async () => {
+  await phone.log(potassium(2500, "2027-01-07"));
+  expect(phone.crossings).toEqual([]);
+  phone.time += 86_400_000;
+  await phone.sync();
+  expect(phone.crossings).toMatchObject([{ day: "2027-01-07" }]);
+});

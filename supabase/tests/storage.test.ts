@@ -1,0 +1,85 @@
+import { range } from "es-toolkit";
+import { seed } from "@testing/backend";
+import { entryOf, foodWith, SOME_DAY } from "@testing/builders";
+import { Phone } from "@testing/phone";
+import { userWithEverything } from "./fullAccount";
+
+const anEntry = (fields) => entryOf(foodWith({}), 100, fields);
+let user, phone;
+
+beforeEach(async () => {
+  user = await userWithEverything();
+  phone = await Phone.of(user);
+});
+
+const spoil = (name, text) => phone.disk.set(`v1/user/${user.id}/${name}`, text);
+const setAside = () =>
+  [...phone.disk].filter(([key]) => key.includes("/unreadable/")).map(([, text]) => text);
+
+it("never shows an entry whose write failed", async () => {
+  phone.isDiskFull = true;
+  await expect(phone.log(anEntry())).rejects.toThrow("full");
+  expect(await phone.entries()).toHaveLength(1);
+});
+
+it("pulls again what a full disk could not store", async () => {
+  await seed(user, "log_entries", [anEntry()]);
+  phone.isDiskFull = true;
+  await phone.sync();
+  expect(phone.account.sync.outcome).toBe("storageFull");
+  phone.isDiskFull = false;
+  await phone.sync();
+  expect(await phone.entries()).toHaveLength(2);
+});
+
+it.each([
+  [`rows/log_entries/${SOME_DAY}`, '[{"id":', "copy"],
+  [`rows/log_entries/${SOME_DAY}`, '[{"id":7}]', "copy"],
+  ["rows/goals/all", "", "copy"],
+  ["ledger", "null", "copy"],
+  ["outbox/log_entries/lost", "\u0000", "change"],
+])(
+  "sets aside %s holding %j, tells the user, keeps the rest and refetches",
+  async (name, text, told) => {
+    for (const entry of range(3).map(() => anEntry())) await phone.log(entry);
+    spoil(name, text);
+    await phone.relaunch();
+    expect([setAside(), phone.store.ledger.unreadable, phone.store.outbox.all().length]).toEqual([
+      [text],
+      told,
+      3,
+    ]);
+
+    await phone.sync();
+    expect([
+      (await phone.entries()).length,
+      phone.store.rows("goals").length,
+      phone.store.hasArrived(SOME_DAY),
+    ]).toEqual([4, 1, true]);
+    expect(setAside()).toEqual([text]);
+  },
+);
+
+it("does not take a damaged day as empty, and mends one that a pull runs into", async () => {
+  const date = "2026-12-24";
+  await seed(user, "log_entries", [anEntry({ date })]);
+  await phone.sync();
+  spoil(`rows/log_entries/${date}`, "?");
+  await seed(user, "log_entries", [anEntry({ date })]);
+  await phone.sync();
+  expect(phone.store.hasArrived(date)).toBe(false);
+  await phone.sync();
+  expect(await phone.entries(date)).toHaveLength(2);
+});
+
+it.each(range(5))(
+  "gets the whole diary back after a kill %d writes into signing out",
+  async (writes) => {
+    phone.writesUntilKill = writes;
+    await phone.session.signOut().catch(() => undefined);
+    await phone.relaunch();
+    await phone.signIn(user);
+    await phone.sync();
+    expect([(await phone.entries()).length, phone.store.rows("goals").length]).toEqual([1, 1]);
+  },
+);
