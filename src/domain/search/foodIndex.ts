@@ -6,6 +6,7 @@ import { stem } from "./words";
 
 interface Indexed {
   id: string;
+  name: string;
   base: number;
   isCurrent: boolean;
   // Scratch space for the query under way, so that a query allocates nothing per food.
@@ -33,12 +34,12 @@ export interface SearchOptions {
 
 const PENALTY = {
   prefix: 1,
-  prefixOfWholeWord: 7,
+  prefixOfWholeWord: 9,
   typo: 3,
-  otherFirstLetter: 3,
-  otherReading: 0.5,
+  otherFirstLetter: 5,
+  otherReading: 1,
 };
-const FAMILIAR_BONUS = 100;
+const BONUS = { familiar: 100, wholeName: 30 };
 const SHORTEST_WITH_ONE_TYPO = 4;
 const SHORTEST_WITH_TWO_TYPOS = 5;
 const LONGEST_WITH_TYPOS = 20;
@@ -56,7 +57,15 @@ export class FoodIndex {
   put(item: Searchable): void {
     this.remove(item.id);
     const { base, gains } = rankingOf(item, this.termOf);
-    const indexed: Indexed = { id: item.id, base, isCurrent: true, pass: 0, score: 0, gain: 0 };
+    const indexed: Indexed = {
+      id: item.id,
+      name: item.name,
+      base,
+      isCurrent: true,
+      pass: 0,
+      score: 0,
+      gain: 0,
+    };
     this.items.set(item.id, indexed);
     gains.forEach((gain, term) => {
       let postings = this.exactTerms.get(term);
@@ -86,18 +95,16 @@ export class FoodIndex {
   search(query: string, { limit, accepts, familiar }: SearchOptions): string[] {
     const readings = readingsOf(query, (word) => this.exactTerms.has(stem(word)));
     const best: { id: string; score: number }[] = [];
+    const typed = query.trim().toLowerCase();
     let toBeat = -Infinity;
     let isAnyFound = false;
 
     const collect = (words: string[], handicap: number, suspectsTypos: boolean): void => {
-      for (const { id, score: earned, gain } of this.holdingAll(words, suspectsTypos)) {
+      for (const { id, name, score: earned, gain } of this.holdingAll(words, suspectsTypos)) {
         isAnyFound = true;
-        // A negative gain is a match on another, longer word: "egg" must not lift a starred eggplant.
-        const score =
-          earned +
-          gain -
-          handicap +
-          (gain > -PENALTY.prefix && familiar?.has(id) ? FAMILIAR_BONUS : 0);
+        let score = earned + gain - handicap;
+        if (familiar?.has(id)) score += BONUS.familiar;
+        if (name.length === typed.length && name.toLowerCase() === typed) score += BONUS.wholeName;
         if (score <= toBeat || (accepts && !accepts(id))) continue;
         const earlier = handicap > 0 ? best.find((hit) => hit.id === id) : undefined;
         if (earlier) earlier.score = Math.max(earlier.score, score);
@@ -142,10 +149,10 @@ export class FoodIndex {
       const postings = this.exactTerms.get(swapped);
       if (postings) near.set(swapped, [postings, 1]);
     }
-    const found =
-      near.size > 0 || word.length < SHORTEST_WITH_TWO_TYPOS
-        ? near
-        : this.terms.fuzzyGet(stem(word), 2);
+    // People rarely get the first letter wrong, so such a match alone does not end the search.
+    const isSettled =
+      word.length < SHORTEST_WITH_TWO_TYPOS || [...near.keys()].some((term) => term[0] === word[0]);
+    const found = isSettled ? near : this.terms.fuzzyGet(stem(word), 2);
     return Array.from(found, ([term, [postings, edits]]) => ({
       postings,
       penalty: edits * PENALTY.typo + (term[0] === word[0] ? 0 : PENALTY.otherFirstLetter),

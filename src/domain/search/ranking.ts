@@ -15,18 +15,19 @@ export type Searchable = Pick<Food, "id" | "name"> &
   Partial<Pick<Food, "aliases" | "foodGroup" | "per100">>;
 
 const COST = {
-  head: 3,
+  head: 4,
   filingHead: 0.5,
   detail: 1,
+  furtherDetail: 0.5,
   aside: 0.2,
   ordinary: 0.1,
   unusual: 3,
   rawMeat: 3,
 };
-const GAIN = { head: 3, headNoun: 1, detail: 1.5, alias: 0, wholeAlias: 2.5 };
+const GAIN = { head: 3, headNoun: 1, detail: 1.5, alias: -1.5, wholeAlias: 1.5, defaultAlias: 3 };
 const PRIOR = {
   asEaten: 2.5,
-  typical: 1,
+  typical: 0.6,
   rawProduce: 0.6,
   brand: -3,
   incomplete: -3,
@@ -39,9 +40,12 @@ const MOST_IN_PRODUCE = { proteinG: 9, kcal: 300 };
 
 const BRAND = /\b(?!NFS|USDA)[A-Z]{3,}/;
 const TYPICAL = /\bNFS\b|\bNS as to/;
+/** As in "tea, NS as to type": USDA takes this food when a person says no more than that. */
+const DEFAULT_ALIAS = /^(\w+)(?: \w+)?, (?:NFS|NS as to type)$/;
 const ASIDE = /\([^)]*\)/g;
 /** Clauses that say nothing was added or specified. */
-const EMPTY_CLAUSE = /^(ns as to|no added fat|without (added )?salt|all commercial|year round)/;
+const EMPTY_CLAUSE =
+  /^(ns as to|no added fat|without (added )?salt|all commercial|year round|dry heat)/;
 const ADDITION = / (?:with|on|in|from|made) .*/;
 
 function priorOf({ id, name, foodGroup = "plain", per100 }: Searchable): number {
@@ -69,18 +73,23 @@ export function rankingOf(item: Searchable, termOf: (word: string) => string): R
   }
 
   function count(text: string, usualCost: number, gain: number, noun?: string): void {
+    let nextCost = usualCost;
     for (const word of wordsOf(text)) {
       const term = termOf(word);
       if (gains.has(term)) continue;
-      const cost = costOf(term, usualCost);
+      const cost = costOf(term, nextCost);
+      // A detail of several words still narrows the food only once.
+      if (cost === COST.detail) nextCost = COST.furtherDetail;
       base -= cost;
       gains.set(term, cost + gain + (word === noun ? GAIN.headNoun : 0));
     }
   }
 
-  const name = item.name.toLowerCase().replace("dry heat", "");
+  const name = item.name.toLowerCase();
   const clauses = name.replace(ASIDE, "").split(/ ?, ?/);
-  const headIndex = clauses.length > 1 && FILING_HEAD.test(clauses[0] ?? "") ? 1 : 0;
+  const isFiled =
+    clauses.length > 1 && item.foodGroup !== "dish" && FILING_HEAD.test(clauses[0] ?? "");
+  const headIndex = isFiled ? 1 : 0;
   clauses.forEach((clause, index) => {
     if (clause === "nfs" || EMPTY_CLAUSE.test(clause)) count(clause, 0, GAIN.alias);
     else if (index < headIndex) count(clause, COST.filingHead, GAIN.head + GAIN.headNoun);
@@ -96,7 +105,12 @@ export function rankingOf(item: Searchable, termOf: (word: string) => string): R
   });
   for (const aside of name.match(ASIDE) ?? [])
     count(aside, aside.startsWith("(includes") ? 0 : COST.aside, GAIN.detail);
-  for (const alias of item.aliases ? item.aliases.split(";") : [])
-    count(alias, 0, alias.includes(" ") ? GAIN.alias : GAIN.wholeAlias);
+  for (const alias of item.aliases ? item.aliases.split(";") : []) {
+    const isName = !alias.includes(" ") && !alias.endsWith("ed");
+    count(alias, 0, isName ? GAIN.wholeAlias : GAIN.alias);
+    const said = DEFAULT_ALIAS.exec(alias)?.[1];
+    const term = said && termOf(said.toLowerCase());
+    if (term) gains.set(term, (gains.get(term) ?? 0) + GAIN.defaultAlias);
+  }
   return { base, gains };
 }

@@ -1,6 +1,6 @@
 import { deburr } from "es-toolkit";
 
-const WORD = /[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g;
+const WORD = /\d+%|[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g;
 const BEYOND_ASCII = /[^ -~]/;
 
 export function wordsOf(text: string): string[] {
