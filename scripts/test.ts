@@ -37,7 +37,6 @@ const STAGES: Record<string, () => Promise<void>> = {
   async catalog() {
     if (!hasUsdaData)
       console.warn("SKIPPED: the tests on the full USDA data, because ../shared/usda is not here.");
-    await startTestEmulator();
     await jest("catalog", "--runInBand");
   },
   bundles: () =>

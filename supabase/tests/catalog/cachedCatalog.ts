@@ -1,0 +1,20 @@
+import { Catalog } from "@/data/catalog/catalog";
+import { findLoggable } from "@/domain/foods/loggable";
+import { storageOver } from "@testing/memoryDisk";
+
+/** The catalog as a phone holds it after a launch and a sync. */
+export async function catalogOn(phone, beforeWrite) {
+  const catalog = new Catalog(storageOver(phone.disk, beforeWrite), () => undefined);
+  await phone.sync();
+  await catalog.update(phone.session.client, phone.catalogHead);
+  return catalog;
+}
+
+export const itemIn = ({ foods, meals }, id, ownMeal) =>
+  findLoggable(
+    { food: (foodId) => foods.get(foodId), meal: (mealId) => ownMeal ?? meals.get(mealId) },
+    id,
+  );
+
+export const namesFor = ({ index, foods }, query) =>
+  index.search(query, { limit: 50 }).map((id) => foods.get(id).name);
