@@ -4,7 +4,7 @@ import { buildBreakdown } from "@/domain/breakdown/breakdown";
 import { longDate } from "@/domain/diary/days";
 import { slotAt } from "@/domain/diary/mealSlots";
 import { countOf } from "@/domain/numbers/numberText";
-import { AlertBanner } from "@/presentation/components/alerts/AlertBanner";
+import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { AnswerCard } from "@/presentation/components/breakdown/AnswerCard";
 import { FactCards } from "@/presentation/components/breakdown/FactCards";
 import { FullTable } from "@/presentation/components/breakdown/FullTable";
@@ -51,10 +51,10 @@ export function BreakdownScreen({
     <>
       <BackBar
         title={scopeName(scope)}
-        eyebrow={`${longDate(date, today)} · ${countOf(foodCount, "food")}`}
+        eyebrow={`${longDate(date, today)} · ${countOf(foodCount, "food").replace(" ", "\u00a0")}`}
         trailing={<IconButton label="Add food" icon="plus" onPress={addFood} />}
       />
-      <AlertBanner onlyNew />
+      <NewAlertBanner />
     </>
   );
 

@@ -4,7 +4,7 @@ import { FlatList, View } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
 import { type MealSlot, SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
 import { findLoggable, type Loggable } from "@/domain/foods/loggable";
-import { AlertBanner } from "@/presentation/components/alerts/AlertBanner";
+import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { SlotChoices } from "@/presentation/components/diary/SlotChoices";
 import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
@@ -53,7 +53,7 @@ export function FavoritesScreen(): ReactNode {
         title="Favorites"
         eyebrow={`Logs to ${dayTitle(date, today)} · ${SLOT_NAMES[placement.mealSlot]}`}
       />
-      <AlertBanner />
+      <NewAlertBanner />
     </>
   );
 

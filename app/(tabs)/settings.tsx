@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { MineralUnit } from "@/domain/nutrients/nutrientTable";
-import { AlertBanner } from "@/presentation/components/alerts/AlertBanner";
+import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { DeleteAccountButton } from "@/presentation/components/settings/DeleteAccountButton";
 import { GoalsCard } from "@/presentation/components/settings/GoalsCard";
 import { NotificationsCard } from "@/presentation/components/settings/NotificationsCard";
@@ -29,7 +29,7 @@ export function SettingsTab(): ReactNode {
       header={
         <>
           <TitleBar title="Settings" />
-          <AlertBanner onlyNew />
+          <NewAlertBanner />
         </>
       }
     >

@@ -15,17 +15,11 @@ import { SlotCard } from "@/presentation/components/today/SlotCard";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
+import { useAlertsInView } from "@/presentation/hooks/alerts/useAlerts";
 import { useSyncOnFocus } from "@/presentation/hooks/app/useSyncOnFocus";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useCalendar } from "@/presentation/state/calendar";
 import { syncNow } from "@/presentation/state/session";
-
-const HEADER = (
-  <>
-    <DayBar />
-    <AlertBanner />
-  </>
-);
 
 export function TodayScreen(): ReactNode {
   const { today, shownDay: date } = useCalendar();
@@ -34,6 +28,7 @@ export function TodayScreen(): ReactNode {
   const meals = useDeferredValue(
     useMemo(() => ({ date, dayEntries: entries, dayTotals: totals }), [date, entries, totals]),
   );
+  const { alerts, scrollRef } = useAlertsInView();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useSyncOnFocus();
 
@@ -44,9 +39,11 @@ export function TodayScreen(): ReactNode {
 
   return (
     <Screen
-      header={HEADER}
+      header={<DayBar />}
+      scrollRef={scrollRef}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
     >
+      <AlertBanner alerts={alerts} />
       <UnreadableNotice />
       {!hasArrived && <NotArrivedNotice />}
       {isLoaded && <GoalBars date={date} totals={totals} goals={goals} hasArrived={hasArrived} />}

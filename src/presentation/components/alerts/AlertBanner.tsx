@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type AlertSent, alertTitle } from "@/domain/alerts/alerts";
 import { longDate } from "@/domain/diary/days";
@@ -9,12 +9,13 @@ import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Pinned } from "@/presentation/components/ui/Pinned";
+import { useNewAlerts } from "@/presentation/hooks/alerts/useAlerts";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useToday } from "@/presentation/state/calendar";
 import { isSaved } from "@/presentation/state/message";
 import { useNutrients } from "@/presentation/state/preferences";
-import { currentAccount, useAccount } from "@/presentation/state/session";
+import { currentAccount } from "@/presentation/state/session";
 import { layout } from "@/presentation/theme/layout";
 
 const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: "60%" } });
@@ -52,28 +53,34 @@ function AlertLine({
   );
 }
 
-/** With `onlyNew`, alerts that were up before this screen opened are left to Today. */
-export function AlertBanner({ onlyNew }: { onlyNew?: boolean }): ReactNode {
-  const banner = useAccount(({ alerts }) => alerts.banner);
-  const [earlier] = useState(onlyNew ? banner : []);
-  const alerts = banner.filter((alert) => !earlier.includes(alert));
+export function AlertBanner({ alerts }: { alerts: AlertSent[] }): ReactNode {
   if (alerts.length === 0) return null;
   return (
-    <Pinned>
-      <Notice
-        isError
-        isHeadline
-        testID="goal-alert"
-        text={alertTitle(uniq(alerts.map(({ nutrient }) => NUTRIENTS[nutrient].noun)))}
-        dismiss={{
-          label: "Dismiss alert",
-          onPress: () => void isSaved(currentAccount().alerts.dismiss()),
-        }}
-      >
-        {alerts.map((alert) => (
-          <AlertLine key={alert.id} alert={alert} isNamed={alerts.length > 1} />
-        ))}
-      </Notice>
-    </Pinned>
+    <Notice
+      isError
+      isHeadline
+      testID="goal-alert"
+      text={alertTitle(uniq(alerts.map(({ nutrient }) => NUTRIENTS[nutrient].noun)))}
+      dismiss={{
+        label: "Dismiss alert",
+        onPress: () => void isSaved(currentAccount().alerts.dismiss()),
+      }}
+    >
+      {alerts.map((alert) => (
+        <AlertLine key={alert.id} alert={alert} isNamed={alerts.length > 1} />
+      ))}
+    </Notice>
+  );
+}
+
+/** For screens other than Today: pins the alerts raised while this screen is in front. */
+export function NewAlertBanner(): ReactNode {
+  const alerts = useNewAlerts();
+  return (
+    alerts.length > 0 && (
+      <Pinned>
+        <AlertBanner alerts={alerts} />
+      </Pinned>
+    )
   );
 }

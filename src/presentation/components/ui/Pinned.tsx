@@ -5,7 +5,7 @@ import { GUTTER } from "@/presentation/theme/layout";
 
 const styles = StyleSheet.create({
   // With large text it scrolls rather than crowding out the screen.
-  strip: { flexGrow: 0, flexShrink: 0, maxHeight: "28%" },
+  strip: { flexGrow: 0, flexShrink: 0, maxHeight: "40%" },
   content: { paddingHorizontal: GUTTER, paddingVertical: 4 },
 });
 
