@@ -41,6 +41,12 @@ export function balanceText(nutrient: Nutrient, tally: Tally, goal: number): str
   return `${isComplete(tally) ? "" : "at most "}${gap} left`;
 }
 
+/** An incomplete sum can prove that a day is over its goal, but never that it is within it. */
+export function statusText(tally: Tally, goal: number): string {
+  const status = goalStatus(tally.known, goal);
+  return status === "within" && !isComplete(tally) ? "some values not known" : `${status} goal`;
+}
+
 export function shareText(part: number, whole: number): string {
   const percent = whole > 0 ? (part / whole) * 100 : 0;
   return percent > 0 && percent < 0.5 ? "<1%" : `${formatFixed(percent, 0)}%`;

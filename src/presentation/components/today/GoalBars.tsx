@@ -9,6 +9,7 @@ import {
   goalPercentText,
   goalText,
   progressText,
+  statusText,
 } from "@/domain/nutrients/nutrientText";
 import type { Tally, Totals } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
@@ -32,7 +33,7 @@ const GoalBar = memo(function GoalBar({
   const status = goalStatus(tally.known, goal);
   const percent = goalPercentText(tally.known, goal);
   const balance = balanceText(nutrient, tally, goal);
-  const spoken = `${progressText(nutrient, tally, goal)}, ${percent}, ${STATUS_LOOK[status].words.toLowerCase()}, ${balance}`;
+  const spoken = `${progressText(nutrient, tally, goal)}, ${percent}, ${statusText(tally, goal)}, ${balance}`;
   return (
     <Tap
       aria-label={`${nutrient.label}: ${spoken}`}

@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { daysEnding, dayTitle } from "@/domain/diary/days";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
-import { progressText } from "@/domain/nutrients/nutrientText";
+import { progressText, statusText } from "@/domain/nutrients/nutrientText";
 import { buildTrend, type Period, PERIOD_DAYS } from "@/domain/trends/trends";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
@@ -77,7 +77,7 @@ export function TrendReport({
                   <AppText type="label">{dayTitle(day, today)}</AppText>
                   <StatusLine
                     status={logged.status}
-                    text={`${progressText(nutrient, logged.total, goal)}, ${logged.status}`}
+                    text={`${progressText(nutrient, logged.total, goal)}, ${statusText(logged.total, goal)}`}
                   />
                 </View>
               ),
