@@ -18,6 +18,8 @@ const project = (displayName, patterns, options) => ({
 const phone = (platform) =>
   project(platform, ["e2e/phone/*.test.tsx"], {
     preset: `jest-expo/${platform}`,
+    // The sheet's source, as Metro picks it: in the CommonJS build its worklets capture whole modules.
+    moduleNameMapper: { ...moduleNameMapper, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
     setupFilesAfterEnv: ["<rootDir>/e2e/phone/setup.ts"],
     transformIgnorePatterns: [
       "node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation))",

@@ -32,8 +32,6 @@ export async function seedEntries(user, rows) {
 
 /** The app as a user drives it: by roles, names and visible text. */
 export class App {
-  taps = 0;
-
   constructor(readonly page: Page) {}
 
   role(role, name) {
@@ -54,9 +52,27 @@ export class App {
       .filter({ visible: true });
   }
 
-  async tap(name, role = "button") {
-    this.taps += 1;
-    await this.role(role, name).click();
+  tap(name, role = "button") {
+    return this.role(role, name).click();
+  }
+
+  setOffline(isOffline) {
+    return this.page.context().setOffline(isOffline);
+  }
+
+  /** As the browser's font size setting does. */
+  async scaleText(scale) {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send("Page.setFontSizes", { fontSizes: { standard: 16 * scale } });
+  }
+
+  async expectTaps(count, errand) {
+    await this.page.evaluate(() => {
+      window.taps = 0;
+      window.onpointerdown = () => void (window.taps += 1);
+    });
+    await errand();
+    expect(await this.page.evaluate(() => window.taps)).toBe(count);
   }
 
   tab(name) {
@@ -80,7 +96,6 @@ export class App {
 
   async pick(name, query = name) {
     await this.fill({ "Search foods": query });
-    this.taps += 1;
     await this.id("result-name").getByText(name, { exact: true }).first().click();
   }
 
@@ -107,6 +122,14 @@ export class App {
     return expect(this.role("progressbar", nutrient)).toHaveAttribute(
       "aria-valuetext",
       new RegExp(`^${literal}`),
+    );
+  }
+
+  expectBarColor(nutrient, hex) {
+    const channels = hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
+    return expect(this.role("progressbar", nutrient).getByTestId("bar-fill")).toHaveCSS(
+      "background-color",
+      `rgb(${channels.join(", ")})`,
     );
   }
 

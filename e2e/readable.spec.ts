@@ -43,10 +43,7 @@ for (const { name: look, colorScheme, width, textScale } of LOOKS) {
     test.use({ colorScheme, viewport: { width, height: 844 } });
     test.slow();
 
-    test.beforeEach(async ({ page }) => {
-      const devtools = await page.context().newCDPSession(page);
-      await devtools.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
-    });
+    test.beforeEach(({ app }) => app.scaleText(textScale));
 
     async function check({ page }, screen) {
       const { violations } = await new AxeBuilder({ page }).analyze();

@@ -1,0 +1,129 @@
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import { AccessibilityInfo, AppState, Linking, Platform } from "react-native";
+import { dayOf } from "@/domain/diary/days";
+import { datedGoals, DEFAULT_GOALS } from "@/domain/goals/goals";
+import { session } from "@/presentation/state/session";
+import { newUser, rowsOf, seed } from "@testing/backend";
+import { entryOf, foodWith } from "@testing/builders";
+import { RootLayout } from "../../app/_layout";
+
+const tap = async (name, role = "button") =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const resume = () =>
+  act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")),
+  );
+
+function answerPermissionWith(granted) {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  Notifications.requestPermissionsAsync
+    .mockReset()
+    .mockImplementation(() =>
+      Notifications.getPermissionsAsync.mockResolvedValue({ granted, canAskAgain: false })(),
+    );
+}
+
+async function signIn(goals) {
+  const user = await newUser();
+  if (goals) await seed(user, "goals", [datedGoals("2020-01-01", { ...DEFAULT_GOALS, ...goals })]);
+  render(<RootLayout />);
+  await type("Email", user.email);
+  await type("Password", user.password);
+  await tap("Sign in");
+  return user;
+}
+
+beforeEach(() => {
+  AppState.addEventListener.mockClear();
+  Notifications.scheduleNotificationAsync.mockClear();
+  answerPermissionWith(true);
+});
+
+afterEach(() => act(() => session().signOut()));
+
+it("takes a new user from goals to a notification, asking permission at the first alert", async () => {
+  const user = await signIn();
+  await tap("Save");
+  await tap("Add to Dinner");
+  await type("Search foods", "mustard greens");
+  fireEvent.press(await screen.findByText(/^Mustard greens/));
+  await tap("g", "radio");
+  await type("Quantity", "525");
+  await tap("Log");
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  await tap("Log to Dinner");
+
+  await screen.findByRole("button", { name: /^Potassium: 2,100 of 2,000 mg, 105%, over goal/ });
+  expect(await screen.findByTestId("goal-alert")).toHaveTextContent(/Potassium is over your goal/);
+  await waitFor(() =>
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toEqual([
+      [
+        {
+          content: { title: "Potassium is over your goal", body: "Potassium: 2,100 of 2,000 mg" },
+          trigger: Platform.OS === "android" ? { channelId: "goal-alerts" } : null,
+        },
+      ],
+    ]),
+  );
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining("Potassium is over"),
+  );
+
+  const [asked] = Notifications.requestPermissionsAsync.mock.invocationCallOrder;
+  const channelsBefore = Notifications.setNotificationChannelAsync.mock.invocationCallOrder.filter(
+    (made) => made < asked,
+  );
+  expect(channelsBefore).toHaveLength(Platform.OS === "android" ? 1 : 0);
+
+  await tap("See why");
+  expect(await screen.findByTestId("breakdown-summary")).toHaveTextContent(
+    /used 105% of your potassium goal/,
+  );
+  await waitFor(async () => expect(await rowsOf("log_entries", user.id)).toHaveLength(1));
+});
+
+it("shows a notification while the app is in front", async () => {
+  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});
+
+it("keeps the banner when permission is denied, and Settings says how to allow it", async () => {
+  answerPermissionWith(false);
+  await signIn({ waterMl: 200 });
+  await tap("+ Fluid");
+  await screen.findByTestId("goal-alert");
+  await tap("Settings", "tab");
+  await tap("Open phone settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  await resume();
+  expect(screen.queryByText(/blocks notifications/)).toBeNull();
+});
+
+it("fetches another phone's entry on resume, and alerts for it", async () => {
+  const user = await signIn({});
+  await screen.findByText(/^Last synced/);
+  await seed(user, "log_entries", [
+    entryOf(foodWith({ sodiumMg: 2500 }), 100, { date: dayOf(new Date()) }),
+  ]);
+  await resume();
+  expect(await screen.findByTestId("goal-alert")).toHaveTextContent(/Sodium is over/);
+});
+
+it("sends no notification once they are switched off", async () => {
+  await signIn({ waterMl: 200 });
+  await tap("Settings", "tab");
+  await tap("Notifications", "switch");
+  await tap("Today", "tab");
+  await tap("+ Fluid");
+  await screen.findByTestId("goal-alert");
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
