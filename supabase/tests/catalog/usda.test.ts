@@ -3,7 +3,8 @@ import { foodSchema, mealSchema } from "@/domain/foods/food";
 import { catalogItems, catalogRows, newUser } from "@testing/backend";
 import { entryOf } from "@testing/builders";
 import { OFFLINE, ONLINE, Phone } from "@testing/phone";
-import { missedQueries, SEARCH_CASES } from "@testing/searchCases";
+import { missedQueries } from "@testing/relevance";
+import { SEARCH_CASES } from "@testing/searchCases";
 import {
   hasUsdaData,
   readSharedJson,
