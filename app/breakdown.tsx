@@ -10,10 +10,11 @@ import { FactCards } from "@/presentation/components/breakdown/FactCards";
 import { FullTable } from "@/presentation/components/breakdown/FullTable";
 import { scopeName, ScopeTabs } from "@/presentation/components/breakdown/ScopeTabs";
 import { SixNutrientsCard } from "@/presentation/components/breakdown/SixNutrientsCard";
-import { SourcesCard } from "@/presentation/components/breakdown/SourcesCard";
+import { SourceList } from "@/presentation/components/breakdown/SourceList";
 import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Button, IconButton } from "@/presentation/components/ui/Button";
+import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
@@ -77,7 +78,9 @@ export function BreakdownScreen({
       )}
       {foodCount > 0 && isPainted && (
         <>
-          <SourcesCard {...explained} />
+          <Card title={`Where the ${explained.nutrient.noun} came from`}>
+            <SourceList {...explained} sources={breakdown.sources} />
+          </Card>
           <FactCards breakdown={breakdown} />
           <FullTable breakdown={breakdown} />
           <Caption>

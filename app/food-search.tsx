@@ -3,17 +3,16 @@ import { FlatList, View } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { type Filter, FILTERS } from "@/domain/search/filters";
-import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
+import { ResultCard } from "@/presentation/components/search/ResultCard";
 import { SearchField } from "@/presentation/components/search/SearchField";
 import { Caption, Heading } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
-import { Screen, SCROLLING_BODY } from "@/presentation/components/ui/Screen";
+import { Screen, SCROLLING_LIST } from "@/presentation/components/ui/Screen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
 import { useSyncOnFocus } from "@/presentation/hooks/app/useSyncOnFocus";
-import { useLogAndReturn } from "@/presentation/hooks/diary/useLogAndReturn";
 import { MOST_RESULTS, useFoodSearch } from "@/presentation/hooks/search/useFoodSearch";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 import { useToday } from "@/presentation/state/calendar";
@@ -36,7 +35,6 @@ export function FoodSearchScreen({
   const [typed, setTyped] = useState("");
   const [filter, setFilter] = useState<Filter>("All");
   const { query, results, recents } = useFoodSearch(typed, filter);
-  const log = useLogAndReturn();
   const showsRecents = recents.length > 0;
   useSyncOnFocus();
 
@@ -51,17 +49,11 @@ export function FoodSearchScreen({
       }
     >
       <FlatList
-        {...SCROLLING_BODY}
-        initialNumToRender={5}
-        maxToRenderPerBatch={4}
+        {...SCROLLING_LIST}
         data={showsRecents ? recents : results.map((item) => ({ item, quantity: item.serving }))}
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: helping }) => (
-          <HelpingCard
-            {...helping}
-            onOpen={() => navigation.navigate("FoodDetail", { ...placement, id: helping.item.id })}
-            onLog={showsRecents ? () => log(helping, placement) : undefined}
-          />
+          <ResultCard {...helping} placement={placement} isRecent={showsRecents} />
         )}
         ListHeaderComponent={
           <View style={layout.stack}>

@@ -10,7 +10,7 @@ import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
 import { Button } from "@/presentation/components/ui/Button";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
-import { Screen, SCROLLING_BODY } from "@/presentation/components/ui/Screen";
+import { Screen, SCROLLING_LIST } from "@/presentation/components/ui/Screen";
 import { TitleBar } from "@/presentation/components/ui/TitleBar";
 import { useSyncOnFocus } from "@/presentation/hooks/app/useSyncOnFocus";
 import { usePantry, useStarredIds } from "@/presentation/hooks/foods/usePantry";
@@ -60,8 +60,7 @@ export function FavoritesScreen(): ReactNode {
   return (
     <Screen isList header={header}>
       <FlatList
-        {...SCROLLING_BODY}
-        initialNumToRender={5}
+        {...SCROLLING_LIST}
         data={items}
         renderItem={({ item }) => (
           <HelpingCard

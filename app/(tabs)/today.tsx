@@ -27,6 +27,7 @@ export function TodayScreen(): ReactNode {
   // The bars are painted first; the meal sections, which grow with the day, follow.
   const meals = useDeferredValue(
     useMemo(() => ({ date, dayEntries: entries, dayTotals: totals }), [date, entries, totals]),
+    null,
   );
   const { alerts, scrollRef } = useAlertsInView();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -58,9 +59,7 @@ export function TodayScreen(): ReactNode {
           hint="Tap Add to find a food, or + Fluid for 250 mL of water."
         />
       )}
-      {MEAL_SLOTS.map((slot) => (
-        <SlotCard key={slot} slot={slot} {...meals} />
-      ))}
+      {meals && MEAL_SLOTS.map((slot) => <SlotCard key={slot} slot={slot} {...meals} />)}
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
-import { addDays, format, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 /** A local calendar date, YYYY-MM-DD. Such strings sort in date order. */

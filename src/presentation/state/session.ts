@@ -21,6 +21,23 @@ export const useSession = create<SessionState>(() => ({
   latestAccount: null,
 }));
 
+export function publishSession(): void {
+  const { account, endedBy } = session();
+  useSession.setState({
+    isSignedIn: account !== null,
+    endedBy,
+    ...(account && { latestAccount: account }),
+  });
+}
+
+let frame = 0;
+
+/** One redraw for a burst of changes, and none for the screens that a save closes. */
+function publishNextFrame(): void {
+  cancelAnimationFrame(frame);
+  frame = requestAnimationFrame(publishSession);
+}
+
 let instance: Session | undefined;
 
 export function session(): Session {
@@ -33,14 +50,7 @@ export function session(): Session {
     {
       storage: deviceStorage,
       now: () => new Date(),
-      onChange() {
-        const { account, endedBy } = session();
-        useSession.setState({
-          isSignedIn: account !== null,
-          endedBy,
-          ...(account && { latestAccount: account }),
-        });
-      },
+      onChange: publishNextFrame,
       onCrossed: (crossing) => void announceCrossing(crossing),
       onCatalogHead: (head) => void catalog.update(session().client, head),
     },

@@ -22,5 +22,6 @@ export const layout = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 8,
   },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   centered: { textAlign: "center" },
 });

@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type AlertSent, alertTitle } from "@/domain/alerts/alerts";
 import { longDate } from "@/domain/diary/days";
@@ -53,7 +53,11 @@ function AlertLine({
   );
 }
 
-export function AlertBanner({ alerts }: { alerts: AlertSent[] }): ReactNode {
+export const AlertBanner = memo(function AlertBanner({
+  alerts,
+}: {
+  alerts: AlertSent[];
+}): ReactNode {
   if (alerts.length === 0) return null;
   return (
     <Notice
@@ -71,7 +75,7 @@ export function AlertBanner({ alerts }: { alerts: AlertSent[] }): ReactNode {
       ))}
     </Notice>
   );
-}
+});
 
 /** For screens other than Today: pins the alerts raised while this screen is in front. */
 export function NewAlertBanner(): ReactNode {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { type Breakdown, ingredientsOf, type Source } from "@/domain/breakdown/breakdown";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
@@ -8,6 +8,9 @@ import { Icon } from "@/presentation/components/ui/Icon";
 import { Tap } from "@/presentation/components/ui/Tap";
 import { layout } from "@/presentation/theme/layout";
 import { sourcePortionText } from "./SourceLine";
+
+/** Painted before the rest. */
+const LINES_IN_VIEW = 4;
 
 function Line({ source }: { source: Source }): ReactNode {
   const surfaces = useSurfaces();
@@ -33,6 +36,7 @@ export const FullTable = memo(function FullTable({
 }): ReactNode {
   const surfaces = useSurfaces();
   const [isOpen, setIsOpen] = useState(false);
+  const isSettled = useDeferredValue(isOpen);
   return (
     <Card testID="full-table">
       <Tap aria-expanded={isOpen} style={layout.row} onPress={() => setIsOpen(!isOpen)}>
@@ -43,7 +47,7 @@ export const FullTable = memo(function FullTable({
       </Tap>
       {isOpen && (
         <>
-          {breakdown.sources.map((source) => (
+          {breakdown.sources.slice(0, isSettled ? undefined : LINES_IN_VIEW).map((source) => (
             <Line key={source.id} source={source} />
           ))}
           <View style={surfaces.ruled}>

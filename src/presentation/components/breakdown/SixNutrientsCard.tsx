@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { dayStack } from "@/domain/breakdown/dayStack";
 import { MEAL_SLOTS, SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
@@ -73,7 +72,7 @@ const NutrientRow = memo(function NutrientRow({
         <AppText type="label">{nutrient.label}</AppText>
         <Amount nutrient={nutrient} tally={total} type="heading" />
       </View>
-      <StackedBar {...dayStack(breakdown, key)} />
+      <StackedBar breakdown={breakdown} nutrient={nutrient} />
       <View style={layout.spread}>
         <Caption>{shares}</Caption>
         <StatusLine status={goalStatus(day.known, goal)} text={balance} />

@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { Source } from "@/domain/breakdown/breakdown";
 import { entryPortionText } from "@/domain/diary/entry";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
@@ -13,13 +13,14 @@ import { Tap } from "@/presentation/components/ui/Tap";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
 
-interface Props extends Explained {
+export interface SourceLineProps extends Explained {
   source: Source;
   isOpen: boolean;
   onOpen(id: string | null): void;
 }
 
 const styles = StyleSheet.create({
+  line: { ...layout.spread, rowGap: 4 },
   name: { flexGrow: 1, flexBasis: "68%" },
   portion: { flexGrow: 1, flexBasis: "45%" },
 });
@@ -27,13 +28,13 @@ const styles = StyleSheet.create({
 export const sourcePortionText = ({ partIndex, entry, quantity }: Source): string =>
   partIndex === null ? entryPortionText(entry) : quantityText(quantity);
 
-export const SourceLine = memo(function SourceLine({
+export function SourceLine({
   breakdown: { scope, totals },
   nutrient,
   source,
   isOpen,
   onOpen,
-}: Props): ReactNode {
+}: SourceLineProps): ReactNode {
   const [own, whole] = [source.totals[nutrient.key], totals[nutrient.key]];
   const { mealSlot } = source.entry;
   const isListed = own.coverage !== "none";
@@ -42,21 +43,17 @@ export const SourceLine = memo(function SourceLine({
   return (
     <Tap
       aria-expanded={isOpen}
-      style={layout.tightStack}
+      style={styles.line}
       onPress={() => onOpen(isOpen ? null : source.id)}
     >
-      <View style={layout.spread}>
-        <AppText type="label" style={styles.name}>
-          {source.name}
-        </AppText>
-        <Amount nutrient={nutrient} tally={own} type="heading" />
-      </View>
+      <AppText type="label" style={styles.name}>
+        {source.name}
+      </AppText>
+      <Amount nutrient={nutrient} tally={own} type="heading" />
       {isListed && <Bar share={own.known / whole.known} color={mealSlot} />}
-      <View style={layout.spread}>
-        <Caption style={styles.portion}>{meal + sourcePortionText(source)}</Caption>
-        {isListed && <Caption>{shareOfText(own, whole, scope.kind)}</Caption>}
-        <Icon name={isOpen ? "chevron-up" : "chevron-down"} />
-      </View>
+      <Caption style={styles.portion}>{meal + sourcePortionText(source)}</Caption>
+      {isListed && <Caption>{shareOfText(own, whole, scope.kind)}</Caption>}
+      <Icon name={isOpen ? "chevron-up" : "chevron-down"} />
     </Tap>
   );
-});
+}

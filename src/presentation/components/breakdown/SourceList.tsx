@@ -1,72 +1,81 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { ingredientsOf, rankSources, type Source } from "@/domain/breakdown/breakdown";
-import { workingText } from "@/domain/breakdown/sentences";
-import { countOf } from "@/domain/numbers/numberText";
-import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
-import { AppText, Caption } from "@/presentation/components/ui/AppText";
+import type { Nutrient } from "@/domain/nutrients/nutrientTable";
+import { Caption } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
+import { layout } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import type { Explained } from "./explained";
-import { OtherAmount } from "./OtherAmount";
-import { SourceLine } from "./SourceLine";
+import { SourceDetail } from "./SourceDetail";
+import { SourceLine, type SourceLineProps } from "./SourceLine";
 
-interface Props extends Explained {
-  sources: Source[];
-  most?: number;
-}
+const ROWS_IN_VIEW = 8;
 
 const useStyles = themedStyles((colors) => ({
   row: { gap: 8 },
+  outdated: { opacity: 0 },
   ingredients: { gap: 10, paddingLeft: 10, borderLeftWidth: 2, borderLeftColor: colors.outline },
 }));
 
-/** Ranked foods, or a dish's ranked ingredients. One line is open at a time. */
-export function SourceList({ sources, most, ...explained }: Props): ReactNode {
-  const [styles, surfaces] = [useStyles(), useSurfaces()];
-  const {
-    breakdown: { scope },
-    nutrient,
-  } = explained;
-  const [openId, setOpenId] = useState(scope.kind === "dish" ? scope.entryId : null);
-  const { ranked, unlisted } = rankSources(sources, nutrient.key);
-
-  const rowOf = (source: Source): ReactNode => (
-    <View key={source.id} testID="source-row" style={styles.row}>
-      <SourceLine {...explained} source={source} isOpen={source.id === openId} onOpen={setOpenId} />
-      {source.id === openId && (
-        <>
-          {!source.part && (
-            <View style={styles.ingredients}>
-              <Caption>Ingredients, most {nutrient.noun} first</Caption>
-              <SourceList {...explained} sources={ingredientsOf(source)} />
-            </View>
-          )}
-          <View style={surfaces.inset}>
-            {!source.part && <AppText type="heading">The whole dish</AppText>}
-            <NutrientGrid totals={source.totals} />
-            <Caption>
-              {source.part
-                ? workingText(source.part, nutrient)
-                : `The sum of ${countOf(source.entry.parts.length, "ingredient")}`}
-            </Caption>
-            {/* Starts afresh once an amount is applied, so that a second tap cannot halve it again. */}
-            <OtherAmount key={source.quantity.amount} {...explained} source={source} />
-          </View>
-        </>
+const SourceRow = memo(function SourceRow(props: SourceLineProps): ReactNode {
+  const styles = useStyles();
+  const { breakdown, nutrient, source, isOpen } = props;
+  return (
+    <View testID="source-row" style={styles.row}>
+      <SourceLine {...props} />
+      {isOpen && !source.part && (
+        <View style={styles.ingredients}>
+          <Caption>Ingredients, most {nutrient.noun} first</Caption>
+          <SourceList breakdown={breakdown} nutrient={nutrient} sources={ingredientsOf(source)} />
+        </View>
       )}
+      {isOpen && <SourceDetail breakdown={breakdown} nutrient={nutrient} source={source} />}
     </View>
   );
+});
+
+/** Ranked foods, or a dish's ranked ingredients. One line is open at a time. */
+export function SourceList({
+  breakdown,
+  nutrient,
+  sources,
+}: Explained & { sources: Source[] }): ReactNode {
+  const [styles, surfaces] = [useStyles(), useSurfaces()];
+  const { scope } = breakdown;
+  const [openId, setOpenId] = useState(scope.kind === "dish" ? scope.entryId : null);
+  const { ranked, unlisted } = rankSources(sources, nutrient.key);
+  // After a change of nutrient, the rows that fit on screen are painted before the rest.
+  const trailing = useDeferredValue(nutrient);
+  const lowerRows = rankSources(sources, trailing.key).ranked.slice(ROWS_IN_VIEW);
+
+  // Keyed by place, a new ranking only rewrites text.
+  const rowsOf = (some: Source[], shown: Nutrient): ReactNode =>
+    some.map((source, place) => (
+      <SourceRow
+        key={place}
+        breakdown={breakdown}
+        nutrient={shown}
+        source={source}
+        isOpen={source.id === openId}
+        onOpen={setOpenId}
+      />
+    ));
 
   return (
     <>
-      {ranked.slice(0, most).map(rowOf)}
+      {rowsOf(ranked.slice(0, ROWS_IN_VIEW), nutrient)}
+      {lowerRows.length > 0 && (
+        <View style={[layout.stack, trailing !== nutrient && styles.outdated]}>
+          {rowsOf(lowerRows, trailing)}
+        </View>
+      )}
       {unlisted.length > 0 && (
         <Caption style={surfaces.ruled}>
           Not ranked, because the {nutrient.noun} could be any amount:
         </Caption>
       )}
-      {unlisted.map(rowOf)}
+      {rowsOf(unlisted, nutrient)}
     </>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import Svg, { Line, Rect } from "react-native-svg";
-import type { DayStack } from "@/domain/breakdown/dayStack";
+import { dayStack } from "@/domain/breakdown/dayStack";
 import { useColors } from "@/presentation/theme/theme";
+import type { Explained } from "./explained";
 
 const HEIGHT = 22;
 const THICKNESS = { inScope: 14, other: 6 };
@@ -14,7 +15,8 @@ const band = (height: number): { y: number; height: number } => ({
 });
 
 /** The day by meal. What is being explained is drawn thick, so that colour is not the only sign of it. */
-export function StackedBar({ segments, goalAt }: DayStack): ReactNode {
+export const StackedBar = memo(function StackedBar({ breakdown, nutrient }: Explained): ReactNode {
+  const { segments, goalAt } = dayStack(breakdown, nutrient.key);
   const colors = useColors();
   const upright = (position: number): { x1: string; x2: string; y1: number; y2: number } => ({
     x1: along(position),
@@ -42,4 +44,4 @@ export function StackedBar({ segments, goalAt }: DayStack): ReactNode {
       <Line {...upright(goalAt)} stroke={colors.ink} strokeWidth={2} />
     </Svg>
   );
-}
+});

@@ -1,28 +1,32 @@
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
 import type { Totals } from "@/domain/nutrients/tally";
-import { Caption } from "@/presentation/components/ui/AppText";
-import { Grid } from "@/presentation/components/ui/Grid";
+import { useCellStyle } from "@/presentation/components/ui/Grid";
 import { useNutrients } from "@/presentation/state/preferences";
+import { layout } from "@/presentation/theme/layout";
 import { Amount } from "./Amount";
 
-export function NutrientGrid({
-  totals,
-  noteOf,
-}: {
+interface Props {
   totals: Totals;
   noteOf?(key: NutrientKey): string;
-}): ReactNode {
+}
+
+export function NutrientGrid({ totals, noteOf }: Props): ReactNode {
   const nutrients = useNutrients();
+  const cell = useCellStyle({ columns: 3, cellWidth: 84 });
   return (
-    <Grid columns={3} cellWidth={84}>
+    <View style={layout.grid}>
       {NUTRIENT_KEYS.map((key) => (
-        <Fragment key={key}>
-          <Caption>{nutrients[key].label}</Caption>
-          <Amount nutrient={nutrients[key]} tally={totals[key]} />
-          {noteOf && <Caption>{noteOf(key)}</Caption>}
-        </Fragment>
+        <Amount
+          key={key}
+          style={cell}
+          nutrient={nutrients[key]}
+          tally={totals[key]}
+          above={nutrients[key].label}
+          below={noteOf?.(key)}
+        />
       ))}
-    </Grid>
+    </View>
   );
 }

@@ -13,7 +13,7 @@ interface Props extends TextProps {
 const faces = StyleSheet.create(
   mapValues(TYPE, ({ style }) => ({ ...style, maxWidth: "100%" as const })),
 );
-const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
+export const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 export function AppText({ type = "body", color = "ink", style, ...props }: Props): ReactNode {
   const inks = useInks();

@@ -5,7 +5,7 @@ import type { ColorName } from "@/presentation/theme/colors";
 import { themedStyles, useColors } from "@/presentation/theme/theme";
 
 const useStyles = themedStyles((colors) => ({
-  track: { height: 9, borderRadius: 5, backgroundColor: colors.line },
+  track: { width: "100%", height: 9, borderRadius: 5, backgroundColor: colors.line },
   fill: { height: 9, borderRadius: 5 },
 }));
 

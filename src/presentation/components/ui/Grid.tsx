@@ -1,21 +1,29 @@
+import { memoize } from "es-toolkit";
 import { Children, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type FlexStyle, StyleSheet, useWindowDimensions, View } from "react-native";
+import { layout } from "@/presentation/theme/layout";
 import { useTextScale } from "@/presentation/theme/typography";
 
-interface Props {
+interface Columns {
   columns: 2 | 3;
   /** The width that a cell needs at the usual text size. Larger text gives fewer columns. */
   cellWidth: number;
-  children: ReactNode;
 }
 
-const styles = StyleSheet.create({ grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 } });
+const cellsOf = memoize((minWidth: number) =>
+  StyleSheet.create({
+    2: { flexGrow: 1, flexBasis: "40%", minWidth },
+    3: { flexGrow: 1, flexBasis: "28%", minWidth },
+  }),
+);
 
-export function Grid({ columns, cellWidth, children }: Props): ReactNode {
-  const minWidth = Math.min(cellWidth * useTextScale(), useWindowDimensions().width / 2);
-  const cell = { flexGrow: 1, flexBasis: columns === 2 ? "40%" : "28%", minWidth } as const;
+export const useCellStyle = ({ columns, cellWidth }: Columns): FlexStyle =>
+  cellsOf(Math.min(cellWidth * useTextScale(), useWindowDimensions().width / 2))[columns];
+
+export function Grid({ children, ...columns }: Columns & { children: ReactNode }): ReactNode {
+  const cell = useCellStyle(columns);
   return (
-    <View style={styles.grid}>
+    <View style={layout.grid}>
       {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 import { dismissMessage, useMessage } from "@/presentation/state/message";
 import { layout } from "@/presentation/theme/layout";
@@ -7,7 +7,8 @@ import { Notice } from "./Notice";
 import { Pinned } from "./Pinned";
 
 export function MessageBar(): ReactNode {
-  const { message } = useMessage();
+  // The figures that a change moves are painted before the word that it was made.
+  const message = useDeferredValue(useMessage().message);
   if (!message) return null;
   return (
     <Pinned>

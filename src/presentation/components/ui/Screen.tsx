@@ -16,7 +16,7 @@ interface Props {
   header?: ReactNode;
   /** The main action, kept above the keyboard. */
   footer?: ReactNode;
-  /** The child is a list that scrolls by itself, and takes SCROLLING_BODY. */
+  /** The child is a list that scrolls by itself, and takes SCROLLING_LIST. */
   isList?: boolean;
   scrollRef?: Ref<ScrollView>;
   refreshControl?: ScrollViewProps["refreshControl"];
@@ -29,11 +29,19 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 8 },
 });
 
-export const SCROLLING_BODY = {
+const SCROLLING_BODY = {
   style: layout.fill,
   contentContainerStyle: styles.body,
   keyboardShouldPersistTaps: "handled",
 } satisfies ScrollViewProps;
+
+/** Draws a screenful ahead, in small batches, so that taps and typing get through. */
+export const SCROLLING_LIST = {
+  ...SCROLLING_BODY,
+  initialNumToRender: 5,
+  maxToRenderPerBatch: 4,
+  windowSize: 3,
+};
 
 export function Screen({
   header,

@@ -4,7 +4,7 @@ import { watchConnection } from "@/data/network/watchConnection";
 import { readPreferences } from "@/data/preferences/preferences";
 import { useConnection } from "@/presentation/state/connection";
 import { usePreferences } from "@/presentation/state/preferences";
-import { session } from "@/presentation/state/session";
+import { publishSession, session } from "@/presentation/state/session";
 import { FONTS } from "@/presentation/theme/typography";
 import { useFailScreen } from "./useFailScreen";
 
@@ -14,6 +14,7 @@ async function readDevice(): Promise<void> {
     session().account ?? session().resume(),
   ]);
   usePreferences.setState(preferences);
+  publishSession();
 }
 
 /** True once the first screen can be drawn. Nothing here waits for the network. */
