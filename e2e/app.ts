@@ -31,7 +31,7 @@ export async function seedEntries(user, rows) {
 }
 
 /** The app as a user drives it: by roles, names and visible text. */
-export class App {
+class App {
   constructor(readonly page: Page) {}
 
   role(role, name) {

@@ -1,4 +1,4 @@
-import { mailedCode, newCredentials, rowsOf, seed } from "@testing/backend";
+import { mailedCode, newCredentials, seed } from "@testing/backend";
 import { foodWith } from "@testing/builders";
 import { testEmulator } from "../scripts/lib/testEmulator";
 import { daysAgo, expect, GREENS, GREENS_ID, seedEntries, test } from "./app";

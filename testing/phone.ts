@@ -13,7 +13,7 @@ import { SOME_DAY } from "./builders";
 import { storageOver } from "./memoryDisk";
 
 /** Decides what becomes of a request; `send` passes it on to the emulator. */
-export type Network = (
+type Network = (
   send: () => Promise<Response>,
   url: string,
   init?: RequestInit,

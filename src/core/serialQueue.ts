@@ -1,6 +1,6 @@
 import { Mutex } from "es-toolkit";
 
-export type SerialQueue = <Value>(task: () => Promise<Value>) => Promise<Value>;
+type SerialQueue = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
 export function serialQueue(): SerialQueue {
   const mutex = new Mutex();

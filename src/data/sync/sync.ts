@@ -7,7 +7,7 @@ import type { Day } from "@/domain/diary/days";
 import { AccountEnded, type AccountServer, type CatalogHead, type Page } from "./accountServer";
 import { pushChanges } from "./push";
 
-export type SyncOutcome = "synced" | "unreachable" | "storageFull";
+type SyncOutcome = "synced" | "unreachable" | "storageFull";
 
 interface SyncEvents {
   now(): Date;

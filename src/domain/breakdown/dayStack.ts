@@ -12,7 +12,7 @@ interface Segment {
 }
 
 /** Positions run from 0 to 1 along a bar as long as the goal or the day's total, whichever is larger. */
-export interface DayStack {
+interface DayStack {
   segments: Segment[];
   goalAt: number;
 }

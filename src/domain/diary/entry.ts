@@ -17,7 +17,7 @@ import {
   unitSchema,
 } from "./quantity";
 
-export const QUICK_FLUID_ML = 250;
+const QUICK_FLUID_ML = 250;
 
 export const entrySchema = z.object({
   id: z.string(),

@@ -25,7 +25,7 @@ export interface QuantityDraft {
 }
 
 export const GRAM: Unit = { kind: "g", label: "g", grams: 1 };
-export const LEAST_GRAMS = 0.1;
+const LEAST_GRAMS = 0.1;
 export const MOST_AMOUNT = 5000;
 const LEAST_ML = 1;
 

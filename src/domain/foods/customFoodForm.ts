@@ -30,7 +30,7 @@ export interface CustomFoodDraft extends PerNutrient<string> {
   labelAmount: string;
 }
 
-export type LabelFigures = Pick<Food, "per100" | "servingG" | "servingLabel">;
+type LabelFigures = Pick<Food, "per100" | "servingG" | "servingLabel">;
 
 const labelAmountText = (draft: CustomFoodDraft): string =>
   draft.labelAmount.trim() || draft.servingSize;

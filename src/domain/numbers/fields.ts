@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Result } from "@/core/result";
 
-export const LONGEST_NAME = 80;
+const LONGEST_NAME = 80;
 
 /** Float error allowed when a computed amount meets a limit or a goal. */
 export const TOLERANCE = 1e-7;

@@ -25,7 +25,7 @@ interface Match {
   penalty: number;
 }
 
-export interface SearchOptions {
+interface SearchOptions {
   limit: number;
   accepts?: (id: string) => boolean;
   /** The user's own, starred and recent foods, which come first. */

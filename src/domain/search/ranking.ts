@@ -6,7 +6,7 @@ import { wordsOf } from "./words";
  * A name starts in debt for each word that narrows it, and a query earns that back for the words it
  * asks for. So the plainest food that holds all the typed words comes first.
  */
-export interface Ranking {
+interface Ranking {
   base: number;
   gains: Map<string, number>;
 }

@@ -17,7 +17,7 @@ export interface TrendPoint {
   logged: { total: Tally; status: GoalStatus } | null;
 }
 
-export interface Trend {
+interface Trend {
   points: TrendPoint[];
   average: Tally | null;
   daysOver: number;

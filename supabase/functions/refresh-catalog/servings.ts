@@ -3,7 +3,7 @@ import type { FoodFacts, Portion } from "../_shared/foodShapes.ts";
 import type { Consistency } from "./liquids.ts";
 import type { UsdaDetails, UsdaFood } from "./usdaShapes.ts";
 
-export type Serving = Pick<FoodFacts, "servingG" | "servingLabel" | "portions" | "density">;
+type Serving = Pick<FoodFacts, "servingG" | "servingLabel" | "portions" | "density">;
 
 const MOST_PORTIONS = 5;
 const BY_WEIGHT: Portion = { label: "100 g", grams: 100 };

@@ -17,7 +17,7 @@ interface Readiness {
   hasArrived: boolean;
 }
 
-export interface DiaryDay extends Readiness {
+interface DiaryDay extends Readiness {
   entries: DiaryEntry[];
   totals: Totals;
   goals: Goals;
