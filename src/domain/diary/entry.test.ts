@@ -81,6 +81,14 @@ describe("a quantity", () => {
     expect(parseQuantity({ text, unit }).message).toContain(cause),
   );
 
+  it("starts in grams for a USDA food without a household portion", () => {
+    const byWeight = foodWith(
+      {},
+      { source: "usda", fdcId: 1, servingG: 100, servingLabel: "100 g" },
+    );
+    expect(loggableFood(byWeight).serving).toEqual({ amount: 100, unit: GRAM });
+  });
+
   it("converts a prefilled amount to another unit, but leaves a typed one", () => {
     expect(withUnit(draftOf({ amount: 1, unit: serving }), GRAM).text).toBe("50");
     expect(withUnit({ text: "150", unit: serving }, GRAM).text).toBe("150");

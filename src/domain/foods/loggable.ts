@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit";
 import type { Part } from "@/domain/diary/part";
-import { measuringUnits, type Quantity, type Unit } from "@/domain/diary/quantity";
+import { GRAM, measuringUnits, type Quantity, type Unit } from "@/domain/diary/quantity";
 import type { Portion } from "@shared/foodShapes";
 import type { Food, Meal } from "./food";
 
@@ -47,7 +47,11 @@ function served(
     name,
     fdcId,
     density,
-    serving: { amount: 1, unit },
+    // Where USDA has no household portion, people type grams: "30" must not mean thirty times 100 g.
+    serving:
+      fdcId !== null && others.length === portions.length
+        ? { amount: serving.grams, unit: GRAM }
+        : { amount: 1, unit },
     units: [unit, ...measuringUnits(density), ...others],
   };
 }

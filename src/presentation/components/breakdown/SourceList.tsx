@@ -10,7 +10,7 @@ import type { Explained } from "./explained";
 import { SourceDetail } from "./SourceDetail";
 import { SourceLine, type SourceLineProps } from "./SourceLine";
 
-const ROWS_IN_VIEW = 8;
+const ROWS_IN_VIEW = 10;
 
 const useStyles = themedStyles((colors) => ({
   row: { gap: 8 },

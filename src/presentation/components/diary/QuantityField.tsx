@@ -1,4 +1,3 @@
-import { isEqual } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Result } from "@/core/result";
@@ -10,22 +9,14 @@ import { layout } from "@/presentation/theme/layout";
 interface Props {
   draft: QuantityDraft;
   reading: Result<unknown>;
+  /** A serving, if there is one, comes first. */
   units: Unit[];
-  /** The food's default serving among `units`. */
-  serving?: Unit;
   /** Tells several fields on one screen apart when they are read aloud. */
   foodName?: string;
   onChange(draft: QuantityDraft): void;
 }
 
-export function QuantityField({
-  draft,
-  reading,
-  units,
-  serving,
-  foodName,
-  onChange,
-}: Props): ReactNode {
+export function QuantityField({ draft, reading, units, foodName, onChange }: Props): ReactNode {
   const named = (label: string): string => (foodName ? `${label} of ${foodName}` : label);
   return (
     <View style={layout.stack}>
@@ -42,7 +33,7 @@ export function QuantityField({
         options={units}
         value={draft.unit}
         textOf={(unit) =>
-          isEqual(unit, serving) && !unit.label.includes("serving")
+          unit === units[0] && unit.kind === "serving" && !unit.label.includes("serving")
             ? `serving (${unit.label})`
             : unit.label
         }

@@ -49,13 +49,7 @@ export function LogForm({ header, item, placement, children }: Props): ReactNode
             .filter(Boolean)
             .join(" · ")}
         </Caption>
-        <QuantityField
-          draft={draft}
-          reading={reading}
-          units={item.units}
-          serving={item.serving.unit}
-          onChange={setDraft}
-        />
+        <QuantityField draft={draft} reading={reading} units={item.units} onChange={setDraft} />
       </Card>
       {reading.ok && (
         <ImpactCard
