@@ -114,6 +114,24 @@ describe("what can be logged", () => {
     expect(findLoggable(pantryOf([food], [meal]), meal.id)).toBeUndefined();
   });
 
+  it("repeats a serving of a recipe as the recipe is now", () => {
+    const before = dishOf([[food, 100]]);
+    const pantry = pantryOf(
+      [food],
+      [
+        mealOf(
+          [
+            [food, 100],
+            [food, 50],
+          ],
+          { id: before.id },
+        ),
+      ],
+    );
+    const [{ item, quantity }] = recentHelpings([entryOf(before, before.serving)], pantry);
+    expect(entryOf(item, quantity).snapshot.potassiumMg).toBe(600);
+  });
+
   it("lists each recent food once, at its last amount, unless it was deleted", () => {
     const entries = [entryOf(food, 100), entryOf(food, 30)];
     expect(recentHelpings(entries, pantryOf([food]))).toMatchObject([{ quantity: { amount: 30 } }]);

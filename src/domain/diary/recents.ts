@@ -10,12 +10,18 @@ export interface Helping {
   quantity: Quantity;
 }
 
+/** "1 serving" of a recipe that has changed since is today's serving, not the old weight. */
+const asItIsNow = ({ amount, unit }: Quantity, { units }: Loggable): Quantity => ({
+  amount,
+  unit: units.find(({ label }) => label === unit.label) ?? unit,
+});
+
 /** Each food or meal that can still be logged, at its last amount, latest first. */
 export function recentHelpings(entries: LogEntry[], pantry: Pantry): Helping[] {
   return uniqBy(orderBy(entries, ["createdAt"], ["desc"]), ({ refId }) => refId).flatMap(
     (entry) => {
       const item = entry.refId === null ? undefined : findLoggable(pantry, entry.refId);
-      return item ? [{ item, quantity: quantityOf(entry) }] : [];
+      return item ? [{ item, quantity: asItIsNow(quantityOf(entry), item) }] : [];
     },
   );
 }
