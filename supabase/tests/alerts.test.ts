@@ -50,6 +50,11 @@ it("reaches the patient for today, though the caregiver saw it first, and not fo
   expect(phone.crossings).toMatchObject([{ day: SOME_DAY }]);
 });
 
+it("lets a new alert replace those of other past days, but never today's", async () => {
+  for (const day of ["2027-01-04", SOME_DAY, "2027-01-05"]) await phone.log(potassium(2500, day));
+  expect(phone.account.alerts.banner).toMatchObject([{ date: SOME_DAY }, { date: "2027-01-05" }]);
+});
+
 it("waits for a planned day to become today", async () => {
   await phone.log(potassium(2500, "2027-01-07"));
   expect(phone.crossings).toEqual([]);

@@ -51,7 +51,8 @@ export class AlertKeeper {
   review(day: Day, { mayRaise } = { mayRaise: true }): Promise<void> {
     return this.inTurn(async () => {
       const { store } = this;
-      if (day > dayOf(this.events.now()) || store.rows("goals").length === 0) return;
+      const today = dayOf(this.events.now());
+      if (day > today || store.rows("goals").length === 0) return;
       const shownKey = `shown/${day}`;
       const [shown = []] = await Promise.all([
         store.folder.read(shownKey, shownSchema),
@@ -68,7 +69,10 @@ export class AlertKeeper {
       const holds = (nutrient: NutrientKey): boolean =>
         over.includes(nutrient) || !store.hasArrived(day);
       const crossed = mayRaise ? difference(over, shown) : [];
-      const kept = this.banner.filter(({ date, nutrient }) => date !== day || holds(nutrient));
+      // A new alert replaces those of other past days, which would bury it.
+      const kept = this.banner.filter(({ date, nutrient }) =>
+        date === day ? holds(nutrient) : date === today || crossed.length === 0,
+      );
       const banner = uniqBy(
         [...kept, ...crossed.map((nutrient) => alertFor(day, nutrient))],
         ({ id }) => id,
