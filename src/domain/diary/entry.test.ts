@@ -89,6 +89,11 @@ describe("a quantity", () => {
     expect(loggableFood(byWeight).serving).toEqual({ amount: 100, unit: GRAM });
   });
 
+  it("keeps a portion's count apart from its size", () => {
+    const tub = loggableFood(foodWith({}, { servingLabel: "1 6 oz container" }));
+    expect(tub.serving.unit.label).toBe("one 6 oz container");
+  });
+
   it("converts a prefilled amount to another unit, but leaves a typed one", () => {
     expect(withUnit(draftOf({ amount: 1, unit: serving }), GRAM).text).toBe("50");
     expect(withUnit({ text: "150", unit: serving }, GRAM).text).toBe("150");

@@ -35,11 +35,17 @@ export function partOf(food: Food, grams: number, fluidShare: number): Part {
   return { name: componentName(food), grams, per100, fluidShare, density, source, fdcId };
 }
 
+/** USDA's "1 6 oz container" is too easily read as 16 oz. */
+const unitOf = ({ label, grams }: Portion): Unit => ({
+  kind: "serving",
+  label: label.replace(/^1 (?=[\d.]+ )/, "one "),
+  grams,
+});
+
 function served(
   { id, name, fdcId, density, portions }: Food | Meal,
   serving: Portion,
 ): Omit<Loggable, "refType" | "isOwn" | "parts" | "partsWeightG"> {
-  const unitOf = (portion: Portion): Unit => ({ kind: "serving", ...portion });
   const others = portions.filter(({ label }) => label !== serving.label).map(unitOf);
   const unit = unitOf(serving);
   return {

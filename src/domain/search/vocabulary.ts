@@ -44,4 +44,6 @@ export const USDA_WORDING: [everyday: RegExp, usda: string][] = [
   [/\b(sparkling|fizzy)\b/, "carbonated"],
   [/\bblack(?= coffee)/, "brewed"],
   [/^fries\b/, "french fries"],
+  [/\b(spaghetti|penne|linguine|fettuccine)\b/, "pasta"],
+  [/^ice (cubes?|chips)$/, "tap water"],
 ];
