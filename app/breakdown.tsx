@@ -1,11 +1,9 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { buildBreakdown } from "@/domain/breakdown/breakdown";
-import { longDate } from "@/domain/diary/days";
 import { slotAt } from "@/domain/diary/mealSlots";
-import { countOf } from "@/domain/numbers/numberText";
-import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { AnswerCard } from "@/presentation/components/breakdown/AnswerCard";
+import { BreakdownHeader } from "@/presentation/components/breakdown/BreakdownHeader";
 import { FactCards } from "@/presentation/components/breakdown/FactCards";
 import { FullTable } from "@/presentation/components/breakdown/FullTable";
 import { scopeName, ScopeTabs } from "@/presentation/components/breakdown/ScopeTabs";
@@ -13,15 +11,13 @@ import { SixNutrientsCard } from "@/presentation/components/breakdown/SixNutrien
 import { SourceList } from "@/presentation/components/breakdown/SourceList";
 import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
 import { Caption } from "@/presentation/components/ui/AppText";
-import { Button, IconButton } from "@/presentation/components/ui/Button";
+import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
-import { BackBar } from "@/presentation/components/ui/TitleBar";
 import { useNutrientSelection } from "@/presentation/hooks/breakdown/useNutrientSelection";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import type { ScreenProps } from "@/presentation/navigation/routes";
-import { useToday } from "@/presentation/state/calendar";
 import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
 
@@ -30,7 +26,6 @@ export function BreakdownScreen({
   navigation,
 }: ScreenProps<"Breakdown">): ReactNode {
   const { date } = params;
-  const today = useToday();
   const [scope, setScope] = useState(params.scope);
   const { entries, goals, isLoaded, hasArrived } = useDay(date);
   const breakdown = useMemo(() => buildBreakdown(entries, goals, scope), [entries, goals, scope]);
@@ -42,25 +37,22 @@ export function BreakdownScreen({
   const explained = { breakdown, nutrient: useNutrients()[key] };
   // The answer is painted first; what lies below the fold follows.
   const isPainted = useDeferredValue(true, false);
-  const addFood = (): void =>
-    navigation.navigate("FoodSearch", {
-      date,
-      mealSlot: scope.kind === "meal" ? scope.slot : slotAt(new Date()),
-    });
-
-  const header = (
-    <>
-      <BackBar
-        title={scopeName(scope)}
-        eyebrow={`${longDate(date, today)} · ${countOf(foodCount, "food").replace(" ", "\u00a0")}`}
-        trailing={<IconButton label="Add food" icon="plus" onPress={addFood} />}
-      />
-      <NewAlertBanner />
-    </>
+  const addFood = useCallback(
+    () =>
+      navigation.navigate("FoodSearch", {
+        date,
+        mealSlot: scope.kind === "meal" ? scope.slot : slotAt(new Date()),
+      }),
+    [navigation, date, scope],
   );
 
   return (
-    <Screen header={header} scrollRef={scrollRef}>
+    <Screen
+      header={
+        <BreakdownHeader date={date} scope={scope} foodCount={foodCount} onAddFood={addFood} />
+      }
+      scrollRef={scrollRef}
+    >
       <View ref={aboveSourcesRef} collapsable={false} style={layout.stack}>
         <ScopeTabs value={scope} onChange={setScope} />
         {!hasArrived && <NotArrivedNotice />}

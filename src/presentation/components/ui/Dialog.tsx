@@ -17,6 +17,12 @@ interface Props {
 
 export const DIALOG_PADDING = 16;
 
+export const OVER_WHOLE_SCREEN = {
+  transparent: true,
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+};
+
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: colors.scrim },
   dialog: {
@@ -43,13 +49,7 @@ export function Dialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Modal {...OVER_WHOLE_SCREEN} aria-label={title} onRequestClose={onCancel}>
       <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Heading>{title}</Heading>

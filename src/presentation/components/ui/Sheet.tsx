@@ -11,7 +11,7 @@ import { BLOCK_GAP, layout, RADIUS, WIDEST_PAGE } from "@/presentation/theme/lay
 import { themedStyles } from "@/presentation/theme/theme";
 import { Heading } from "./AppText";
 import { IconButton } from "./Button";
-import { DIALOG_PADDING } from "./Dialog";
+import { DIALOG_PADDING, OVER_WHOLE_SCREEN } from "./Dialog";
 
 interface Props {
   title: string;
@@ -53,13 +53,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   }, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal {...OVER_WHOLE_SCREEN} aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={layout.fill}>
         <View
           style={styles.scrim}
