@@ -150,7 +150,7 @@ const wholeCatalog = async () => [...(await catalogRows("foods")), ...(await cat
     it.each(Object.keys(SEARCH_CASES))(
       "has the wanted food in the first three for 95%% of the %s queries",
       (set) => {
-        const cases = SEARCH_CASES[set]();
+        const cases = SEARCH_CASES[set];
         const missed = missedQueries(cases, (query) => namesFor(catalog, query));
         expect(missed.slice(Math.floor(cases.length * 0.05))).toEqual([]);
       },
