@@ -1,9 +1,8 @@
-import { sortBy } from "es-toolkit";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
 import { type MealSlot, SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
-import { findLoggable, type Loggable } from "@/domain/foods/loggable";
+import { findLoggables, inNameOrder, type Loggable } from "@/domain/foods/loggable";
 import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { SlotChoices } from "@/presentation/components/diary/SlotChoices";
 import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
@@ -37,14 +36,7 @@ export function FavoritesScreen(): ReactNode {
   useEffect(() => () => setChosenSlot(undefined), []);
   const placement = { date, mealSlot: chosenSlot ?? slotAt(new Date()) };
   const [pantry, starred] = [usePantry(), useStarredIds()];
-  const items = useMemo(
-    () =>
-      sortBy(
-        [...starred].flatMap((id) => findLoggable(pantry, id) ?? []),
-        [({ name }) => name.toLowerCase()],
-      ),
-    [pantry, starred],
-  );
+  const items = useMemo(() => inNameOrder(findLoggables(pantry, [...starred])), [pantry, starred]);
   useSyncOnFocus();
 
   const header = (

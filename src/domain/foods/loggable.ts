@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { sortBy, sumBy } from "es-toolkit";
 import type { Part } from "@/domain/diary/part";
 import { GRAM, measuringUnits, type Quantity, type Unit } from "@/domain/diary/quantity";
 import type { Portion } from "@shared/foodShapes";
@@ -70,6 +70,12 @@ export const loggableFood = (food: Food): Loggable => ({
   partsWeightG: 1,
 });
 
+export const rawServingG = ({
+  components,
+  servings,
+}: Pick<Meal, "components" | "servings">): number =>
+  sumBy(components, ({ grams }) => grams) / servings;
+
 /** Undefined until every component has reached this phone: a meal short of one would give wrong totals. */
 function loggableMeal(meal: Meal, pantry: Pantry): Loggable | undefined {
   const parts = meal.components.flatMap(({ foodId, grams, fluidShare }) => {
@@ -77,7 +83,7 @@ function loggableMeal(meal: Meal, pantry: Pantry): Loggable | undefined {
     return food ? [partOf(food, grams, fluidShare)] : [];
   });
   if (parts.length < meal.components.length) return undefined;
-  const servingG = meal.servingG ?? sumBy(parts, ({ grams }) => grams) / meal.servings;
+  const servingG = meal.servingG ?? rawServingG(meal);
   return {
     ...served(meal, { label: meal.servingLabel ?? "1 serving", grams: servingG }),
     refType: "meal",
@@ -95,6 +101,12 @@ export function findLoggable(pantry: Pantry, id: string): Loggable | undefined {
     asMeal ?? (food && (food.source === "usda" || !food.deletedAt) ? loggableFood(food) : undefined)
   );
 }
+
+export const findLoggables = (pantry: Pantry, ids: string[]): Loggable[] =>
+  ids.flatMap((id) => findLoggable(pantry, id) ?? []);
+
+export const inNameOrder = (items: Loggable[]): Loggable[] =>
+  sortBy(items, [({ name }) => name.toLowerCase()]);
 
 export function kindText({ refType, isOwn }: Loggable): string {
   if (refType === "meal") return isOwn ? "Your own meal" : "Ready-made meal";

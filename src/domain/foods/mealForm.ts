@@ -1,4 +1,4 @@
-import { isEqual, sumBy } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result } from "@/core/result";
 import { type Part, partsTotals, scaleParts } from "@/domain/diary/part";
@@ -7,7 +7,7 @@ import { nameField, parsedField, valueOrIssue } from "@/domain/numbers/fields";
 import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import type { Totals } from "@/domain/nutrients/tally";
 import type { Food, Meal, MealComponent } from "./food";
-import { defaultFluidShare, loggableFood, type Pantry, partOf } from "./loggable";
+import { defaultFluidShare, loggableFood, type Pantry, partOf, rawServingG } from "./loggable";
 
 const MOST_COMPONENTS = 100;
 const SERVINGS = { least: 0.1, most: 100 };
@@ -91,9 +91,6 @@ const componentField = z
     fluidShare: component.fluidShare,
     ...(!isEqual(component.quantity.unit, GRAM) && { unit: component.quantity.unit }),
   }));
-
-const rawServingG = ({ components, servings }: Pick<Meal, "components" | "servings">): number =>
-  sumBy(components, ({ grams }) => grams) / servings;
 
 /** A copy of a cooked dish keeps the share of weight that `origin` loses in cooking. */
 export const mealFormSchema = (id: string, origin?: Meal): z.ZodType<Meal, MealDraft> =>

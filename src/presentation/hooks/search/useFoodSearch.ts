@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { useEffect, useMemo, useState } from "react";
 import type { Helping } from "@/domain/diary/recents";
-import { findLoggable, type Loggable, type Pantry } from "@/domain/foods/loggable";
+import { findLoggables, inNameOrder, type Loggable, type Pantry } from "@/domain/foods/loggable";
 import { type Filter, passesFilter } from "@/domain/search/filters";
 import { usePantry, useStarredIds } from "@/presentation/hooks/foods/usePantry";
 import { catalog } from "@/presentation/state/catalog";
@@ -32,8 +32,7 @@ export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
   const own = useAccount(({ store }) => [...store.rows("foods"), ...store.rows("meals")]);
 
   const results = useMemo(() => {
-    const itemsOf = (ids: string[]): Loggable[] =>
-      ids.flatMap((id) => findLoggable(pantry, id) ?? []);
+    const itemsOf = (ids: string[]): Loggable[] => findLoggables(pantry, ids);
     const accepts = (id: string): boolean => passesFilter(filter, id, pantry, starred);
     const ownIds = own.map(({ id }) => id);
     if (query) {
@@ -52,9 +51,8 @@ export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
           .map(({ id }) => id),
       );
     }
-    return sortBy(
+    return inNameOrder(
       itemsOf(filter === "Favorites" ? [...starred] : filter === "My foods" ? ownIds : []),
-      [({ name }) => name.toLowerCase()],
     );
   }, [query, filter, pantry, starred, recents, own]);
 
