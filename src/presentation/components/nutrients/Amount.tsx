@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { isEqual } from "es-toolkit";
+import { memo, type ReactNode } from "react";
 import type { TextProps } from "react-native";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
 import { atLeast, figureText, NOT_LISTED } from "@/domain/nutrients/nutrientText";
@@ -17,7 +18,8 @@ interface Props extends Pick<TextProps, "style"> {
   below?: string;
 }
 
-export function Amount({
+/** Compared by value, since every sum makes new tallies. */
+export const Amount = memo(function Amount({
   nutrient,
   tally,
   type = "label",
@@ -38,4 +40,4 @@ export function Amount({
       {below && `\n${below}`}
     </Caption>
   );
-}
+}, isEqual);

@@ -1,5 +1,5 @@
 import { mapValues } from "es-toolkit";
-import type { ReactNode } from "react";
+import { type FunctionComponent, memo, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/presentation/theme/colors";
 import { themedStyles } from "@/presentation/theme/theme";
@@ -8,6 +8,7 @@ import { TYPE, type TypeName } from "@/presentation/theme/typography";
 interface Props extends TextProps {
   type?: TypeName;
   color?: ColorName;
+  "aria-level"?: number;
 }
 
 const faces = StyleSheet.create(
@@ -15,21 +16,20 @@ const faces = StyleSheet.create(
 );
 export const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
-export function AppText({ type = "body", color = "ink", style, ...props }: Props): ReactNode {
-  const inks = useInks();
-  return (
-    <Text
-      maxFontSizeMultiplier={TYPE[type].mostScale}
-      style={[faces[type], inks[color], style]}
-      {...props}
-    />
-  );
-}
+/** Text is most of every screen, and most of it outlasts a redraw. */
+const textWith = (usual: Props): FunctionComponent<Props> =>
+  memo(function StyledText(given: Props): ReactNode {
+    const { type = "body", color = "ink", style, ...props } = { ...usual, ...given };
+    const inks = useInks();
+    return (
+      <Text
+        maxFontSizeMultiplier={TYPE[type].mostScale}
+        style={[faces[type], inks[color], style]}
+        {...props}
+      />
+    );
+  });
 
-export const Heading = (props: Props): ReactNode => (
-  <AppText role="heading" aria-level={2} type="heading" {...props} />
-);
-
-export const Caption = (props: Props): ReactNode => (
-  <AppText type="caption" color="softInk" {...props} />
-);
+export const AppText = textWith({});
+export const Heading = textWith({ role: "heading", "aria-level": 2, type: "heading" });
+export const Caption = textWith({ type: "caption", color: "softInk" });
