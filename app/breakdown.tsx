@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { buildBreakdown } from "@/domain/breakdown/breakdown";
 import { slotAt } from "@/domain/diary/mealSlots";
@@ -17,6 +17,7 @@ import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { useNutrientSelection } from "@/presentation/hooks/breakdown/useNutrientSelection";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
+import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
@@ -36,7 +37,7 @@ export function BreakdownScreen({
   );
   const explained = { breakdown, nutrient: useNutrients()[key] };
   // The answer is painted first; what lies below the fold follows.
-  const isPainted = useDeferredValue(true, false);
+  const isPainted = useAfterPaint(true, false);
   const addFood = useCallback(
     () =>
       navigation.navigate("FoodSearch", {

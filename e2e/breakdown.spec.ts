@@ -1,4 +1,4 @@
-import { seed } from "@testing/backend";
+import { catalogItems, seed } from "@testing/backend";
 import { foodWith, mealOf } from "@testing/builders";
 import { expect, GREENS, GREENS_ID, seedEntries, test, WORKED_DINNER } from "./app";
 
@@ -103,6 +103,38 @@ test("a bar opens its nutrient, and another nutrient brings its sources into vie
   await expect(app.role("heading", "Where the sodium came from")).toBeInViewport();
   await expect(app.id("source-row").first()).toContainText("Milk");
   await expect(app.id("source-row").last()).toBeInViewport();
+});
+
+test("a long list never shows two nutrients at once, and its last line can be changed", async ({
+  app,
+  user,
+}) => {
+  const ids = [...(await catalogItems()).keys()].slice(20, 45);
+  await seedEntries(user, [...ids.map((fdcId) => [fdcId, 30]), [GREENS_ID, 0.4]]);
+  await app.signIn(user);
+  await app.tap("Dinner breakdown");
+  await expect(app.id("source-row")).toHaveCount(26);
+  await app.page.evaluate(() =>
+    new MutationObserver(() => {
+      const rows = [...document.querySelectorAll("[data-testid=source-row]")].filter((row) =>
+        row.checkVisibility(),
+      );
+      window.wasMixed ||= new Set(rows.map((row) => row.textContent.includes("kcal"))).size > 1;
+    }).observe(document, { subtree: true, characterData: true }),
+  );
+  await app.tap(/^Calories/, "radio");
+  await expect(app.id("source-row")).toHaveText(Array(26).fill(/kcal/));
+  expect(await app.page.evaluate(() => window.wasMixed)).toBe(false);
+  const amounts = (await app.id("source-row").allInnerTexts()).map((text) =>
+    Number(/(\d+) kcal/.exec(text)[1]),
+  );
+  expect(amounts).toEqual(amounts.toSorted((one, other) => other - one));
+
+  await openRow(app, "Mustard greens");
+  await app.tap("None", "radio");
+  await app.tap("Remove this entry");
+  await expect(app.id("source-row")).toHaveCount(25);
+  await expect(app.text(GREENS)).toHaveCount(0);
 });
 
 test("a food without potassium is named and ranked nowhere", async ({ app, user }) => {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { type Breakdown, ingredientsOf, type Source } from "@/domain/breakdown/breakdown";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
@@ -6,6 +6,7 @@ import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card, useSurfaces } from "@/presentation/components/ui/Card";
 import { Icon } from "@/presentation/components/ui/Icon";
 import { Tap } from "@/presentation/components/ui/Tap";
+import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 import { layout } from "@/presentation/theme/layout";
 import { sourcePortionText } from "./SourceLine";
 
@@ -36,7 +37,7 @@ export const FullTable = memo(function FullTable({
 }): ReactNode {
   const surfaces = useSurfaces();
   const [isOpen, setIsOpen] = useState(false);
-  const isSettled = useDeferredValue(isOpen);
+  const isSettled = useAfterPaint(isOpen);
   return (
     <Card testID="full-table">
       <Tap aria-expanded={isOpen} style={layout.row} onPress={() => setIsOpen(!isOpen)}>

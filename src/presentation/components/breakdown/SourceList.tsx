@@ -1,9 +1,9 @@
-import { memo, type ReactNode, useDeferredValue, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { ingredientsOf, rankSources, type Source } from "@/domain/breakdown/breakdown";
-import type { Nutrient } from "@/domain/nutrients/nutrientTable";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
+import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 import { layout } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import type { Explained } from "./explained";
@@ -14,7 +14,7 @@ const ROWS_IN_VIEW = 10;
 
 const useStyles = themedStyles((colors) => ({
   row: { gap: 8 },
-  outdated: { opacity: 0 },
+  hidden: { display: "none" },
   ingredients: { gap: 10, paddingLeft: 10, borderLeftWidth: 2, borderLeftColor: colors.outline },
 }));
 
@@ -44,18 +44,22 @@ export function SourceList({
   const [styles, surfaces] = [useStyles(), useSurfaces()];
   const { scope } = breakdown;
   const [openId, setOpenId] = useState(scope.kind === "dish" ? scope.entryId : null);
-  const { ranked, unlisted } = rankSources(sources, nutrient.key);
-  // After a change of nutrient, the rows that fit on screen are painted before the rest.
-  const trailing = useDeferredValue(nutrient);
-  const lowerRows = rankSources(sources, trailing.key).ranked.slice(ROWS_IN_VIEW);
+  const ranking = useMemo(
+    () => ({ breakdown, nutrient, ...rankSources(sources, nutrient.key) }),
+    [breakdown, nutrient, sources],
+  );
+  // After a change, the rows that fit on screen are painted before the rest.
+  const trailing = useAfterPaint(ranking);
+  const isOffTopic = trailing.nutrient !== nutrient || trailing.breakdown.scope !== scope;
+  const lowerRows = trailing.ranked.slice(ROWS_IN_VIEW);
 
   // Keyed by place, a new ranking only rewrites text.
-  const rowsOf = (some: Source[], shown: Nutrient): ReactNode =>
+  const rowsOf = (some: Source[], explained: Explained): ReactNode =>
     some.map((source, place) => (
       <SourceRow
         key={place}
-        breakdown={breakdown}
-        nutrient={shown}
+        breakdown={explained.breakdown}
+        nutrient={explained.nutrient}
         source={source}
         isOpen={source.id === openId}
         onOpen={setOpenId}
@@ -64,18 +68,18 @@ export function SourceList({
 
   return (
     <>
-      {rowsOf(ranked.slice(0, ROWS_IN_VIEW), nutrient)}
+      {rowsOf(ranking.ranked.slice(0, ROWS_IN_VIEW), ranking)}
       {lowerRows.length > 0 && (
-        <View style={[layout.stack, trailing !== nutrient && styles.outdated]}>
+        <View style={[layout.stack, isOffTopic && styles.hidden]}>
           {rowsOf(lowerRows, trailing)}
         </View>
       )}
-      {unlisted.length > 0 && (
+      {ranking.unlisted.length > 0 && (
         <Caption style={surfaces.ruled}>
           Not ranked, because the {nutrient.noun} could be any amount:
         </Caption>
       )}
-      {rowsOf(unlisted, nutrient)}
+      {rowsOf(ranking.unlisted, ranking)}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { daysEnding, dayTitle } from "@/domain/diary/days";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
@@ -11,6 +11,7 @@ import { AppText } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { useDays } from "@/presentation/hooks/diary/useDiary";
+import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 import { useToday } from "@/presentation/state/calendar";
 import { useAccount } from "@/presentation/state/session";
 import { layout } from "@/presentation/theme/layout";
@@ -35,7 +36,7 @@ export function TrendReport({
   const { entriesByDay, isLoaded, hasArrived } = useDays(days);
   const goalHistory = useAccount(({ store }) => store.rows("goals"));
   // The chart is painted first; the list below it follows.
-  const showsList = useDeferredValue(isLoaded, false);
+  const showsList = useAfterPaint(isLoaded, false);
   if (!isLoaded) return null;
 
   const diary = days.map((day, index) => ({ day, entries: entriesByDay[index] ?? [] }));

@@ -1,5 +1,6 @@
-import { type ReactNode, useDeferredValue } from "react";
+import { type ReactNode } from "react";
 import { View } from "react-native";
+import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 import { dismissMessage, useMessage } from "@/presentation/state/message";
 import { layout } from "@/presentation/theme/layout";
 import { Button } from "./Button";
@@ -7,9 +8,10 @@ import { Notice } from "./Notice";
 import { Pinned } from "./Pinned";
 
 export function MessageBar(): ReactNode {
+  const { message } = useMessage();
   // The figures that a change moves are painted before the word that it was made.
-  const message = useDeferredValue(useMessage().message);
-  if (!message) return null;
+  const isDue = useAfterPaint(message !== null);
+  if (!message || !isDue) return null;
   return (
     <Pinned>
       <Notice
