@@ -1,35 +1,22 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
-import { RefreshControl } from "react-native";
-import { MEAL_SLOTS } from "@/domain/diary/mealSlots";
-import { AlertBanner } from "@/presentation/components/alerts/AlertBanner";
-import {
-  NotArrivedNotice,
-  RefusedNotices,
-  UnreadableNotice,
-} from "@/presentation/components/sync/StorageNotices";
+import { type ReactNode, useRef, useState } from "react";
+import { RefreshControl, type ScrollView } from "react-native";
+import { LeadingAlertBanner } from "@/presentation/components/alerts/AlertBanner";
+import { RefusedNotices, UnreadableNotice } from "@/presentation/components/sync/StorageNotices";
 import { SyncLine } from "@/presentation/components/sync/SyncLine";
 import { DayBar } from "@/presentation/components/today/DayBar";
 import { GoalBars } from "@/presentation/components/today/GoalBars";
 import { QuickAdd } from "@/presentation/components/today/QuickAdd";
-import { SlotCard } from "@/presentation/components/today/SlotCard";
-import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
+import { SlotCards } from "@/presentation/components/today/SlotCards";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
-import { useAlertsInView } from "@/presentation/hooks/alerts/useAlerts";
 import { useSyncOnFocus } from "@/presentation/hooks/app/useSyncOnFocus";
-import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useCalendar } from "@/presentation/state/calendar";
 import { syncNow } from "@/presentation/state/session";
 
+/** Each part reads the diary for itself, so that a change redraws only what shows it. */
 export function TodayScreen(): ReactNode {
   const { today, shownDay: date } = useCalendar();
-  const { entries, totals, goals, isLoaded, hasArrived } = useDay(date);
-  // The bars are painted first; the meal sections, which grow with the day, follow.
-  const meals = useDeferredValue(
-    useMemo(() => ({ date, dayEntries: entries, dayTotals: totals }), [date, entries, totals]),
-    null,
-  );
-  const { alerts, scrollRef } = useAlertsInView();
+  const scrollRef = useRef<ScrollView>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useSyncOnFocus();
 
@@ -44,22 +31,14 @@ export function TodayScreen(): ReactNode {
       scrollRef={scrollRef}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
     >
-      <AlertBanner alerts={alerts} />
+      <LeadingAlertBanner scrollRef={scrollRef} />
       <UnreadableNotice />
-      {!hasArrived && <NotArrivedNotice />}
-      {isLoaded && <GoalBars date={date} totals={totals} goals={goals} hasArrived={hasArrived} />}
+      <GoalBars date={date} />
       <QuickAdd date={date} />
       <SyncLine />
       <RefusedNotices />
       {date > today && <Notice isHeadline icon="calendar-clock-outline" text="Planning" />}
-      {isLoaded && hasArrived && entries.length === 0 && (
-        <EmptyCard
-          icon="notebook-outline"
-          title="Nothing logged yet"
-          hint="Tap Add to find a food, or + Fluid for 250 mL of water."
-        />
-      )}
-      {meals && MEAL_SLOTS.map((slot) => <SlotCard key={slot} slot={slot} {...meals} />)}
+      <SlotCards date={date} />
     </Screen>
   );
 }

@@ -9,19 +9,21 @@ export const useCalendar = create<{ today: Day; shownDay: Day }>(() => {
 
 export const useToday = (): Day => useCalendar(({ today }) => today);
 
-export function showDay(shownDay: Day): void {
-  useCalendar.setState({ shownDay });
+export const shownDay = (): Day => useCalendar.getState().shownDay;
+
+export function showDay(day: Day): void {
+  if (day !== shownDay()) useCalendar.setState({ shownDay: day });
   const { account } = session();
   if (!account) return;
-  account.sync.shownDay = shownDay;
-  if (!account.store.hasArrived(shownDay)) void account.sync.run();
+  account.sync.shownDay = day;
+  if (!account.store.hasArrived(day)) void account.sync.run();
 }
 
 /** A user who is on today moves with it, at midnight or into another time zone. */
 export function followClock(): void {
-  const { today, shownDay } = useCalendar.getState();
+  const { today } = useCalendar.getState();
   const now = dayOf(new Date());
   if (now === today) return;
   useCalendar.setState({ today: now });
-  if (shownDay === today) showDay(now);
+  if (shownDay() === today) showDay(now);
 }

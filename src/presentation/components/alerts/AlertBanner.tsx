@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit";
-import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, type ReactNode, type RefObject } from "react";
+import { type ScrollView, StyleSheet, View } from "react-native";
 import { type AlertSent, alertTitle } from "@/domain/alerts/alerts";
 import { longDate } from "@/domain/diary/days";
 import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
@@ -9,7 +9,7 @@ import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Pinned } from "@/presentation/components/ui/Pinned";
-import { useNewAlerts } from "@/presentation/hooks/alerts/useAlerts";
+import { useAlertsInView, useNewAlerts } from "@/presentation/hooks/alerts/useAlerts";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useToday } from "@/presentation/state/calendar";
@@ -20,14 +20,12 @@ import { layout } from "@/presentation/theme/layout";
 
 const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: "60%" } });
 
-function AlertLine({
-  alert: { date, nutrient: key },
-  isNamed,
-}: {
+interface LineProps {
   alert: AlertSent;
   isNamed: boolean;
-}): ReactNode {
-  const navigation = useRoutes();
+}
+
+function AlertAmount({ alert: { date, nutrient: key }, isNamed }: LineProps): ReactNode {
   const today = useToday();
   const nutrient = useNutrients()[key];
   const { totals, goals, isLoaded } = useDay(date);
@@ -37,27 +35,29 @@ function AlertLine({
     isLoaded && progressText(nutrient, totals[key], goals[key]),
   ];
   return (
+    <Caption color="ink" style={styles.amount}>
+      {words.filter(Boolean).join(" ")}
+    </Caption>
+  );
+}
+
+function AlertLine({ alert, isNamed }: LineProps): ReactNode {
+  const navigation = useRoutes();
+  const { date, nutrient } = alert;
+  return (
     <View style={layout.spread}>
-      <Caption color="ink" style={styles.amount}>
-        {words.filter(Boolean).join(" ")}
-      </Caption>
+      <AlertAmount alert={alert} isNamed={isNamed} />
       <Button
         kind="link"
         label="See why"
-        aria-label={isNamed ? `See why ${nutrient.noun} is over` : "See why"}
-        onPress={() =>
-          navigation.push("Breakdown", { date, scope: { kind: "day" }, nutrient: key })
-        }
+        aria-label={isNamed ? `See why ${NUTRIENTS[nutrient].noun} is over` : "See why"}
+        onPress={() => navigation.push("Breakdown", { date, scope: { kind: "day" }, nutrient })}
       />
     </View>
   );
 }
 
-export const AlertBanner = memo(function AlertBanner({
-  alerts,
-}: {
-  alerts: AlertSent[];
-}): ReactNode {
+const AlertBanner = memo(function AlertBanner({ alerts }: { alerts: AlertSent[] }): ReactNode {
   if (alerts.length === 0) return null;
   return (
     <Notice
@@ -76,6 +76,15 @@ export const AlertBanner = memo(function AlertBanner({
     </Notice>
   );
 });
+
+/** For Today, whose page starts with every alert. */
+export function LeadingAlertBanner({
+  scrollRef,
+}: {
+  scrollRef: RefObject<ScrollView | null>;
+}): ReactNode {
+  return <AlertBanner alerts={useAlertsInView(scrollRef)} />;
+}
 
 /** For screens other than Today: pins the alerts raised while this screen is in front. */
 export function NewAlertBanner(): ReactNode {

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Day } from "@/domain/diary/days";
-import type { Goals } from "@/domain/goals/goals";
 import { goalPercent, goalStatus } from "@/domain/nutrients/goalStatus";
 import { type Nutrient, NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
 import {
@@ -11,14 +10,16 @@ import {
   progressText,
   statusText,
 } from "@/domain/nutrients/nutrientText";
-import type { Tally, Totals } from "@/domain/nutrients/tally";
+import type { Tally } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { STATUS_LOOK, StatusLine } from "@/presentation/components/nutrients/StatusLine";
+import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Bar } from "@/presentation/components/ui/Bar";
 import { useSurfaces } from "@/presentation/components/ui/Card";
-import { Grid } from "@/presentation/components/ui/Grid";
+import { useCellStyle } from "@/presentation/components/ui/Grid";
 import { Tap } from "@/presentation/components/ui/Tap";
+import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
@@ -38,7 +39,7 @@ const GoalBar = memo(function GoalBar({
     <Tap
       aria-label={`${nutrient.label}: ${spoken}`}
       accessibilityHint="Shows where it came from"
-      style={[useSurfaces().smallCard, layout.grow]}
+      style={[useSurfaces().smallCard, useCellStyle({ columns: 2, cellWidth: 134 })]}
       onPress={() =>
         navigation.navigate("Breakdown", { date, scope: { kind: "day" }, nutrient: nutrient.key })
       }
@@ -69,27 +70,26 @@ const GoalBar = memo(function GoalBar({
   );
 });
 
-interface Props {
-  date: Day;
-  totals: Totals;
-  goals: Goals;
-  hasArrived: boolean;
-}
-
-export function GoalBars({ date, totals, goals, hasArrived }: Props): ReactNode {
+export function GoalBars({ date }: { date: Day }): ReactNode {
   const nutrients = useNutrients();
+  const { totals, goals, isLoaded, hasArrived } = useDay(date);
   return (
-    <Grid columns={2} cellWidth={134}>
-      {NUTRIENT_KEYS.map((key) => (
-        <GoalBar
-          key={key}
-          date={date}
-          nutrient={nutrients[key]}
-          goal={goals[key]}
-          known={totals[key].known}
-          coverage={hasArrived ? totals[key].coverage : "partial"}
-        />
-      ))}
-    </Grid>
+    <>
+      {!hasArrived && <NotArrivedNotice />}
+      {isLoaded && (
+        <View style={layout.grid}>
+          {NUTRIENT_KEYS.map((key) => (
+            <GoalBar
+              key={key}
+              date={date}
+              nutrient={nutrients[key]}
+              goal={goals[key]}
+              known={totals[key].known}
+              coverage={hasArrived ? totals[key].coverage : "partial"}
+            />
+          ))}
+        </View>
+      )}
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import type { Day } from "@/domain/diary/days";
-import { type Placement, totalsOf } from "@/domain/diary/entry";
+import { totalsOf } from "@/domain/diary/entry";
 import { type MealSlot, SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { shareOfText } from "@/domain/nutrients/nutrientText";
 import type { Totals } from "@/domain/nutrients/tally";
@@ -14,6 +13,7 @@ import { Icon } from "@/presentation/components/ui/Icon";
 import { Tap } from "@/presentation/components/ui/Tap";
 import type { DiaryEntry } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
+import { shownDay } from "@/presentation/state/calendar";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { EntryRow } from "./EntryRow";
@@ -22,7 +22,7 @@ const useStyles = themedStyles((colors) => ({
   tile: { padding: 10, borderRadius: RADIUS.control, borderWidth: 1, borderColor: colors.line },
 }));
 
-const SlotHeading = memo(function SlotHeading({ date, mealSlot }: Placement): ReactNode {
+const SlotHeading = memo(function SlotHeading({ mealSlot }: { mealSlot: MealSlot }): ReactNode {
   const navigation = useRoutes();
   const name = SLOT_NAMES[mealSlot];
   return (
@@ -31,7 +31,10 @@ const SlotHeading = memo(function SlotHeading({ date, mealSlot }: Placement): Re
         aria-label={`${name} breakdown`}
         style={[layout.row, layout.grow]}
         onPress={() =>
-          navigation.navigate("Breakdown", { date, scope: { kind: "meal", slot: mealSlot } })
+          navigation.navigate("Breakdown", {
+            date: shownDay(),
+            scope: { kind: "meal", slot: mealSlot },
+          })
         }
       >
         <View style={useStyles().tile}>
@@ -47,30 +50,24 @@ const SlotHeading = memo(function SlotHeading({ date, mealSlot }: Placement): Re
         icon="plus"
         label="Add"
         aria-label={`Add to ${name}`}
-        onPress={() => navigation.navigate("FoodSearch", { date, mealSlot })}
+        onPress={() => navigation.navigate("FoodSearch", { date: shownDay(), mealSlot })}
       />
     </View>
   );
 });
 
 interface Props {
-  date: Day;
   slot: MealSlot;
   dayEntries: DiaryEntry[];
   dayTotals: Totals;
 }
 
-export const SlotCard = memo(function SlotCard({
-  date,
-  slot,
-  dayEntries,
-  dayTotals,
-}: Props): ReactNode {
+export const SlotCard = memo(function SlotCard({ slot, dayEntries, dayTotals }: Props): ReactNode {
   const entries = dayEntries.filter(({ mealSlot }) => mealSlot === slot);
   const totals = totalsOf(entries);
   return (
     <Card testID={`meal-${slot}`}>
-      <SlotHeading date={date} mealSlot={slot} />
+      <SlotHeading mealSlot={slot} />
       {entries.length > 0 && (
         <View testID="subtotal">
           <NutrientGrid

@@ -16,19 +16,15 @@ export function useNewAlerts(): AlertSent[] {
 }
 
 /** For a page that starts with the banner: scrolls up to each new alert. */
-export function useAlertsInView(): {
-  alerts: AlertSent[];
-  scrollRef: RefObject<ScrollView | null>;
-} {
+export function useAlertsInView(scrollRef: RefObject<ScrollView | null>): AlertSent[] {
   const alerts = useAlerts();
-  const scrollRef = useRef<ScrollView>(null);
   const seen = useRef(alerts);
   useFocusEffect(
     useCallback(() => {
       if (difference(alerts, seen.current).length > 0)
         scrollRef.current?.scrollTo({ y: 0, animated: false });
       seen.current = alerts;
-    }, [alerts]),
+    }, [alerts, scrollRef]),
   );
-  return { alerts, scrollRef };
+  return alerts;
 }

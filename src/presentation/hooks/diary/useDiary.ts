@@ -17,22 +17,32 @@ interface Readiness {
   hasArrived: boolean;
 }
 
-interface DiaryDay extends Readiness {
+interface DaySum {
   entries: DiaryEntry[];
   totals: Totals;
+}
+
+interface DiaryDay extends Readiness, DaySum {
   goals: Goals;
 }
 
-export function useDays(days: Day[]): Readiness & { entriesByDay: (readonly DiaryEntry[])[] } {
+/** Reads the days from this phone's storage. */
+function useReadiness(days: Day[]): Readiness {
   const failScreen = useFailScreen();
   useEffect(
     () => void currentAccount().store.shelves.load("log_entries", days).catch(failScreen),
     [days, failScreen],
   );
+  return useAccount(({ store }) => ({
+    isLoaded: days.every((day) => store.isLoaded(day)),
+    hasArrived: days.every((day) => store.hasArrived(day)),
+  }));
+}
+
+export function useDays(days: Day[]): Readiness & { entriesByDay: (readonly DiaryEntry[])[] } {
   return {
+    ...useReadiness(days),
     entriesByDay: useAccount(({ store }) => days.map((day) => store.rows("log_entries", day))),
-    isLoaded: useAccount(({ store }) => days.every((day) => store.isLoaded(day))),
-    hasArrived: useAccount(({ store }) => days.every((day) => store.hasArrived(day))),
   };
 }
 
@@ -41,16 +51,23 @@ export function useGoals(day: Day): Goals {
   return useMemo(() => goalsOn(history, day), [history, day]);
 }
 
+const sumsByRows = new WeakMap<readonly DiaryEntry[], DaySum>();
+
+/** Once for everything that shows the same day. */
+function summed(rows: readonly DiaryEntry[]): DaySum {
+  let sum = sumsByRows.get(rows);
+  if (!sum) {
+    const entries = sortBy(rows, [({ createdAt }) => Date.parse(createdAt), "id"]);
+    sum = { entries, totals: totalsOf(entries) };
+    sumsByRows.set(rows, sum);
+  }
+  return sum;
+}
+
 export function useDay(day: Day): DiaryDay {
-  const { entriesByDay, ...readiness } = useDays(useMemo(() => [day], [day]));
-  const entries = useMemo(
-    () => sortBy(entriesByDay.flat(), [({ createdAt }) => Date.parse(createdAt), "id"]),
-    [entriesByDay],
-  );
   return {
-    ...readiness,
-    entries,
-    totals: useMemo(() => totalsOf(entries), [entries]),
+    ...useReadiness(useMemo(() => [day], [day])),
+    ...useAccount(({ store }) => summed(store.rows("log_entries", day))),
     goals: useGoals(day),
   };
 }
