@@ -127,6 +127,26 @@ test("the sheet logs to another day, which shows Planning and raises no alert", 
   await expect(app.text("Nothing logged yet")).toBeVisible();
 });
 
+test("the sheet rests on the screen's edge, and its title drags it shut", async ({ app, user }) => {
+  const { mouse } = app.page;
+  await app.signIn(user);
+  await app.openFood(GREENS);
+  await app.tap("Log");
+  // Any action on the sheet would scroll it into place, so it is left to settle alone.
+  await app.page.waitForTimeout(1000);
+  await expect
+    .poll(async () => {
+      const { y, height } = await app.role("button", "Log to Snacks").boundingBox();
+      return app.page.viewportSize().height - y - height;
+    })
+    .toBe(16);
+  await app.role("heading", "Day and meal").hover();
+  await mouse.down();
+  await mouse.move(150, 830, { steps: 10 });
+  await mouse.up();
+  await expect(app.role("heading", "Day and meal")).toHaveCount(0);
+});
+
 test("an alert for a past day names that day", async ({ app, user }) => {
   await seedEntries(user, [[2710375, 1400, { date: daysAgo(1) }]]);
   await app.signIn(user);

@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,6 +15,7 @@ import { DIALOG_PADDING, OVER_WHOLE_SCREEN } from "./Dialog";
 
 interface Props {
   title: string;
+  /** Keep it the same between draws, or the title is made anew. */
   onClose(): void;
   children: ReactNode;
 }
@@ -28,12 +29,20 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
-  content: {
+  column: {
     width: "100%",
     maxWidth: WIDEST_PAGE,
     alignSelf: "center",
-    padding: DIALOG_PADDING,
+    paddingHorizontal: DIALOG_PADDING,
     gap: BLOCK_GAP,
+  },
+  handle: { paddingTop: 8, paddingBottom: BLOCK_GAP, gap: 4 },
+  grip: {
+    width: 44,
+    height: 5,
+    borderRadius: 3,
+    alignSelf: "center",
+    backgroundColor: colors.outline,
   },
 }));
 
@@ -51,6 +60,18 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
     const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
+  const handle = useCallback(
+    () => (
+      <View style={[styles.column, styles.handle]}>
+        <View style={styles.grip} />
+        <View style={layout.row}>
+          <Heading style={layout.fill}>{title}</Heading>
+          <IconButton label="Close" icon="close" onPress={onClose} />
+        </View>
+      </View>
+    ),
+    [styles, title, onClose],
+  );
 
   return (
     <Modal {...OVER_WHOLE_SCREEN} aria-label={title} onRequestClose={onClose}>
@@ -62,21 +83,22 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
         />
         <BottomSheet
           enablePanDownToClose
+          // Only the title drags, so that an unsteady tap on a button stays a tap.
+          enableContentPanningGesture={false}
+          // Over-dragging needs a hidden strip under the sheet, which a browser's focus scrolls into view.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          handleComponent={null}
+          handleComponent={handle}
           backgroundComponent={Surface}
           animationConfigs={ENTRANCE}
           topInset={top}
           onClose={onClose}
         >
           <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: bottom + DIALOG_PADDING }]}>
-              <View style={layout.row}>
-                <Heading style={layout.fill}>{title}</Heading>
-                <IconButton label="Close" icon="close" onPress={onClose} />
-              </View>
+            <View style={[styles.column, { paddingBottom: bottom + DIALOG_PADDING }]}>
               {children}
             </View>
           </BottomSheetScrollView>
