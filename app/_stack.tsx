@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import type { Routes } from "@/presentation/navigation/routes";
 import { guardedScreen, useStackOptions } from "@/presentation/navigation/screenOptions";
+import { SCENE_OPTIONS, StackScene } from "@/presentation/navigation/stackScene";
 import { TabsLayout } from "./(tabs)/_layout";
 import { BreakdownScreen } from "./breakdown";
 import { CustomFoodScreen } from "./custom-food";
@@ -16,7 +17,10 @@ const Stack = createNativeStackNavigator<Routes>();
 
 export function DiaryStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={guardedScreen}>
+    <Stack.Navigator
+      screenOptions={{ ...useStackOptions(), ...SCENE_OPTIONS }}
+      screenLayout={(scene) => <StackScene>{guardedScreen(scene)}</StackScene>}
+    >
       <Stack.Screen name="Tabs" component={TabsLayout} />
       <Stack.Screen name="Breakdown" component={BreakdownScreen} />
       <Stack.Screen name="FoodSearch" component={FoodSearchScreen} />

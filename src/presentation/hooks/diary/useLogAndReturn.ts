@@ -2,9 +2,11 @@ import type { Placement } from "@/domain/diary/entry";
 import type { Helping } from "@/domain/diary/recents";
 import { absorbSecondTap } from "@/presentation/components/ui/TapShield";
 import { useSingleTap } from "@/presentation/hooks/ui/useSingleTap";
+import { returnToToday } from "@/presentation/navigation/returnToToday";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { showDay } from "@/presentation/state/calendar";
 import { logHelping } from "@/presentation/state/diaryActions";
+import { publishSession } from "@/presentation/state/session";
 
 /** Logs once, then shows that day on Today. */
 export function useLogAndReturn(
@@ -17,6 +19,8 @@ export function useLogAndReturn(
     if (!isLogged) return;
     absorbSecondTap();
     showDay(placement.date);
-    navigation.popTo("Tabs", { screen: "Today" });
+    returnToToday(navigation);
+    // Today comes back with the new totals already on it.
+    publishSession();
   });
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { daysEnding } from "@/domain/diary/days";
 import { type Helping, RECENT_WINDOW_DAYS, recentHelpings } from "@/domain/diary/recents";
 import type { Pantry } from "@/domain/foods/loggable";
@@ -8,7 +8,5 @@ import { useToday } from "@/presentation/state/calendar";
 export function useRecents(pantry: Pantry): Helping[] {
   const today = useToday();
   const { entriesByDay } = useDays(useMemo(() => daysEnding(today, RECENT_WINDOW_DAYS), [today]));
-  // Logging changes these too, and must not wait for a list that is about to close.
-  const settled = useDeferredValue(entriesByDay);
-  return useMemo(() => recentHelpings(settled.flat(), pantry), [settled, pantry]);
+  return useMemo(() => recentHelpings(entriesByDay.flat(), pantry), [entriesByDay, pantry]);
 }
