@@ -82,6 +82,9 @@ test("a ready-made soup opens into ingredients, and its salt can be left out", a
   await app.id("entry").click();
   await app.tap("See breakdown");
   await app.expectWords(app.id("breakdown-summary"), "The salt in the chicken noodle soup");
+  await expect(
+    app.text(/^248\.\d+ mg per 100 g × 245 g · Sum of \d+ ingredients · USDA food code 58403040$/),
+  ).toBeVisible();
   await openRow(app, "Salt");
   await app.role("radio", "None").first().click();
   await app.tap("Remove this ingredient");

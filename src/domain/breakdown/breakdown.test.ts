@@ -9,7 +9,7 @@ import { anyDay, SEEDED } from "@testing/arbitraries";
 import { dishOf, entryOf, foodWith, plainText } from "@testing/builders";
 import { buildBreakdown, ingredientsOf, rankSources } from "./breakdown";
 import { dayStack } from "./dayStack";
-import { drinkTexts, summarySentence, unknownsSentence, workingText } from "./sentences";
+import { drinkTexts, summarySentence, unknownsSentence } from "./sentences";
 
 const dinnerOf = (...entries) =>
   buildBreakdown(entries, DEFAULT_GOALS, { kind: "meal", slot: "dinner" });
@@ -149,12 +149,4 @@ it("sets the volume drunk beside the water counted, and leaves solids out", () =
   const juice = named("Juice", { waterMl: 80 }, { isDrink: true, density: 1.05 });
   const { drinks } = dinnerOf(entryOf(juice, 210), entryOf(named("Melon", { waterMl: 92 }), 100));
   expect(drinkTexts(drinks)).toEqual(["Juice: 200 mL drunk, 168 mL of water counted."]);
-});
-
-it("shows the working of a line", () => {
-  const [part] = entryOf(
-    foodWith({ potassiumMg: 535 }, { source: "usda", fdcId: 170093 }),
-    173,
-  ).parts;
-  expect(workingText(part, NUTRIENTS.potassiumMg)).toBe("535 mg per 100 g × 173 g · USDA 170093");
 });

@@ -1,10 +1,8 @@
 import { partition, sumBy, uniq } from "es-toolkit";
 import { entryPortionText } from "@/domain/diary/entry";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
-import { originText, type Part } from "@/domain/diary/part";
-import { gramsText, quantityText } from "@/domain/diary/quantity";
+import { quantityText } from "@/domain/diary/quantity";
 import { TOLERANCE } from "@/domain/numbers/fields";
-import { formatPrecise } from "@/domain/numbers/numberText";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { type Nutrient, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import {
@@ -85,21 +83,6 @@ export function unknownsSentence(sources: Source[], { key, label }: Nutrient): s
   return names.length > 0
     ? `${label} is not listed for ${uniq(names).join("; ")}. The real total may be higher.`
     : null;
-}
-
-/** The sum that gives a line's figure, to check by hand. */
-export function workingText(part: Part, nutrient: Nutrient): string {
-  const per100 = part.per100[nutrient.key];
-  const share = nutrient.key === "waterMl" ? part.fluidShare : 1;
-  const origin = originText(part);
-  if (share === 0) return `Water in solid food is not counted · ${origin}`;
-  if (per100 === null) return `${nutrient.label} is not listed · ${origin}`;
-  const value =
-    nutrient.divisor === 1
-      ? `${formatPrecise(per100)} ${nutrient.unit}`
-      : amountText(nutrient, per100);
-  const kept = share < 1 ? ` × ${shareText(share, 1)} left after cooking` : "";
-  return `${value} per ${gramsText(100)} × ${formatPrecise(part.grams)} g${kept} · ${origin}`;
 }
 
 /** What was drunk beside the water that counted. Plain fluid is one line, however many glasses. */

@@ -33,6 +33,3 @@ export const partsTotals = (parts: Part[]): Totals =>
 
 export const scaleParts = (parts: Part[], factor: number): Part[] =>
   parts.map((part) => ({ ...part, grams: part.grams * factor }));
-
-export const originText = ({ source, fdcId }: Part): string =>
-  ({ usda: `USDA ${fdcId}`, custom: "Your own food", fluid: "Plain fluid" })[source];

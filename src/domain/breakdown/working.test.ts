@@ -1,0 +1,67 @@
+import { assert, property } from "fast-check";
+import { withPartGrams } from "@/domain/diary/entry";
+import { DEFAULT_GOALS } from "@/domain/goals/goals";
+import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
+import { anyDay, SEEDED } from "@testing/arbitraries";
+import { dishOf, entryOf, foodWith } from "@testing/builders";
+import { buildBreakdown, ingredientsOf } from "./breakdown";
+import { workingText } from "./working";
+
+const sourcesOf = (entries) => buildBreakdown(entries, DEFAULT_GOALS, { kind: "day" }).sources;
+const workingOf = (entry, key = "potassiumMg") =>
+  workingText(sourcesOf([entry])[0], NUTRIENTS[key]);
+const potOf = (first, second, fields) =>
+  dishOf(
+    [
+      [foodWith({ potassiumMg: first, waterMl: 70 }), 200],
+      [foodWith({ potassiumMg: second }), 50],
+    ],
+    fields,
+  );
+
+it("shows the working of a food", () => {
+  const potato = foodWith({ potassiumMg: 535 }, { source: "usda", fdcId: 170093 });
+  expect(workingOf(entryOf(potato, 173))).toBe("535 mg per 100 g × 173 g · USDA 170093");
+});
+
+it("works a ready-made dish out by its cooked weight, and names USDA's code for it", () => {
+  const entry = entryOf(
+    potOf(400, 200, { id: "fndds-58403040", isPreset: true, servingG: 200 }),
+    150,
+  );
+  const origin = "Sum of 2 ingredients · USDA food code 58403040";
+  expect(workingOf(entry)).toBe(`450 mg per 100 g × 150 g · ${origin}`);
+  expect(workingOf(entry, "waterMl")).toBe(`Water in solid food is not counted · ${origin}`);
+  expect(workingOf(withPartGrams(entry, 1, 0))).toBe(
+    "400 mg per 100 g × 150 g · Sum of 1 ingredient, adjusted · USDA food code 58403040",
+  );
+});
+
+it.each([
+  [400, "at least 320 mg per 100 g × 250 g"],
+  [null, "Potassium is not listed"],
+])("takes no unlisted ingredient as zero, beside one with %s", (first, sum) => {
+  expect(workingOf(entryOf(potOf(first, null), 250))).toBe(
+    `${sum} · Sum of 2 ingredients · Your own meal`,
+  );
+});
+
+it("multiplies out to the figure of any food, dish or ingredient", () => {
+  assert(
+    property(anyDay, (entries) => {
+      for (const source of sourcesOf(entries).flatMap((each) => [each, ...ingredientsOf(each)])) {
+        for (const nutrient of Object.values(NUTRIENTS)) {
+          const [, per100 = 0, grams = 0, percent = 100] =
+            /([\d.]+) \w+ per 100 g × ([\d.]+) g(?: × ([\d.]+)%)?/.exec(
+              workingText(source, nutrient).replaceAll(",", ""),
+            ) ?? [];
+          const { known } = source.totals[nutrient.key];
+          expect(Math.abs((per100 * grams * percent) / 10_000 - known)).toBeLessThan(
+            known * 0.0002 + 1e-9,
+          );
+        }
+      }
+    }),
+    SEEDED,
+  );
+});
