@@ -87,7 +87,17 @@ describe("the answer", () => {
       { name: "Soup, chicken noodle" },
     );
     expect(summaryOf(dinnerOf(entryOf(soup, soup.serving)))).toContain(
-      "The salt in the chicken noodle soup alone was 80%.",
+      "The salt in the chicken noodle soup made up 80% of the meal's sodium.",
+    );
+  });
+
+  it("names an ingredient in full where its short name would cover another", () => {
+    const hams = [
+      [named("Pork, cured, ham, whole", { sodiumMg: 1500 }, { source: "usda" }), 100],
+      [named("Pork, cured, ham, shank", { sodiumMg: 500 }, { source: "usda" }), 100],
+    ];
+    expect(summaryOf(dinnerOf(entryOf(dishOf(hams), 200)))).toContain(
+      "In that dish, Pork, cured, ham, whole made up 75% of the meal's sodium.",
     );
   });
 

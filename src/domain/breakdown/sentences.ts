@@ -22,7 +22,7 @@ import {
   type Scope,
   type Source,
 } from "./breakdown";
-import { everydayName } from "./everydayName";
+import { everydayDishName, everydayName } from "./everydayName";
 import type { Allowance, Preview } from "./otherAmount";
 
 /** Text with the figures that deserve emphasis marked. */
@@ -34,9 +34,15 @@ const subjectOf = (scope: Scope): string =>
 const sourcePhrase = ({ name, entry, quantity }: Source): string =>
   entry.refType === "fluid" ? `${quantityText(quantity)} of plain fluid` : name;
 
-function ingredientPhrase({ name, part, entry }: Source): string {
-  const ingredient = part?.source === "usda" ? everydayName(name) : name;
-  return `The ${ingredient} in the ${everydayName(entry.name)}`;
+const spokenName = ({ name, part }: Source): string =>
+  part?.source === "usda" ? everydayName(name) : name;
+
+function ingredientPhrase(ingredient: Source, others: Source[]): string {
+  const name = spokenName(ingredient);
+  // "The ham" would claim the share of every ham in the dish.
+  if (others.some((other) => spokenName(other) === name)) return `In that dish, ${ingredient.name}`;
+  const dish = everydayDishName(ingredient.entry.name);
+  return `The ${name} in ${dish && !name.includes(dish) ? `the ${dish}` : "that dish"}`;
 }
 
 export function summarySentence(
@@ -58,14 +64,19 @@ export function summarySentence(
   const shareOf = (source: Source): { strong: string } => ({
     strong: shareText(source.totals[key].known, total.known),
   });
-  const [ingredient, runnerUp] = rankSources(ingredientsOf(largest), key).ranked;
+  const known = isComplete(total) ? "" : "known ";
+  const [ingredient, ...others] = rankSources(ingredientsOf(largest), key).ranked;
   return [
     ...used,
-    ` The largest ${isComplete(total) ? "" : "known "}source, at `,
+    ` The largest ${known}source, at `,
     shareOf(largest),
     `, was ${sourcePhrase(largest)}.`,
-    ...(ingredient && runnerUp
-      ? [` ${ingredientPhrase(ingredient)} alone was `, shareOf(ingredient), "."]
+    ...(ingredient && others.length > 0
+      ? [
+          ` ${ingredientPhrase(ingredient, others)} made up `,
+          shareOf(ingredient),
+          ` of the ${scope.kind}'s ${known}${noun}.`,
+        ]
       : []),
   ];
 }
