@@ -94,6 +94,16 @@ describe("a quantity", () => {
     expect(tub.serving.unit.label).toBe("one 6 oz container");
   });
 
+  it.each([
+    [36.4222, "36.4"],
+    [0.728444, "0.73"],
+    [0.0312345, "0.0312"],
+    [62.55, "62.55"],
+    [0.125, "0.125"],
+  ])("prefills %p g as %s, and keeps the exact amount behind it", (amount, text) => {
+    expect(draftOf({ amount, unit: GRAM })).toMatchObject({ text, exact: amount });
+  });
+
   it("converts a prefilled amount to another unit, but leaves a typed one", () => {
     expect(withUnit(draftOf({ amount: 1, unit: serving }), GRAM).text).toBe("50");
     expect(withUnit({ text: "150", unit: serving }, GRAM).text).toBe("150");

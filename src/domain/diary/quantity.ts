@@ -1,7 +1,8 @@
+import { round } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
 import { TOLERANCE } from "@/domain/numbers/fields";
-import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
+import { decimalsFor, formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 
 export const unitSchema = z.object({
   kind: z.enum(["g", "mL", "serving"]),
@@ -28,6 +29,7 @@ export const GRAM: Unit = { kind: "g", label: "g", grams: 1 };
 const LEAST_GRAMS = 0.1;
 export const MOST_AMOUNT = 5000;
 const LEAST_ML = 1;
+const MOST_TYPED_DECIMALS = 3;
 
 export const millilitre = (density: number): Unit => ({ kind: "mL", label: "mL", grams: density });
 
@@ -54,8 +56,11 @@ export function withinLimits(quantity: Quantity): Result<Quantity> {
   return failure(`${weight}The amount must be between ${formatLoose(LEAST_GRAMS)} and ${most} g.`);
 }
 
+/** An amount that somebody could have typed is shown whole; one from a recipe or a conversion is rounded. */
 export const draftOf = ({ amount, unit }: Quantity): QuantityDraft => ({
-  text: toFieldText(amount),
+  text: toFieldText(
+    amount === round(amount, MOST_TYPED_DECIMALS) ? amount : round(amount, decimalsFor(amount)),
+  ),
   unit,
   exact: amount,
 });

@@ -20,6 +20,9 @@ interface NumberStyle {
   parseNumber(typed: string): Result<number>;
 }
 
+/** The decimals that an amount of food needs. */
+export const decimalsFor = (amount: number): number => (amount < 0.1 ? 4 : amount < 10 ? 2 : 1);
+
 function reasonAgainst(text: string): string {
   if (/^[-−–]/.test(text)) return "The number cannot be negative.";
   if (/[^\d\s.,/'’-]/.test(text)) return "Type only the number, without letters or units.";
@@ -68,7 +71,7 @@ export function numberStyle(locale?: string): NumberStyle {
 
   return {
     formatFixed: (value, decimals) => fixed(decimals).format(value),
-    formatLoose: (value) => loose(value < 0.1 ? 4 : value < 10 ? 2 : 1).format(value),
+    formatLoose: (value) => loose(decimalsFor(value)).format(value),
     formatPrecise: (value) => precise.format(value),
     toFieldText: (value) => field.format(value),
     parseNumber,
