@@ -17,7 +17,6 @@ import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { useNutrientSelection } from "@/presentation/hooks/breakdown/useNutrientSelection";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
-import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
@@ -31,13 +30,11 @@ export function BreakdownScreen({
   const { entries, goals, isLoaded, hasArrived } = useDay(date);
   const breakdown = useMemo(() => buildBreakdown(entries, goals, scope), [entries, goals, scope]);
   const foodCount = breakdown.sources.length;
-  const { key, select, scrollRef, aboveSourcesRef } = useNutrientSelection(
+  const { key, select, showsSources, scrollRef, aboveSourcesRef } = useNutrientSelection(
     params.nutrient ?? breakdown.leading,
     `${scopeName(scope)} ${foodCount > 0}`,
   );
   const explained = { breakdown, nutrient: useNutrients()[key] };
-  // The answer is painted first; what lies below the fold follows.
-  const isPainted = useAfterPaint(true, false);
   const addFood = useCallback(
     () =>
       navigation.navigate("FoodSearch", {
@@ -69,7 +66,7 @@ export function BreakdownScreen({
           <Button icon="plus" label="Add" onPress={addFood} />
         </EmptyCard>
       )}
-      {foodCount > 0 && isPainted && (
+      {foodCount > 0 && showsSources && (
         <>
           <Card title={`Where the ${explained.nutrient.noun} came from`}>
             <SourceList {...explained} sources={breakdown.sources} />
