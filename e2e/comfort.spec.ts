@@ -36,6 +36,21 @@ test("every field and its action can be reached in the room a keyboard leaves, a
   await expectEveryFieldReachable(app, app.role("button", "Save"));
 });
 
+test("a sheet taller than the screen scrolls under its title, at 200% text", async ({
+  app,
+  user,
+}) => {
+  await app.scaleText(2);
+  await app.signIn(user);
+  await app.openFood(GREENS);
+  await app.page.setViewportSize(ABOVE_A_KEYBOARD);
+  await app.tap("Log");
+  await app.role("button", "Log to Breakfast").hover();
+  await app.page.mouse.wheel(0, 500);
+  await expect(app.role("button", "Log to Snacks")).toBeInViewport({ ratio: 1 });
+  await expect(app.role("button", "Close")).toBeInViewport({ ratio: 1 });
+});
+
 for (const reducedMotion of ["reduce", "no-preference"]) {
   test(`with a motion setting of ${reducedMotion}, scrolling to the sources follows it`, async ({
     app,

@@ -1,7 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { catalogItems, newCredentials, seed } from "@testing/backend";
+import { catalogItems, grantPremium, newCredentials, seed } from "@testing/backend";
 import { entryOf } from "@testing/builders";
 import { daysAgo, expect, GREENS_ID, seedEntries, test, WORKED_DINNER } from "./app";
+import { layoutFaults } from "./layoutFaults";
 
 const LOOKS = [
   { name: "light", colorScheme: "light", width: 390, textScale: 1 },
@@ -9,34 +10,6 @@ const LOOKS = [
   { name: "narrow", colorScheme: "dark", width: 320, textScale: 1 },
   { name: "large", colorScheme: "light", width: 320, textScale: 2 },
 ];
-
-/** Runs in the page: text that leaves the screen or its box, words broken in two, and small targets. */
-function layoutFaults() {
-  const faults = [];
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-  while (walker.nextNode()) {
-    const node = walker.currentNode;
-    const box = node.parentElement.closest("div, h1, h2")?.getBoundingClientRect();
-    for (const word of node.data.matchAll(/\d[\d,.]*|[A-Za-z]{2,11}\b/g)) {
-      const range = new Range();
-      range.setStart(node, word.index);
-      range.setEnd(node, word.index + word[0].length);
-      const lines = [...range.getClientRects()].filter(({ width }) => width > 0);
-      if (lines.some(({ left, right }) => left < 0 || right > Math.min(innerWidth, box.right + 1)))
-        faults.push(`clipped: ${word[0]}`);
-      if (lines.length > 1 && !node.data.includes("@"))
-        faults.push(`broken: ${word[0]} in "${node.data}"`);
-    }
-  }
-  for (const control of document.querySelectorAll(
-    "button, input, [role=tab], [role=radio], [role=switch]",
-  )) {
-    const { width, height } = control.getBoundingClientRect();
-    if (width > 0 && Math.min(width, height) < 43.9)
-      faults.push(`small: ${control.ariaLabel ?? control.textContent}`);
-  }
-  return faults;
-}
 
 for (const { name: look, colorScheme, width, textScale } of LOOKS) {
   test.describe(`${look}: ${width} wide, ${textScale * 100}% text`, () => {
@@ -129,6 +102,40 @@ for (const { name: look, colorScheme, width, textScale } of LOOKS) {
       await check(app, "lock");
       await app.id("premium-lock").click();
       await check(app, "upgrade");
+    });
+
+    test("waiting, goals, a month and a failed screen", async ({ app, user }) => {
+      await seedEntries(
+        user,
+        [0, 3, 9, 10, 22, 29].map((days) => [GREENS_ID, 300 + days * 12, { date: daysAgo(days) }]),
+      );
+      await grantPremium(user.id);
+      await app.page.route("**/rest/**", (route) => route.abort());
+      await app.page.goto("/");
+      await app.submitSignIn(user);
+      await app.text("Server not reached").waitFor();
+      await check(app, "fetching");
+      await app.page.unrouteAll();
+      await app.page.reload();
+      await app.tab("Trends");
+      await app.tab("Month");
+      await app.id("trend-days").waitFor();
+      await check(app, "month");
+      await app.tab("Settings");
+      await app.tap("Edit goals");
+      await check(app, "goals");
+      await app.tap("Back");
+      await app.tab("Today");
+      await app.page.evaluate(() => {
+        document.createElementNS = () => {
+          throw new Error("This browser draws no charts.");
+        };
+      });
+      await app.tap("Dinner breakdown");
+      await app.text("This screen could not be shown").waitFor();
+      await check(app, "error");
+      await app.tap("Back to Today");
+      await app.expectBar("Potassium", "1,200 of 2,000 mg");
     });
 
     test("the breakdown of an ordinary day", async ({ app, user }) => {

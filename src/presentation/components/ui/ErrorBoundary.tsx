@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { GUTTER } from "@/presentation/theme/layout";
+import { GUTTER, layout } from "@/presentation/theme/layout";
 import { Caption } from "./AppText";
 import { Button } from "./Button";
 import { EmptyCard } from "./EmptyCard";
@@ -35,13 +35,13 @@ export class ErrorBoundary extends Component<Props, State> {
     const { children, onBack } = this.props;
     if (!this.state.error) return children;
     return (
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView role="main" contentContainerStyle={styles.page}>
         <EmptyCard
           icon="alert-circle-outline"
           title="This screen could not be shown"
           hint="What you logged is still saved."
         >
-          <Caption>{this.state.error.message}</Caption>
+          <Caption style={layout.centered}>{this.state.error.message}</Caption>
           <Button
             label={onBack ? "Back to Today" : "Try again"}
             onPress={() => {
