@@ -19,7 +19,9 @@ export function DiaryStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ ...useStackOptions(), ...SCENE_OPTIONS }}
-      screenLayout={(scene) => <StackScene>{guardedScreen(scene)}</StackScene>}
+      screenLayout={(scene) => (
+        <StackScene isRoot={scene.route.name === "Tabs"}>{guardedScreen(scene)}</StackScene>
+      )}
     >
       <Stack.Screen name="Tabs" component={TabsLayout} />
       <Stack.Screen name="Breakdown" component={BreakdownScreen} />

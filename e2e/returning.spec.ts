@@ -1,4 +1,4 @@
-import { expect, GREENS, seedEntries, test, WORKED_DINNER } from "./app";
+import { expect, GREENS, GREENS_ID, seedEntries, test, WORKED_DINNER } from "./app";
 
 test("Today comes back from logging with the new total already on it", async ({ app, user }) => {
   await app.signIn(user);
@@ -8,7 +8,9 @@ test("Today comes back from logging with the new total already on it", async ({ 
   await app.page.evaluate(() => {
     const bar = document.querySelector("[role=progressbar][aria-label=Potassium]");
     new MutationObserver(() => {
-      if (bar.checkVisibility()) window.firstShown ??= bar.ariaValueText;
+      const sheet = document.querySelector("[aria-modal] h2");
+      const isCovered = !bar.checkVisibility() || sheet?.checkVisibility({ opacityProperty: true });
+      if (!isCovered) window.firstShown ??= bar.ariaValueText;
     }).observe(document, { subtree: true, attributes: true });
   });
   await app.logShown();
@@ -28,6 +30,36 @@ test("logging a food opened from Favorites ends on Today, every time", async ({ 
   }
   await app.log(GREENS, 10);
   await expect(app.id("entry")).toHaveCount(4);
+});
+
+test("a sheet that is closed again leaves Today out of sight", async ({ app, user }) => {
+  await app.signIn(user);
+  await app.openFood(GREENS);
+  await app.tap("Log");
+  await app.tap("Close");
+  await expect(app.id("sync-line")).toHaveCount(0);
+  await expect(app.field("Quantity")).toBeVisible();
+});
+
+test("logging above an unsaved edit asks first, and what stays open is up to date", async ({
+  app,
+  user,
+}) => {
+  await seedEntries(user, [[GREENS_ID, 100]]);
+  await app.signIn(user);
+  await app.id("entry").click();
+  await app.fill({ Quantity: 77 });
+  await app.tap("See breakdown");
+  await app.tap("Add food");
+  await app.pick(GREENS);
+  await app.tap("g", "radio");
+  await app.fill({ Quantity: 150 });
+  await app.tap("Log");
+  await app.tap("Log to Dinner");
+  await app.tap("Keep editing");
+  await app.expectWords(app.id("impact-table"), "Potassium 600 mg 60% of what is left");
+  for (let screens = 3; screens > 0; screens--) await app.tap("Back");
+  await expect(app.field("Quantity")).toHaveValue("77");
 });
 
 test("a covered screen is out of sight and reach, and keeps its place", async ({ app, user }) => {

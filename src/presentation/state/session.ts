@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createContext, use, useSyncExternalStore } from "react";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { supabaseSettings } from "@/core/settings";
@@ -63,8 +64,16 @@ export function currentAccount(): Account {
   return latestAccount;
 }
 
+/** How a screen hears that the account changed. */
+export const AccountUpdates = createContext<(redraw: () => void) => () => void>(
+  useSession.subscribe,
+);
+
 /** Redraws when the selected value changes; arrays and objects are compared one level deep. */
 export const useAccount = <Value>(select: (account: Account) => Value): Value =>
-  useSession(useShallow(() => select(currentAccount())));
+  useSyncExternalStore(
+    use(AccountUpdates),
+    useShallow<void, Value>(() => select(currentAccount())),
+  );
 
 export const syncNow = async (): Promise<void> => session().account?.sync.run();

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Day } from "@/domain/diary/days";
 import { goalPercent, goalStatus } from "@/domain/nutrients/goalStatus";
 import { type Nutrient, NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
@@ -23,6 +23,11 @@ import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
+
+const styles = StyleSheet.create({
+  bar: { ...layout.spread, rowGap: 4 },
+  amount: { width: "100%" },
+});
 
 const GoalBar = memo(function GoalBar({
   date,
@@ -51,13 +56,12 @@ const GoalBar = memo(function GoalBar({
         aria-valuemax={100}
         aria-valuenow={Math.min(100, goalPercent(tally.known, goal))}
         aria-valuetext={spoken}
-        style={layout.tightStack}
+        style={styles.bar}
       >
-        <View style={layout.spread}>
-          <AppText type="label">{nutrient.label}</AppText>
-          <Caption>{percent}</Caption>
-        </View>
+        <AppText type="label">{nutrient.label}</AppText>
+        <Caption>{percent}</Caption>
         <Amount
+          style={styles.amount}
           nutrient={nutrient}
           tally={tally}
           type="heading"

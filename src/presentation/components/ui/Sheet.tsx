@@ -7,6 +7,7 @@ import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DOUBLE_TAP_MS } from "@/presentation/hooks/ui/useSingleTap";
+import { SheetScene } from "@/presentation/navigation/stackScene";
 import { BLOCK_GAP, layout, RADIUS, WIDEST_PAGE } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { Heading } from "./AppText";
@@ -75,36 +76,38 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 
   return (
     <Modal {...OVER_WHOLE_SCREEN} aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={layout.fill}>
-        <View
-          style={styles.scrim}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <BottomSheet
-          enablePanDownToClose
-          // Only the title drags, so that an unsteady tap on a button stays a tap.
-          enableContentPanningGesture={false}
-          // Over-dragging needs a hidden strip under the sheet, which a browser's focus scrolls into view.
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={handle}
-          backgroundComponent={Surface}
-          animationConfigs={ENTRANCE}
-          topInset={top}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View style={[styles.column, { paddingBottom: bottom + DIALOG_PADDING }]}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-        {!isSettled && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-      </GestureHandlerRootView>
+      <SheetScene isSettled={isSettled}>
+        <GestureHandlerRootView style={layout.fill}>
+          <View
+            style={styles.scrim}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <BottomSheet
+            enablePanDownToClose
+            // Only the title drags, so that an unsteady tap on a button stays a tap.
+            enableContentPanningGesture={false}
+            // Over-dragging needs a hidden strip under the sheet, which a browser's focus scrolls into view.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            handleComponent={handle}
+            backgroundComponent={Surface}
+            animationConfigs={ENTRANCE}
+            topInset={top}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView>
+              <View style={[styles.column, { paddingBottom: bottom + DIALOG_PADDING }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+          {!isSettled && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        </GestureHandlerRootView>
+      </SheetScene>
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import type { Placement } from "@/domain/diary/entry";
 import type { Helping } from "@/domain/diary/recents";
 import { absorbSecondTap } from "@/presentation/components/ui/TapShield";
 import { useSingleTap } from "@/presentation/hooks/ui/useSingleTap";
-import { returnToToday } from "@/presentation/navigation/returnToToday";
 import { useRoutes } from "@/presentation/navigation/routes";
+import { uncoverRoot } from "@/presentation/navigation/stackScene";
 import { showDay } from "@/presentation/state/calendar";
 import { logHelping } from "@/presentation/state/diaryActions";
 import { publishSession } from "@/presentation/state/session";
@@ -14,12 +15,23 @@ export function useLogAndReturn(
 ): (helping: Helping, placement: Placement) => void {
   const navigation = useRoutes();
   return useSingleTap(async (helping, placement) => {
-    const isLogged = await logHelping(helping, placement);
-    onSettled?.();
-    if (!isLogged) return;
+    if (!(await logHelping(helping, placement))) {
+      onSettled?.();
+      return;
+    }
     absorbSecondTap();
     showDay(placement.date);
-    returnToToday(navigation);
+    const [tabs = {}] = navigation.getState().routes;
+    // Naming the tab redraws all of it, so it is named only when another is in front.
+    if ((getFocusedRouteNameFromRoute(tabs) ?? "Today") === "Today") {
+      uncoverRoot(() => {
+        onSettled?.();
+        navigation.popToTop();
+      });
+    } else {
+      onSettled?.();
+      navigation.popTo("Tabs", { screen: "Today" });
+    }
     // Today comes back with the new totals already on it.
     publishSession();
   });
