@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { oncePerObject } from "@/core/oncePerObject";
 import type { Loggable } from "@/domain/foods/loggable";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
 import { isComplete, sumTotals, type Totals } from "@/domain/nutrients/tally";
@@ -60,13 +61,9 @@ export function unitsOfEntry(entry: LogEntry): Unit[] {
   return [...(unit.kind === "serving" ? [unit] : []), ...measuringUnits(entry.density)];
 }
 
-const totalsByParts = new WeakMap<Part[], Totals>();
+const totalsOfParts = oncePerObject(partsTotals);
 
-export function entryTotals({ parts }: LogEntry): Totals {
-  const totals = totalsByParts.get(parts) ?? partsTotals(parts);
-  totalsByParts.set(parts, totals);
-  return totals;
-}
+export const entryTotals = ({ parts }: LogEntry): Totals => totalsOfParts(parts);
 
 export const totalsOf = (entries: readonly LogEntry[]): Totals =>
   sumTotals(entries.map(entryTotals));

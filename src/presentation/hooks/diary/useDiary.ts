@@ -1,5 +1,6 @@
 import { sortBy } from "es-toolkit";
 import { useEffect, useMemo } from "react";
+import { oncePerObject } from "@/core/oncePerObject";
 import type { Held } from "@/data/store/tables";
 import type { Day } from "@/domain/diary/days";
 import { totalsOf } from "@/domain/diary/entry";
@@ -51,18 +52,11 @@ export function useGoals(day: Day): Goals {
   return useMemo(() => goalsOn(history, day), [history, day]);
 }
 
-const sumsByRows = new WeakMap<readonly DiaryEntry[], DaySum>();
-
 /** Once for everything that shows the same day. */
-function summed(rows: readonly DiaryEntry[]): DaySum {
-  let sum = sumsByRows.get(rows);
-  if (!sum) {
-    const entries = sortBy(rows, [({ createdAt }) => Date.parse(createdAt), "id"]);
-    sum = { entries, totals: totalsOf(entries) };
-    sumsByRows.set(rows, sum);
-  }
-  return sum;
-}
+const summed = oncePerObject((rows: readonly DiaryEntry[]): DaySum => {
+  const entries = sortBy(rows, [({ createdAt }) => Date.parse(createdAt), "id"]);
+  return { entries, totals: totalsOf(entries) };
+});
 
 export function useDay(day: Day): DiaryDay {
   return {
