@@ -12,10 +12,10 @@ import {
 } from "fast-check";
 import { type LogEntry, newFluidEntry, withPartGrams, withQuantity } from "@/domain/diary/entry";
 import { MEAL_SLOTS } from "@/domain/diary/mealSlots";
-import { GRAM, type Quantity } from "@/domain/diary/quantity";
 import type { Food } from "@/domain/foods/food";
 import { type Loggable, loggableFood } from "@/domain/foods/loggable";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
+import { GRAM, type Quantity } from "@/domain/units/quantity";
 import { dishOf, entryOf, foodWith } from "./builders";
 
 /** Every run tries the same cases, so a failure can be repeated. */

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Sentence } from "@/domain/breakdown/sentences";
 import { type LogEntry, newEntry } from "@/domain/diary/entry";
-import { GRAM, type Quantity } from "@/domain/diary/quantity";
 import type { Food, Meal } from "@/domain/foods/food";
 import {
   defaultFluidShare,
@@ -11,6 +10,7 @@ import {
   type Pantry,
 } from "@/domain/foods/loggable";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
+import { GRAM, type Quantity } from "@/domain/units/quantity";
 import type { Nutrients } from "@shared/foodShapes";
 
 export const SOME_DAY = "2027-01-06";

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
-import { millilitre } from "@/domain/diary/quantity";
 import { datedGoals, DEFAULT_GOALS } from "@/domain/goals/goals";
 import { NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
+import { millilitre } from "@/domain/units/quantity";
 import { columnsFor, grantPremium, newUser, seed } from "@testing/backend";
 import { dishOf, entryOf, foodWith, mealOf, SOME_DAY } from "@testing/builders";
 

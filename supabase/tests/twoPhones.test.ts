@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import { daysEnding } from "@/domain/diary/days";
 import { withQuantity } from "@/domain/diary/entry";
-import { GRAM } from "@/domain/diary/quantity";
+import { GRAM } from "@/domain/units/quantity";
 import { newUser, rowsOf, seed } from "@testing/backend";
 import { entryOf, foodWith, SOME_DAY } from "@testing/builders";
 import { OFFLINE, ONLINE, Phone } from "@testing/phone";

@@ -1,11 +1,11 @@
 import { maxBy, sumBy } from "es-toolkit";
 import { entryTotals, type LogEntry, quantityOf, totalsOf } from "@/domain/diary/entry";
 import { type MealSlot, perSlot } from "@/domain/diary/mealSlots";
-import { type Part, partsTotals } from "@/domain/diary/part";
-import { GRAM, gramsOf, type Quantity } from "@/domain/diary/quantity";
+import { type Part, partsTotals } from "@/domain/foods/part";
 import type { Goals } from "@/domain/goals/goals";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { isComplete, type Tally, type Totals } from "@/domain/nutrients/tally";
+import { GRAM, gramsOf, type Quantity } from "@/domain/units/quantity";
 
 export type Scope =
   { kind: "meal"; slot: MealSlot } | { kind: "dish"; entryId: string } | { kind: "day" };

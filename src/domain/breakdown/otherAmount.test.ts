@@ -1,9 +1,10 @@
 import { assert, constantFrom, nat, pre, property } from "fast-check";
-import { entryPortionText, entrySchema } from "@/domain/diary/entry";
-import { GRAM } from "@/domain/diary/quantity";
+import { entrySchema } from "@/domain/diary/entry";
+import { entryPortionText } from "@/domain/diary/entryAmount";
 import { DEFAULT_GOALS } from "@/domain/goals/goals";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { NUTRIENT_KEYS, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
+import { GRAM } from "@/domain/units/quantity";
 import { anyDay, SEEDED } from "@testing/arbitraries";
 import { dishOf, entryOf, foodWith, plainText } from "@testing/builders";
 import { buildBreakdown, ingredientsOf } from "./breakdown";

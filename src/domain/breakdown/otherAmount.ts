@@ -1,5 +1,8 @@
 import { failure, type Result, success } from "@/core/result";
 import { type LogEntry, totalsOf, withPartGrams, withQuantity } from "@/domain/diary/entry";
+import { goalStatus } from "@/domain/nutrients/goalStatus";
+import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
+import { isComplete, type Totals } from "@/domain/nutrients/tally";
 import {
   GRAM,
   gramsOf,
@@ -7,10 +10,7 @@ import {
   MOST_AMOUNT,
   type Quantity,
   withinLimits,
-} from "@/domain/diary/quantity";
-import { goalStatus } from "@/domain/nutrients/goalStatus";
-import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { isComplete, type Totals } from "@/domain/nutrients/tally";
+} from "@/domain/units/quantity";
 import type { Breakdown, Source } from "./breakdown";
 
 /** What the diary would hold with another amount of one source. */

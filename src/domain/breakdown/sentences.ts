@@ -1,7 +1,6 @@
 import { partition, sumBy, uniq } from "es-toolkit";
-import { entryPortionText } from "@/domain/diary/entry";
+import { entryPortionText } from "@/domain/diary/entryAmount";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
-import { quantityText } from "@/domain/diary/quantity";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { type Nutrient, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
@@ -14,6 +13,7 @@ import {
   tallyText,
 } from "@/domain/nutrients/nutrientText";
 import { isComplete } from "@/domain/nutrients/tally";
+import { quantityText } from "@/domain/units/quantity";
 import {
   type Breakdown,
   type Drink,

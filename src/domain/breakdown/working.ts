@@ -1,7 +1,7 @@
-import { gramsOf, gramsText } from "@/domain/diary/quantity";
 import { countOf, formatPrecise } from "@/domain/numbers/numberText";
 import type { Nutrient, NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { amountText, atLeast } from "@/domain/nutrients/nutrientText";
+import { gramsOf, gramsText } from "@/domain/units/quantity";
 import type { Source } from "./breakdown";
 
 /** A ready-made dish's id holds USDA's food code, which outlasts its fdcId. */

@@ -1,7 +1,8 @@
 import { findLoggable, loggableFood } from "@/domain/foods/loggable";
+import { draftOf, GRAM, millilitre, parseQuantity, withUnit } from "@/domain/units/quantity";
 import { dishOf, entryOf, foodWith, mealOf, pantryOf } from "@testing/builders";
-import { entryPortionText, entryTotals, quantityOf, totalsOf, withQuantity } from "./entry";
-import { draftOf, GRAM, millilitre, parseQuantity, withUnit } from "./quantity";
+import { entryTotals, quantityOf, totalsOf, withQuantity } from "./entry";
+import { entryPortionText } from "./entryAmount";
 import { recentHelpings } from "./recents";
 
 const food = foodWith({ potassiumMg: 400 });

@@ -1,22 +1,13 @@
 import { z } from "zod";
 import { oncePerObject } from "@/core/oncePerObject";
 import type { Loggable } from "@/domain/foods/loggable";
+import { type Part, partSchema, partsTotals, scaleParts } from "@/domain/foods/part";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
 import { isComplete, sumTotals, type Totals } from "@/domain/nutrients/tally";
+import { gramsOf, millilitre, type Quantity, unitSchema } from "@/domain/units/quantity";
 import { nutrientsSchema } from "@shared/foodShapes";
 import { daySchema } from "./days";
 import { MEAL_SLOTS } from "./mealSlots";
-import { type Part, partSchema, partsTotals, scaleParts } from "./part";
-import {
-  gramsOf,
-  measuringUnits,
-  millilitre,
-  portionText,
-  type Quantity,
-  quantityText,
-  type Unit,
-  unitSchema,
-} from "./quantity";
 
 const QUICK_FLUID_ML = 250;
 
@@ -49,17 +40,6 @@ export const quantityOf = ({ amount, unit, unitLabel, unitGrams }: LogEntry): Qu
   amount,
   unit: { kind: unit, label: unitLabel, grams: unitGrams },
 });
-
-export function entryPortionText(entry: LogEntry): string {
-  if (entry.refType === "fluid") return quantityText(quantityOf(entry));
-  return portionText(quantityOf(entry)) + (entry.adjusted ? " · adjusted" : "");
-}
-
-export function unitsOfEntry(entry: LogEntry): Unit[] {
-  const { unit } = quantityOf(entry);
-  if (entry.refType === "fluid") return [unit];
-  return [...(unit.kind === "serving" ? [unit] : []), ...measuringUnits(entry.density)];
-}
 
 const totalsOfParts = oncePerObject(partsTotals);
 

@@ -1,7 +1,7 @@
 import { orderBy, uniqBy } from "es-toolkit";
 import { findLoggable, type Loggable, type Pantry } from "@/domain/foods/loggable";
+import type { Quantity } from "@/domain/units/quantity";
 import { type LogEntry, quantityOf } from "./entry";
-import type { Quantity } from "./quantity";
 
 export const RECENT_WINDOW_DAYS = 30;
 

@@ -1,12 +1,5 @@
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
-import {
-  GRAM,
-  millilitre,
-  parseQuantity,
-  type Quantity,
-  quantityText,
-} from "@/domain/diary/quantity";
 import { nameField, TOLERANCE, valueOrIssue } from "@/domain/numbers/fields";
 import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import {
@@ -16,6 +9,13 @@ import {
   type PerNutrient,
   perNutrient,
 } from "@/domain/nutrients/nutrientTable";
+import {
+  GRAM,
+  millilitre,
+  parseQuantity,
+  type Quantity,
+  quantityText,
+} from "@/domain/units/quantity";
 import type { Food } from "./food";
 
 const MOST_MINERAL_PER_SERVING_MG = 50_000;

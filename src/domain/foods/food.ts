@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { unitSchema } from "@/domain/diary/quantity";
+import { unitSchema } from "@/domain/units/quantity";
 import { componentSchema, foodFactsSchema, readyMealSchema } from "@shared/foodShapes";
 
 /** Set on what the user deleted or USDA dropped. It stays readable for the meals that use it. */

@@ -1,8 +1,8 @@
-import { sortBy, sumBy } from "es-toolkit";
-import type { Part } from "@/domain/diary/part";
-import { GRAM, measuringUnits, type Quantity, type Unit } from "@/domain/diary/quantity";
+import { pick, sortBy, sumBy } from "es-toolkit";
 import type { Portion } from "@shared/foodShapes";
 import type { Food, Meal } from "./food";
+import { type Measures, measuresOf } from "./measures";
+import type { Part } from "./part";
 
 /** Every food and meal on this phone: the catalog's and the user's own. */
 export interface Pantry {
@@ -11,15 +11,13 @@ export interface Pantry {
 }
 
 /** A food or a meal, in the one shape that logging needs. */
-export interface Loggable {
+export interface Loggable extends Measures {
   refType: "food" | "meal";
   id: string;
   name: string;
   isOwn: boolean;
   fdcId: number | null;
   density: number | null;
-  serving: Quantity;
-  units: Unit[];
   parts: Part[];
   /** The weight as eaten that `parts` make; cooking can make it differ from their sum. */
   partsWeightG: number;
@@ -35,32 +33,13 @@ export function partOf(food: Food, grams: number, fluidShare: number): Part {
   return { name: componentName(food), grams, per100, fluidShare, density, source, fdcId };
 }
 
-/** USDA's "1 6 oz container" is too easily read as 16 oz. */
-const unitOf = ({ label, grams }: Portion): Unit => ({
-  kind: "serving",
-  label: label.replace(/^1 (?=[\d.]+ )/, "one "),
-  grams,
-});
-
-function served(
-  { id, name, fdcId, density, portions }: Food | Meal,
+const served = (
+  item: Food | Meal,
   serving: Portion,
-): Omit<Loggable, "refType" | "isOwn" | "parts" | "partsWeightG"> {
-  const others = portions.filter(({ label }) => label !== serving.label).map(unitOf);
-  const unit = unitOf(serving);
-  return {
-    id,
-    name,
-    fdcId,
-    density,
-    // Where USDA has no household portion, people type grams: "30" must not mean thirty times 100 g.
-    serving:
-      fdcId !== null && others.length === portions.length
-        ? { amount: serving.grams, unit: GRAM }
-        : { amount: 1, unit },
-    units: [unit, ...measuringUnits(density), ...others],
-  };
-}
+): Omit<Loggable, "refType" | "isOwn" | "parts" | "partsWeightG"> => ({
+  ...pick(item, ["id", "name", "fdcId", "density"]),
+  ...measuresOf(item, serving),
+});
 
 export const loggableFood = (food: Food): Loggable => ({
   ...served(food, { label: food.servingLabel, grams: food.servingG }),

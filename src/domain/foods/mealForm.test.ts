@@ -1,4 +1,4 @@
-import { GRAM } from "@/domain/diary/quantity";
+import { GRAM } from "@/domain/units/quantity";
 import { foodWith, mealOf, pantryOf } from "@testing/builders";
 import { BLANK_MEAL, mealDraftOf, mealFormSchema, newComponent, runningTotals } from "./mealForm";
 

@@ -1,13 +1,13 @@
 import { isEqual } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result } from "@/core/result";
-import { type Part, partsTotals, scaleParts } from "@/domain/diary/part";
-import { draftOf, GRAM, gramsOf, parseQuantity, type QuantityDraft } from "@/domain/diary/quantity";
 import { nameField, parsedField, valueOrIssue } from "@/domain/numbers/fields";
 import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import type { Totals } from "@/domain/nutrients/tally";
+import { draftOf, GRAM, gramsOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantity";
 import type { Food, Meal, MealComponent } from "./food";
 import { defaultFluidShare, loggableFood, type Pantry, partOf, rawServingG } from "./loggable";
+import { type Part, partsTotals, scaleParts } from "./part";
 
 const MOST_COMPONENTS = 100;
 const SERVINGS = { least: 0.1, most: 100 };

@@ -8,8 +8,8 @@ import {
   quantityOf,
 } from "@/domain/diary/entry";
 import { SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
-import { quantityText, withinLimits } from "@/domain/diary/quantity";
 import type { Helping } from "@/domain/diary/recents";
+import { quantityText, withinLimits } from "@/domain/units/quantity";
 import { commit } from "./commit";
 import { type Message, showMessage } from "./message";
 

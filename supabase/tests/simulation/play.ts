@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { withQuantity } from "@/domain/diary/entry";
-import { GRAM } from "@/domain/diary/quantity";
 import { datedGoals, DEFAULT_GOALS } from "@/domain/goals/goals";
+import { GRAM } from "@/domain/units/quantity";
 import { fromColumns } from "@shared/columns";
 import { newUser, rowsOf } from "@testing/backend";
 import { entryOf, foodWith, SOME_DAY } from "@testing/builders";

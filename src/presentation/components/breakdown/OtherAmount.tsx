@@ -8,8 +8,8 @@ import {
   previewAmount,
 } from "@/domain/breakdown/otherAmount";
 import { allowanceSentence, previewSentence } from "@/domain/breakdown/sentences";
-import { quantityText } from "@/domain/diary/quantity";
 import { parseNumber } from "@/domain/numbers/numberText";
+import { quantityText } from "@/domain/units/quantity";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Choices } from "@/presentation/components/ui/Choices";

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Source } from "@/domain/breakdown/breakdown";
-import { entryPortionText } from "@/domain/diary/entry";
+import { entryPortionText } from "@/domain/diary/entryAmount";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
-import { quantityText } from "@/domain/diary/quantity";
 import { shareOfText } from "@/domain/nutrients/nutrientText";
+import { quantityText } from "@/domain/units/quantity";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Bar } from "@/presentation/components/ui/Bar";

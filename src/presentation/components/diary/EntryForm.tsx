@@ -1,12 +1,7 @@
 import { type ReactNode, useState } from "react";
-import {
-  entryTotals,
-  type LogEntry,
-  quantityOf,
-  unitsOfEntry,
-  withQuantity,
-} from "@/domain/diary/entry";
-import { draftOf, parseQuantity } from "@/domain/diary/quantity";
+import { entryTotals, type LogEntry, quantityOf, withQuantity } from "@/domain/diary/entry";
+import { unitsOfEntry } from "@/domain/diary/entryAmount";
+import { draftOf, parseQuantity } from "@/domain/units/quantity";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
 import { SyncBadge } from "@/presentation/components/sync/SyncBadge";
 import { Button } from "@/presentation/components/ui/Button";

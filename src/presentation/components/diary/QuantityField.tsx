@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Result } from "@/core/result";
-import { type QuantityDraft, type Unit, withUnit } from "@/domain/diary/quantity";
+import { type QuantityDraft, type Unit, withUnit } from "@/domain/units/quantity";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Field } from "@/presentation/components/ui/Field";
 import { layout } from "@/presentation/theme/layout";

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { partsFor } from "@/domain/diary/entry";
-import { partsTotals } from "@/domain/diary/part";
-import { portionText, quantityText } from "@/domain/diary/quantity";
 import type { Helping } from "@/domain/diary/recents";
 import { kindText } from "@/domain/foods/loggable";
+import { partsTotals } from "@/domain/foods/part";
 import { MAIN_NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
 import { abbreviationNote } from "@/domain/search/words";
+import { portionText, quantityText } from "@/domain/units/quantity";
 import { NutrientLine } from "@/presentation/components/nutrients/NutrientLine";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";

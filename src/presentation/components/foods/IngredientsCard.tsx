@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { type Part, partsTotals } from "@/domain/diary/part";
-import { gramsText } from "@/domain/diary/quantity";
+import { type Part, partsTotals } from "@/domain/foods/part";
 import { MAIN_NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
+import { gramsText } from "@/domain/units/quantity";
 import { NutrientLine } from "@/presentation/components/nutrients/NutrientLine";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";

@@ -1,10 +1,10 @@
 import { type ReactNode, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { partsFor, type Placement } from "@/domain/diary/entry";
-import { partsTotals } from "@/domain/diary/part";
-import { draftOf, parseQuantity, portionText } from "@/domain/diary/quantity";
 import { kindText, type Loggable } from "@/domain/foods/loggable";
+import { partsTotals } from "@/domain/foods/part";
 import { abbreviationNote } from "@/domain/search/words";
+import { draftOf, parseQuantity, portionText } from "@/domain/units/quantity";
 import { QuantityField } from "@/presentation/components/diary/QuantityField";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
-import { entryPortionText, entryTotals } from "@/domain/diary/entry";
+import { entryTotals } from "@/domain/diary/entry";
+import { entryPortionText } from "@/domain/diary/entryAmount";
 import { NutrientLine } from "@/presentation/components/nutrients/NutrientLine";
 import { SyncBadge } from "@/presentation/components/sync/SyncBadge";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";

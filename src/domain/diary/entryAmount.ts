@@ -1,0 +1,13 @@
+import { measuringUnits, portionText, quantityText, type Unit } from "@/domain/units/quantity";
+import { type LogEntry, quantityOf } from "./entry";
+
+export function entryPortionText(entry: LogEntry): string {
+  if (entry.refType === "fluid") return quantityText(quantityOf(entry));
+  return portionText(quantityOf(entry)) + (entry.adjusted ? " · adjusted" : "");
+}
+
+export function unitsOfEntry(entry: LogEntry): Unit[] {
+  const { unit } = quantityOf(entry);
+  if (entry.refType === "fluid") return [unit];
+  return [...(unit.kind === "serving" ? [unit] : []), ...measuringUnits(entry.density)];
+}
