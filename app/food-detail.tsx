@@ -5,13 +5,13 @@ import { Button, IconButton } from "@/presentation/components/ui/Button";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
-import { usePantry, useStarredIds } from "@/presentation/hooks/foods/usePantry";
+import { useFoodLookup, useStarredIds } from "@/presentation/hooks/foods/useFoodLookup";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 import { setStarred } from "@/presentation/state/libraryActions";
 
 export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail">): ReactNode {
   const { id, ...placement } = route.params;
-  const item = findLoggable(usePantry(), id);
+  const item = findLoggable(useFoodLookup(), id);
   const isStarred = useStarredIds().has(id);
   const star = item && (
     <IconButton

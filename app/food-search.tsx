@@ -52,8 +52,8 @@ export function FoodSearchScreen({
         {...SCROLLING_LIST}
         data={showsRecents ? recents : results.map((item) => ({ item, quantity: item.serving }))}
         keyExtractor={({ item }) => item.id}
-        renderItem={({ item: helping }) => (
-          <ResultCard {...helping} placement={placement} isRecent={showsRecents} />
+        renderItem={({ item: foodAmount }) => (
+          <ResultCard {...foodAmount} placement={placement} isRecent={showsRecents} />
         )}
         ListHeaderComponent={
           <View style={layout.stack}>

@@ -5,14 +5,14 @@ import { CatalogNotices } from "@/presentation/components/search/CatalogNotices"
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
-import { usePantry } from "@/presentation/hooks/foods/usePantry";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 
 export function MealBuilderScreen({ route: { params } }: ScreenProps<"MealBuilder">): ReactNode {
-  const pantry = usePantry();
+  const lookup = useFoodLookup();
   // The user's own meal is edited; a ready-made one is copied.
-  const origin = params.id ? pantry.meal(params.id) : undefined;
-  const initial = origin ? mealDraftOf(origin, pantry) : BLANK_MEAL;
+  const origin = params.id ? lookup.meal(params.id) : undefined;
+  const initial = origin ? mealDraftOf(origin, lookup) : BLANK_MEAL;
   if (initial) return <MealForm origin={origin} initial={initial} thenLog={params.thenLog} />;
   return (
     <Screen header={<BackBar title="Edit meal" />}>

@@ -49,12 +49,12 @@ const anyQuantityOf = ({ units }: Loggable): Arbitrary<Quantity> =>
   );
 
 const anyEntry: Arbitrary<LogEntry> = record({
-  helping: anyItem.chain((item) => tuple(constant(item), anyQuantityOf(item))),
+  foodAmount: anyItem.chain((item) => tuple(constant(item), anyQuantityOf(item))),
   mealSlot: constantFrom(...MEAL_SLOTS),
   kind: constantFrom("asLogged", "asLogged", "resized", "fluid"),
   isAdjusted: boolean(),
   grams: hundredths(1, 500),
-}).map(({ helping: [item, quantity], mealSlot, kind, isAdjusted, grams }) => {
+}).map(({ foodAmount: [item, quantity], mealSlot, kind, isAdjusted, grams }) => {
   const logged = entryOf(item, quantity, { mealSlot });
   if (kind === "fluid") return newFluidEntry(logged);
   const entry = kind === "resized" ? withQuantity(logged, { amount: grams, unit: GRAM }) : logged;

@@ -10,7 +10,7 @@ import { foodSchema, mealSchema } from "@/domain/foods/food";
 import { findLoggable, type Loggable } from "@/domain/foods/loggable";
 import { fromColumns, toColumns } from "@shared/columns";
 import { testEmulator } from "../scripts/lib/testEmulator";
-import { pantryOf } from "./builders";
+import { lookupOf } from "./builders";
 
 export interface TestUser {
   id: string;
@@ -115,9 +115,9 @@ export async function catalogRows(table: "foods" | "meals"): Promise<Record<stri
 /** The server's catalog as the app would offer it, by fdcId. */
 export async function catalogItems(): Promise<Map<number | null, Loggable>> {
   const foods = foodSchema.array().parse(await catalogRows("foods"));
-  const pantry = pantryOf(foods, mealSchema.array().parse(await catalogRows("meals")));
+  const lookup = lookupOf(foods, mealSchema.array().parse(await catalogRows("meals")));
   return new Map(
-    foods.flatMap(({ id }) => findLoggable(pantry, id) ?? []).map((item) => [item.fdcId, item]),
+    foods.flatMap(({ id }) => findLoggable(lookup, id) ?? []).map((item) => [item.fdcId, item]),
   );
 }
 

@@ -7,7 +7,7 @@ import {
   findLoggable,
   type Loggable,
   loggableFood,
-  type Pantry,
+  type FoodLookup,
 } from "@/domain/foods/loggable";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
 import { GRAM, type Quantity } from "@/domain/units/quantity";
@@ -57,7 +57,7 @@ export const mealOf = (components: [Food, number][], fields: Partial<Meal> = {})
   ...fields,
 });
 
-export function pantryOf(foods: Food[], meals: Meal[] = []): Pantry {
+export function lookupOf(foods: Food[], meals: Meal[] = []): FoodLookup {
   const foodsById = new Map(foods.map((food) => [food.id, food]));
   const mealsById = new Map(meals.map((meal) => [meal.id, meal]));
   return { food: (id) => foodsById.get(id), meal: (id) => mealsById.get(id) };
@@ -66,7 +66,7 @@ export function pantryOf(foods: Food[], meals: Meal[] = []): Pantry {
 export function dishOf(components: [Food, number][], fields: Partial<Meal> = {}): Loggable {
   const meal = mealOf(components, fields);
   const foods = components.map(([food]) => food);
-  return findLoggable(pantryOf(foods, [meal]), meal.id) as Loggable;
+  return findLoggable(lookupOf(foods, [meal]), meal.id) as Loggable;
 }
 
 export const plainText = (sentence: Sentence): string =>

@@ -1,8 +1,8 @@
 import type { Account } from "@/data/account/account";
 import { Session } from "@/data/account/session";
-import type { Crossing } from "@/data/alerts/alertKeeper";
+import type { Crossing } from "@/data/alerts/alertTracker";
 import type { DeviceStore } from "@/data/store/deviceStore";
-import type { Held } from "@/data/store/tables";
+import type { LocalRow } from "@/data/store/tables";
 import { SESSION_KEY } from "@/data/supabase/connection";
 import type { CatalogHead } from "@/data/sync/accountServer";
 import type { Credentials } from "@/domain/account/credentials";
@@ -75,8 +75,8 @@ export class Phone {
     await this.account.alerts.review(entry.date);
   }
 
-  async entries(day = SOME_DAY): Promise<readonly Held<"log_entries">[]> {
-    await this.store.shelves.load("log_entries", [day]);
+  async entries(day = SOME_DAY): Promise<readonly LocalRow<"log_entries">[]> {
+    await this.store.confirmed.load("log_entries", [day]);
     return this.store.rows("log_entries", day);
   }
 

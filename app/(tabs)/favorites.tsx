@@ -5,17 +5,17 @@ import { type MealSlot, SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
 import { findLoggables, inNameOrder, type Loggable } from "@/domain/foods/loggable";
 import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { SlotChoices } from "@/presentation/components/diary/SlotChoices";
-import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
+import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
 import { Button } from "@/presentation/components/ui/Button";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen, SCROLLING_LIST } from "@/presentation/components/ui/Screen";
 import { TitleBar } from "@/presentation/components/ui/TitleBar";
 import { useSyncOnFocus } from "@/presentation/hooks/app/useSyncOnFocus";
-import { usePantry, useStarredIds } from "@/presentation/hooks/foods/usePantry";
+import { useFoodLookup, useStarredIds } from "@/presentation/hooks/foods/useFoodLookup";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useCalendar } from "@/presentation/state/calendar";
-import { logHelping } from "@/presentation/state/diaryActions";
+import { logFood } from "@/presentation/state/diaryActions";
 import { setStarred } from "@/presentation/state/libraryActions";
 import { showMessage } from "@/presentation/state/message";
 import { layout } from "@/presentation/theme/layout";
@@ -35,8 +35,8 @@ export function FavoritesScreen(): ReactNode {
   // Each visit starts from the meal for the time of day.
   useEffect(() => () => setChosenSlot(undefined), []);
   const placement = { date, mealSlot: chosenSlot ?? slotAt(new Date()) };
-  const [pantry, starred] = [usePantry(), useStarredIds()];
-  const items = useMemo(() => inNameOrder(findLoggables(pantry, [...starred])), [pantry, starred]);
+  const [lookup, starred] = [useFoodLookup(), useStarredIds()];
+  const items = useMemo(() => inNameOrder(findLoggables(lookup, [...starred])), [lookup, starred]);
   useSyncOnFocus();
 
   const header = (
@@ -55,11 +55,11 @@ export function FavoritesScreen(): ReactNode {
         {...SCROLLING_LIST}
         data={items}
         renderItem={({ item }) => (
-          <HelpingCard
+          <FoodCard
             item={item}
             quantity={item.serving}
             onOpen={() => navigation.navigate("FoodDetail", { ...placement, id: item.id })}
-            onLog={() => logHelping({ item, quantity: item.serving }, placement)}
+            onLog={() => logFood({ item, quantity: item.serving }, placement)}
             onRemove={() => unstar(item)}
           />
         )}

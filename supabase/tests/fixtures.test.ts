@@ -36,7 +36,7 @@ async function expectWholeAccount(phone) {
     store.rows("favorites").length,
     store.rows("alerts_sent", SOME_DAY).length,
   ]).toEqual([1, 1, 1]);
-  expect(store.ledger).toMatchObject({ unreadable: null, plan: { premium: true } });
+  expect(store.progress).toMatchObject({ unreadable: null, plan: { premium: true } });
 }
 
 it("opens a device store of format 1, with its unsent entry, its banner and its catalog", async () => {

@@ -47,7 +47,7 @@ describe.each(["apple", "google", "local"])("a receipt from %s", (store) => {
     const receipt = sell(store);
     await phone.session.verifyPurchase(receipt);
     expect((await phone.session.verifyPurchase(receipt)).value).toEqual({ status: "active" });
-    const { premium, premiumExpiresAt } = phone.store.ledger.plan;
+    const { premium, premiumExpiresAt } = phone.store.progress.plan;
     expect([premium, new Date(premiumExpiresAt)]).toEqual([true, expiresAt]);
     expect(await rowsOf("purchases", user.id)).toMatchObject([{ store, status: "active" }]);
   });
@@ -78,7 +78,7 @@ describe.each(["apple", "google"])("%s", (store) => {
     await phone.session.verifyPurchase(receipt);
     sold.get(receipt.token).state = state;
     expect((await phone.session.verifyPurchase(receipt)).value).toEqual({ status: state });
-    expect(phone.store.ledger.plan.premium).toBe(false);
+    expect(phone.store.progress.plan.premium).toBe(false);
   });
 });
 

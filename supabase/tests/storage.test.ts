@@ -44,7 +44,7 @@ it.each([
     for (const entry of range(3).map(() => anEntry())) await phone.log(entry);
     spoil(name, text);
     await phone.relaunch();
-    expect([setAside(), phone.store.ledger.unreadable, phone.store.outbox.all().length]).toEqual([
+    expect([setAside(), phone.store.progress.unreadable, phone.store.outbox.all().length]).toEqual([
       [text],
       told,
       3,

@@ -1,7 +1,7 @@
 import type { SupabaseClient } from "@supabase/supabase-js";
 import { uniq } from "es-toolkit";
 import type { KeyValueStorage } from "@/core/storage/keyValue";
-import { AlertKeeper, type Crossing } from "@/data/alerts/alertKeeper";
+import { AlertTracker, type Crossing } from "@/data/alerts/alertTracker";
 import type { Identity } from "@/data/auth/signIn";
 import { DeviceStore } from "@/data/store/deviceStore";
 import { type AccountEnded, AccountServer, type CatalogHead } from "@/data/sync/accountServer";
@@ -22,7 +22,7 @@ export interface Account {
   identity: Identity;
   store: DeviceStore;
   sync: Sync;
-  alerts: AlertKeeper;
+  alerts: AlertTracker;
 }
 
 /** Touches only storage, never the network. */
@@ -34,7 +34,7 @@ export async function openAccount(
 ): Promise<Account> {
   const today = dayOf(host.now());
   const store = new DeviceStore(host.storage, identity.id, host.now, host.onChange);
-  const alerts = new AlertKeeper(store, host);
+  const alerts = new AlertTracker(store, host);
   const sync = new Sync(store, new AccountServer(client, identity.id), today, {
     now: host.now,
     onEnded,

@@ -3,37 +3,37 @@ import { serialQueue } from "@/core/serialQueue";
 import { JsonFolder } from "@/core/storage/jsonFolder";
 import type { KeyValueStorage } from "@/core/storage/keyValue";
 import type { Day } from "@/domain/diary/days";
-import { LEDGER, type Ledger, ledgerSchema, NEW_LEDGER } from "./ledger";
+import { ConfirmedRows } from "./confirmedRows";
 import { type Change, OUTBOX, Outbox } from "./outbox";
-import { Shelves } from "./shelves";
+import { PROGRESS_KEY, type SyncProgress, syncProgressSchema, NO_PROGRESS } from "./syncProgress";
 import {
   type Content,
   DAILY_TABLES,
-  type Held,
+  type LocalRow,
   periodOf,
   type Row,
   ROW_SCHEMAS,
-  shelfName,
+  rowsKey,
   type Table,
   TABLES,
   UNDATED,
 } from "./tables";
 
 interface View<Name extends Table> {
-  byId: ReadonlyMap<string, Held<Name>>;
-  live: readonly Held<Name>[];
+  byId: ReadonlyMap<string, LocalRow<Name>>;
+  live: readonly LocalRow<Name>[];
 }
 
 /** One user's data on this phone: confirmed rows overlaid by the outbox. */
 export class DeviceStore {
   readonly folder: JsonFolder;
   readonly outbox: Outbox;
-  readonly shelves: Shelves;
-  ledger = NEW_LEDGER;
-  // Unchanged shelves and rows keep their identity, so that screens redraw only what changed.
+  readonly confirmed: ConfirmedRows;
+  progress = NO_PROGRESS;
+  // Unchanged lists and rows keep their identity, so that screens redraw only what changed.
   private readonly views = new Map<string, View<Table>>();
-  private readonly held = new WeakMap<Row | Change, Held<Table>>();
-  private readonly ledgerTurn = serialQueue();
+  private readonly localRows = new WeakMap<Row | Change, LocalRow<Table>>();
+  private readonly progressTurn = serialQueue();
 
   constructor(
     storage: KeyValueStorage,
@@ -42,31 +42,31 @@ export class DeviceStore {
     private readonly onChange: () => void,
   ) {
     this.folder = new JsonFolder(storage, `user/${userId}`, (name) => this.noteUnreadable(name));
-    this.shelves = new Shelves(this.folder, (shelves) => this.redraw(shelves));
+    this.confirmed = new ConfirmedRows(this.folder, (keys) => this.redraw(keys));
     this.outbox = new Outbox(this.folder, (changes) =>
-      this.redraw(changes.map(({ table, row }) => shelfName(table, periodOf(row)))),
+      this.redraw(changes.map(({ table, row }) => rowsKey(table, periodOf(row)))),
     );
   }
 
   /** Reads the outbox, the undated tables and one day; never the history. */
   async open(day: Day): Promise<void> {
-    this.ledger = (await this.folder.read(LEDGER, ledgerSchema)) ?? this.ledger;
+    this.progress = (await this.folder.read(PROGRESS_KEY, syncProgressSchema)) ?? this.progress;
     await Promise.all([
       this.outbox.load(),
       ...TABLES.map((table) =>
-        this.shelves.load(table, [DAILY_TABLES.includes(table) ? day : UNDATED]),
+        this.confirmed.load(table, [DAILY_TABLES.includes(table) ? day : UNDATED]),
       ),
     ]);
   }
 
   /** Whether a day's entries have been read into memory. */
   isLoaded(day: Day): boolean {
-    return this.shelves.rows(shelfName("log_entries", day)) !== undefined;
+    return this.confirmed.rows(rowsKey("log_entries", day)) !== undefined;
   }
 
   /** Whether this phone has had the server's rows for a day, or for the undated tables. */
   hasArrived(period: string): boolean {
-    const { hasHistory, fetched, damaged } = this.ledger;
+    const { hasHistory, fetched, damaged } = this.progress;
     return (hasHistory || fetched.includes(period)) && !damaged.includes(period);
   }
 
@@ -88,11 +88,11 @@ export class DeviceStore {
     return this.write(table, content, true);
   }
 
-  updateLedger(change: (ledger: Ledger) => Partial<Ledger>): Promise<void> {
-    return this.ledgerTurn(async () => {
-      const ledger = { ...this.ledger, ...change(this.ledger) };
-      await this.folder.write({ [LEDGER]: ledger });
-      this.ledger = ledger;
+  updateProgress(change: (progress: SyncProgress) => Partial<SyncProgress>): Promise<void> {
+    return this.progressTurn(async () => {
+      const progress = { ...this.progress, ...change(this.progress) };
+      await this.folder.write({ [PROGRESS_KEY]: progress });
+      this.progress = progress;
       this.onChange();
     });
   }
@@ -101,13 +101,13 @@ export class DeviceStore {
   async close(removing: "copy" | "everything"): Promise<void> {
     this.folder.seal();
     // The cursors go first: they must never outlive the rows they vouch for.
-    await this.folder.remove([LEDGER]);
+    await this.folder.remove([PROGRESS_KEY]);
     await this.folder.remove(await this.folder.names(removing === "copy" ? "rows/" : ""));
   }
 
   private async write(table: Table, content: Content<Table>, isDeletion: boolean): Promise<void> {
     const period = periodOf(content);
-    await this.shelves.load(table, [period]);
+    await this.confirmed.load(table, [period]);
     await this.outbox.add(table, () => {
       const replaced = this.rowsById(table, period).get(content.id);
       // An edit has to beat the version it replaces, whatever this phone's clock says.
@@ -124,25 +124,25 @@ export class DeviceStore {
   }
 
   private view<Name extends Table>(table: Name, period: string): View<Name> {
-    const shelf = shelfName(table, period);
-    let view = this.views.get(shelf);
+    const key = rowsKey(table, period);
+    let view = this.views.get(key);
     if (!view) {
       const changes = this.outbox
         .all()
         .filter((change) => change.table === table && periodOf(change.row) === period);
-      const rows = [...(this.shelves.rows(shelf) ?? []), ...changes].map((version) =>
-        this.hold(version),
+      const rows = [...(this.confirmed.rows(key) ?? []), ...changes].map((version) =>
+        this.withSyncState(version),
       );
       const byId = new Map(rows.map((row) => [row.id, row]));
       view = { byId, live: [...byId.values()].filter(({ deletedAt }) => deletedAt === null) };
-      this.views.set(shelf, view);
+      this.views.set(key, view);
     }
     return view as View<Name>;
   }
 
-  private hold(version: Row | Change): Held<Table> {
-    const held: Held<Table> =
-      this.held.get(version) ??
+  private withSyncState(version: Row | Change): LocalRow<Table> {
+    const row: LocalRow<Table> =
+      this.localRows.get(version) ??
       ("row" in version
         ? {
             ...version.row,
@@ -150,18 +150,18 @@ export class DeviceStore {
             failure: version.failure,
           }
         : { ...version, syncState: "synced", failure: null });
-    this.held.set(version, held);
-    return held;
+    this.localRows.set(version, row);
+    return row;
   }
 
-  private redraw(shelves: string[]): void {
-    for (const shelf of shelves) this.views.delete(shelf);
-    if (shelves.length > 0) this.onChange();
+  private redraw(keys: string[]): void {
+    for (const key of keys) this.views.delete(key);
+    if (keys.length > 0) this.onChange();
   }
 
   private noteUnreadable(name: string): Promise<void> {
     const [kind, , period] = name.split("/");
-    return this.updateLedger(({ damaged, unreadable }) => ({
+    return this.updateProgress(({ damaged, unreadable }) => ({
       damaged: kind === "rows" && period ? union(damaged, [period]) : damaged,
       unreadable: name.startsWith(OUTBOX) ? "change" : (unreadable ?? "copy"),
     }));

@@ -32,7 +32,7 @@ export interface SyncMark {
 }
 
 /** A row as screens see it. */
-export type Held<Name extends Table> = Row<Name> & SyncMark;
+export type LocalRow<Name extends Table> = Row<Name> & SyncMark;
 
 export const TABLES = Object.keys(CONTENT) as Table[];
 export const DAILY_TABLES: Table[] = ["log_entries", "alerts_sent"];
@@ -45,9 +45,9 @@ export const ROW_SCHEMAS = perTable(
     z.object({ ...CONTENT[table].shape, ...stampsSchema.shape }) as unknown as z.ZodType<Row>,
 );
 
-/** Rows are stored a shelf to a key: a day's worth for the daily tables, and all together for the rest. */
+/** One key holds a day's worth for the daily tables, and all together for the rest. */
 export const UNDATED = "all";
 
 export const periodOf = (row: Content<Table>): string => ("date" in row ? row.date : UNDATED);
 
-export const shelfName = (table: Table, period: string): string => `rows/${table}/${period}`;
+export const rowsKey = (table: Table, period: string): string => `rows/${table}/${period}`;

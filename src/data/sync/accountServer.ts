@@ -1,7 +1,7 @@
 import type { SupabaseClient } from "@supabase/supabase-js";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
-import type { Cursors } from "@/data/store/ledger";
+import type { Cursors } from "@/data/store/syncProgress";
 import { perTable, type Row, ROW_SCHEMAS, type Table } from "@/data/store/tables";
 import type { Day } from "@/domain/diary/days";
 import { FREE_CUSTOM_ITEMS, planSchema } from "@/domain/premium/plan";

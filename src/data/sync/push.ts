@@ -18,7 +18,7 @@ async function send(
   );
   if (result.ok) {
     // In this order, a crash in between only repeats the push.
-    await store.shelves.merge(table, result.value);
+    await store.confirmed.merge(table, result.value);
     await store.outbox.clear(changes);
     return;
   }

@@ -1,7 +1,7 @@
 import { difference, union } from "es-toolkit";
 import { StorageWriteError } from "@/core/storage/jsonFolder";
 import type { DeviceStore } from "@/data/store/deviceStore";
-import { type Cursors, NEW_LEDGER } from "@/data/store/ledger";
+import { type Cursors, NO_PROGRESS } from "@/data/store/syncProgress";
 import { perTable, TABLES, UNDATED } from "@/data/store/tables";
 import type { Day } from "@/domain/diary/days";
 import { AccountEnded, type AccountServer, type CatalogHead, type Page } from "./accountServer";
@@ -66,7 +66,7 @@ export class Sync {
     const refusedEarlier = store.outbox.all().filter(({ failure }) => failure !== null);
     for (;;) {
       // Between pages of a long history, new changes and the day on screen go first.
-      for (const period of union([this.shownDay], store.ledger.damaged)) {
+      for (const period of union([this.shownDay], store.progress.damaged)) {
         if (!store.hasArrived(period))
           await this.fetchDay(period === UNDATED ? this.shownDay : period);
       }
@@ -78,14 +78,14 @@ export class Sync {
       // After the rest, which may have made room for them.
       await pushChanges(store, server, refusedEarlier.splice(0));
 
-      const page = await server.pull(store.ledger.cursors);
-      const cursors = await this.keep(page, store.ledger.cursors);
+      const page = await server.pull(store.progress.cursors);
+      const cursors = await this.keep(page, store.progress.cursors);
       const completion = {
         hasHistory: true,
         fetched: [],
         lastSyncedAt: this.events.now().toISOString(),
       };
-      await store.updateLedger(() => ({
+      await store.updateProgress(() => ({
         cursors,
         plan: page.plan,
         ...(!page.hasMore && completion),
@@ -100,14 +100,14 @@ export class Sync {
 
   /** One day's rows and the undated tables, leaving the cursors alone. */
   private async fetchDay(day: Day): Promise<void> {
-    let cursors = NEW_LEDGER.cursors;
+    let cursors = NO_PROGRESS.cursors;
     let page: Page;
     do {
       page = await this.server.pull(cursors, day);
       cursors = await this.keep(page, cursors);
     } while (page.hasMore);
     const periods = [day, UNDATED];
-    await this.store.updateLedger(({ fetched, damaged }) => ({
+    await this.store.updateProgress(({ fetched, damaged }) => ({
       plan: page.plan,
       fetched: union(fetched, periods),
       damaged: difference(damaged, periods),
@@ -116,7 +116,7 @@ export class Sync {
 
   /** Stores a page, and only then gives the cursors that follow it. */
   private async keep({ rows }: Page, cursors: Cursors): Promise<Cursors> {
-    for (const table of TABLES) await this.store.shelves.merge(table, rows[table]);
+    for (const table of TABLES) await this.store.confirmed.merge(table, rows[table]);
     return perTable((table) => rows[table].at(-1)?.rev ?? cursors[table]);
   }
 }

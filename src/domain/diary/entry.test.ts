@@ -1,9 +1,9 @@
 import { findLoggable, loggableFood } from "@/domain/foods/loggable";
 import { draftOf, GRAM, millilitre, parseQuantity, withUnit } from "@/domain/units/quantity";
-import { dishOf, entryOf, foodWith, mealOf, pantryOf } from "@testing/builders";
+import { dishOf, entryOf, foodWith, mealOf, lookupOf } from "@testing/builders";
 import { entryTotals, quantityOf, totalsOf, withQuantity } from "./entry";
 import { entryPortionText } from "./entryAmount";
-import { recentHelpings } from "./recents";
+import { recentFoods } from "./recents";
 
 const food = foodWith({ potassiumMg: 400 });
 const servings = (item, amount) => ({ ...item.serving, amount });
@@ -127,12 +127,12 @@ describe("what can be logged", () => {
       [food, 100],
       [foodWith({}), 100],
     ]);
-    expect(findLoggable(pantryOf([food], [meal]), meal.id)).toBeUndefined();
+    expect(findLoggable(lookupOf([food], [meal]), meal.id)).toBeUndefined();
   });
 
   it("repeats a serving of a recipe as the recipe is now", () => {
     const before = dishOf([[food, 100]]);
-    const pantry = pantryOf(
+    const lookup = lookupOf(
       [food],
       [
         mealOf(
@@ -144,13 +144,13 @@ describe("what can be logged", () => {
         ),
       ],
     );
-    const [{ item, quantity }] = recentHelpings([entryOf(before, before.serving)], pantry);
+    const [{ item, quantity }] = recentFoods([entryOf(before, before.serving)], lookup);
     expect(entryOf(item, quantity).snapshot.potassiumMg).toBe(600);
   });
 
   it("lists each recent food once, at its last amount, unless it was deleted", () => {
     const entries = [entryOf(food, 100), entryOf(food, 30)];
-    expect(recentHelpings(entries, pantryOf([food]))).toMatchObject([{ quantity: { amount: 30 } }]);
-    expect(recentHelpings(entries, pantryOf([deleted]))).toEqual([]);
+    expect(recentFoods(entries, lookupOf([food]))).toMatchObject([{ quantity: { amount: 30 } }]);
+    expect(recentFoods(entries, lookupOf([deleted]))).toEqual([]);
   });
 });

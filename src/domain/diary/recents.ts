@@ -1,11 +1,11 @@
 import { orderBy, uniqBy } from "es-toolkit";
-import { findLoggable, type Loggable, type Pantry } from "@/domain/foods/loggable";
+import { findLoggable, type Loggable, type FoodLookup } from "@/domain/foods/loggable";
 import type { Quantity } from "@/domain/units/quantity";
 import { type LogEntry, quantityOf } from "./entry";
 
 export const RECENT_WINDOW_DAYS = 30;
 
-export interface Helping {
+export interface FoodAmount {
   item: Loggable;
   quantity: Quantity;
 }
@@ -17,10 +17,10 @@ const asItIsNow = ({ amount, unit }: Quantity, { units }: Loggable): Quantity =>
 });
 
 /** Each food or meal that can still be logged, at its last amount, latest first. */
-export function recentHelpings(entries: LogEntry[], pantry: Pantry): Helping[] {
+export function recentFoods(entries: LogEntry[], lookup: FoodLookup): FoodAmount[] {
   return uniqBy(orderBy(entries, ["createdAt"], ["desc"]), ({ refId }) => refId).flatMap(
     (entry) => {
-      const item = entry.refId === null ? undefined : findLoggable(pantry, entry.refId);
+      const item = entry.refId === null ? undefined : findLoggable(lookup, entry.refId);
       return item ? [{ item, quantity: asItIsNow(quantityOf(entry), item) }] : [];
     },
   );

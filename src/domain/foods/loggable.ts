@@ -5,7 +5,7 @@ import { type Measures, measuresOf } from "./measures";
 import type { Part } from "./part";
 
 /** Every food and meal on this phone: the catalog's and the user's own. */
-export interface Pantry {
+export interface FoodLookup {
   food(id: string): Food | undefined;
   meal(id: string): Meal | undefined;
 }
@@ -56,9 +56,9 @@ export const rawServingG = ({
   sumBy(components, ({ grams }) => grams) / servings;
 
 /** Undefined until every component has reached this phone: a meal short of one would give wrong totals. */
-function loggableMeal(meal: Meal, pantry: Pantry): Loggable | undefined {
+function loggableMeal(meal: Meal, lookup: FoodLookup): Loggable | undefined {
   const parts = meal.components.flatMap(({ foodId, grams, fluidShare }) => {
-    const food = pantry.food(foodId);
+    const food = lookup.food(foodId);
     return food ? [partOf(food, grams, fluidShare)] : [];
   });
   if (parts.length < meal.components.length) return undefined;
@@ -73,16 +73,16 @@ function loggableMeal(meal: Meal, pantry: Pantry): Loggable | undefined {
 }
 
 /** A dish shares its id with its ready-made meal: it is the meal while that lasts, then the plain food again. */
-export function findLoggable(pantry: Pantry, id: string): Loggable | undefined {
-  const [meal, food] = [pantry.meal(id), pantry.food(id)];
-  const asMeal = meal && !meal.deletedAt ? loggableMeal(meal, pantry) : undefined;
+export function findLoggable(lookup: FoodLookup, id: string): Loggable | undefined {
+  const [meal, food] = [lookup.meal(id), lookup.food(id)];
+  const asMeal = meal && !meal.deletedAt ? loggableMeal(meal, lookup) : undefined;
   return (
     asMeal ?? (food && (food.source === "usda" || !food.deletedAt) ? loggableFood(food) : undefined)
   );
 }
 
-export const findLoggables = (pantry: Pantry, ids: string[]): Loggable[] =>
-  ids.flatMap((id) => findLoggable(pantry, id) ?? []);
+export const findLoggables = (lookup: FoodLookup, ids: string[]): Loggable[] =>
+  ids.flatMap((id) => findLoggable(lookup, id) ?? []);
 
 export const inNameOrder = (items: Loggable[]): Loggable[] =>
   sortBy(items, [({ name }) => name.toLowerCase()]);

@@ -1,5 +1,5 @@
 import { GRAM } from "@/domain/units/quantity";
-import { foodWith, mealOf, pantryOf } from "@testing/builders";
+import { foodWith, mealOf, lookupOf } from "@testing/builders";
 import { BLANK_MEAL, mealDraftOf, mealFormSchema, newComponent, runningTotals } from "./mealForm";
 
 const solid = foodWith({ potassiumMg: 400, waterMl: 70 });
@@ -58,7 +58,7 @@ it("copies a ready-made meal with its fluid shares, its pinches and its cooked w
   ];
   const soup = mealOf([], { isPreset: true, isDrink: true, servingG: 245, components });
   expect(
-    mealFormSchema("copy", soup).parse(mealDraftOf(soup, pantryOf([solid, drink]))),
+    mealFormSchema("copy", soup).parse(mealDraftOf(soup, lookupOf([solid, drink]))),
   ).toMatchObject({
     isPreset: false,
     components,

@@ -6,7 +6,7 @@ import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberTe
 import type { Totals } from "@/domain/nutrients/tally";
 import { draftOf, GRAM, gramsOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantity";
 import type { Food, Meal, MealComponent } from "./food";
-import { defaultFluidShare, loggableFood, type Pantry, partOf, rawServingG } from "./loggable";
+import { defaultFluidShare, loggableFood, type FoodLookup, partOf, rawServingG } from "./loggable";
 import { type Part, partsTotals, scaleParts } from "./part";
 
 const MOST_COMPONENTS = 100;
@@ -28,9 +28,9 @@ export interface MealDraft {
 export const BLANK_MEAL: MealDraft = { name: "", servings: "1", isDrink: false, components: [] };
 
 /** Null until every component has reached this phone, since saving would drop the missing ones. */
-export function mealDraftOf(meal: Meal, pantry: Pantry): MealDraft | null {
+export function mealDraftOf(meal: Meal, lookup: FoodLookup): MealDraft | null {
   const components = meal.components.flatMap(({ foodId, grams, fluidShare, unit = GRAM }) => {
-    const food = pantry.food(foodId);
+    const food = lookup.food(foodId);
     return food
       ? [{ food, fluidShare, quantity: draftOf({ amount: grams / unit.grams, unit }) }]
       : [];

@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from "react-native";
-import type { Crossing } from "@/data/alerts/alertKeeper";
+import type { Crossing } from "@/data/alerts/alertTracker";
 import { localNotifier } from "@/data/notifications/localNotifier";
 import { alertTitle } from "@/domain/alerts/alerts";
 import { dayOf, longDate } from "@/domain/diary/days";

@@ -1,7 +1,7 @@
 import { debounce } from "es-toolkit";
 import type { DeviceStore } from "@/data/store/deviceStore";
 import type { Day } from "@/domain/diary/days";
-import { isSaved } from "./message";
+import { trySaving } from "./message";
 import { currentAccount, syncNow } from "./session";
 
 /** Lets the screen repaint first, and sends a burst of taps together. */
@@ -19,7 +19,7 @@ export async function commit(
   change: (store: DeviceStore) => Promise<unknown>,
   affectedDay?: Day,
 ): Promise<boolean> {
-  if (!(await isSaved(change(currentAccount().store)))) return false;
+  if (!(await trySaving(change(currentAccount().store)))) return false;
   if (affectedDay) reviewAlerts(affectedDay);
   else syncSoon();
   return true;

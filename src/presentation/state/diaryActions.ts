@@ -8,7 +8,7 @@ import {
   quantityOf,
 } from "@/domain/diary/entry";
 import { SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
-import type { Helping } from "@/domain/diary/recents";
+import type { FoodAmount } from "@/domain/diary/recents";
 import { quantityText, withinLimits } from "@/domain/units/quantity";
 import { commit } from "./commit";
 import { type Message, showMessage } from "./message";
@@ -37,8 +37,8 @@ async function add(entry: LogEntry, otherActions: Message["actions"] = []): Prom
   return isLogged;
 }
 
-export async function logHelping(
-  { item, quantity }: Helping,
+export async function logFood(
+  { item, quantity }: FoodAmount,
   placement: Placement,
 ): Promise<boolean> {
   const allowed = withinLimits(quantity);

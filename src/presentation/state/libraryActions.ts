@@ -37,7 +37,7 @@ export async function saveOwnItem(item: Food | Meal): Promise<"saved" | "overLim
     !maySaveCustomItem(
       item.id,
       [...store.rows("foods"), ...store.rows("meals")],
-      store.ledger.plan,
+      store.progress.plan,
       new Date(),
     )
   )

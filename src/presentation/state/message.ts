@@ -32,7 +32,7 @@ export const NOT_SAVED =
   "Not saved: this phone could not store the change. Free some space and try again.";
 
 /** Every write to the phone goes through here, so that none fails unseen. */
-export const isSaved = (write: Promise<unknown>): Promise<boolean> =>
+export const trySaving = (write: Promise<unknown>): Promise<boolean> =>
   write.then(
     () => true,
     () => {

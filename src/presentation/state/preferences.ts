@@ -9,7 +9,7 @@ import {
   NUTRIENTS_SHOWN_IN,
   type PerNutrient,
 } from "@/domain/nutrients/nutrientTable";
-import { isSaved } from "./message";
+import { trySaving } from "./message";
 
 export const usePreferences = create<Preferences>(() => DEFAULT_PREFERENCES);
 
@@ -20,6 +20,6 @@ export const useNutrients = (): PerNutrient<Nutrient> =>
 export async function changePreferences(change: Partial<Preferences>): Promise<void> {
   const before = usePreferences.getState();
   usePreferences.setState(change);
-  if (!(await isSaved(writePreferences(usePreferences.getState()))))
+  if (!(await trySaving(writePreferences(usePreferences.getState()))))
     usePreferences.setState(before);
 }

@@ -26,7 +26,7 @@ class Model {
 }
 
 async function rowsOn({ store }, table) {
-  await store.shelves.load(table, PERIODS[table]);
+  await store.confirmed.load(table, PERIODS[table]);
   return PERIODS[table].flatMap((period) => [...store.rowsById(table, period).values()]);
 }
 

@@ -13,7 +13,7 @@ import { useAlertsInView, useNewAlerts } from "@/presentation/hooks/alerts/useAl
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useToday } from "@/presentation/state/calendar";
-import { isSaved } from "@/presentation/state/message";
+import { trySaving } from "@/presentation/state/message";
 import { useNutrients } from "@/presentation/state/preferences";
 import { currentAccount } from "@/presentation/state/session";
 import { layout } from "@/presentation/theme/layout";
@@ -67,7 +67,7 @@ const AlertBanner = memo(function AlertBanner({ alerts }: { alerts: AlertSent[] 
       text={alertTitle(uniq(alerts.map(({ nutrient }) => NUTRIENTS[nutrient].noun)))}
       dismiss={{
         label: "Dismiss alert",
-        onPress: () => void isSaved(currentAccount().alerts.dismiss()),
+        onPress: () => void trySaving(currentAccount().alerts.dismiss()),
       }}
     >
       {alerts.map((alert) => (

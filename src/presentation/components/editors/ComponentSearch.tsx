@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import type { Food } from "@/domain/foods/food";
 import { loggableFood } from "@/domain/foods/loggable";
-import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
+import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { SearchField } from "@/presentation/components/search/SearchField";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
@@ -11,9 +11,9 @@ const MOST_SHOWN = 10;
 
 export function ComponentSearch({ onPick }: { onPick(food: Food): void }): ReactNode {
   const [typed, setTyped] = useState("");
-  const { query, results, pantry } = useFoodSearch(typed, "All");
+  const { query, results, lookup } = useFoodSearch(typed, "All");
   // A component is always a food, so a ready-made dish goes in as USDA's food of the same id.
-  const foods = results.flatMap(({ id }) => pantry.food(id) ?? []).slice(0, MOST_SHOWN);
+  const foods = results.flatMap(({ id }) => lookup.food(id) ?? []).slice(0, MOST_SHOWN);
 
   function pick(food: Food): void {
     setTyped("");
@@ -28,12 +28,7 @@ export function ComponentSearch({ onPick }: { onPick(food: Food): void }): React
         foods.map((food) => {
           const item = loggableFood(food);
           return (
-            <HelpingCard
-              key={food.id}
-              item={item}
-              quantity={item.serving}
-              onOpen={() => pick(food)}
-            />
+            <FoodCard key={food.id} item={item} quantity={item.serving} onOpen={() => pick(food)} />
           );
         })}
     </Card>

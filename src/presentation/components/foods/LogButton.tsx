@@ -2,21 +2,21 @@ import { type ReactNode, useCallback, useState } from "react";
 import { Keyboard } from "react-native";
 import type { Day } from "@/domain/diary/days";
 import type { Placement } from "@/domain/diary/entry";
-import type { Helping } from "@/domain/diary/recents";
+import type { FoodAmount } from "@/domain/diary/recents";
 import { Button } from "@/presentation/components/ui/Button";
 import { useLogAndReturn } from "@/presentation/hooks/diary/useLogAndReturn";
 import { LogSheet } from "./LogSheet";
 
 interface Props extends Placement {
   /** Null while the amount cannot be read. */
-  helping: Helping | null;
+  foodAmount: FoodAmount | null;
   onChangeDate(date: Day): void;
   onUnreadable(): void;
 }
 
 /** Asks for the day and the meal, then logs. */
 export function LogButton({
-  helping,
+  foodAmount,
   date,
   mealSlot,
   onChangeDate,
@@ -28,19 +28,19 @@ export function LogButton({
 
   function place(): void {
     Keyboard.dismiss();
-    if (helping) setIsPlacing(true);
+    if (foodAmount) setIsPlacing(true);
     else onUnreadable();
   }
 
   return (
     <>
       <Button label="Log" onPress={place} />
-      {helping && isPlacing && (
+      {foodAmount && isPlacing && (
         <LogSheet
           date={date}
           suggestedSlot={mealSlot}
           onChangeDate={onChangeDate}
-          onLog={(slot) => log(helping, { date, mealSlot: slot })}
+          onLog={(slot) => log(foodAmount, { date, mealSlot: slot })}
           onClose={close}
         />
       )}

@@ -33,7 +33,7 @@ export function LogForm({ header, item, placement, children }: Props): ReactNode
       scrollRef={scrollRef}
       footer={
         <LogButton
-          helping={reading.ok ? { item, quantity: reading.value } : null}
+          foodAmount={reading.ok ? { item, quantity: reading.value } : null}
           date={date}
           mealSlot={placement.mealSlot}
           onChangeDate={setDate}

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from "react";
 import type { Placement } from "@/domain/diary/entry";
-import type { Helping } from "@/domain/diary/recents";
-import { HelpingCard } from "@/presentation/components/foods/HelpingCard";
+import type { FoodAmount } from "@/domain/diary/recents";
+import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { useLogAndReturn } from "@/presentation/hooks/diary/useLogAndReturn";
 import { useRoutes } from "@/presentation/navigation/routes";
 
-interface Props extends Helping {
+interface Props extends FoodAmount {
   placement: Placement;
   isRecent: boolean;
 }
@@ -13,15 +13,15 @@ interface Props extends Helping {
 export const ResultCard = memo(function ResultCard({
   placement,
   isRecent,
-  ...helping
+  ...foodAmount
 }: Props): ReactNode {
   const navigation = useRoutes();
   const log = useLogAndReturn();
   return (
-    <HelpingCard
-      {...helping}
-      onOpen={() => navigation.navigate("FoodDetail", { ...placement, id: helping.item.id })}
-      onLog={isRecent ? () => log(helping, placement) : undefined}
+    <FoodCard
+      {...foodAmount}
+      onOpen={() => navigation.navigate("FoodDetail", { ...placement, id: foodAmount.item.id })}
+      onLog={isRecent ? () => log(foodAmount, placement) : undefined}
     />
   );
 });

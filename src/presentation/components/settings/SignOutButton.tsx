@@ -3,12 +3,12 @@ import { type ReactNode, useState } from "react";
 import { countOf } from "@/domain/numbers/numberText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Dialog } from "@/presentation/components/ui/Dialog";
-import { isSaved } from "@/presentation/state/message";
+import { trySaving } from "@/presentation/state/message";
 import { currentAccount, session, syncNow } from "@/presentation/state/session";
 
 const LONGEST_WAIT_FOR_PUSH_MS = 4000;
 
-const signOut = (): Promise<boolean> => isSaved(session().signOut());
+const signOut = (): Promise<boolean> => trySaving(session().signOut());
 
 export function SignOutButton(): ReactNode {
   const [isPushing, setIsPushing] = useState(false);

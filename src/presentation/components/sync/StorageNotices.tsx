@@ -13,9 +13,9 @@ const UNREADABLE = {
 };
 
 export function UnreadableNotice(): ReactNode {
-  const unreadable = useAccount(({ store }) => store.ledger.unreadable);
+  const unreadable = useAccount(({ store }) => store.progress.unreadable);
   const acknowledge = (): void =>
-    void commit((store) => store.updateLedger(() => ({ unreadable: null })));
+    void commit((store) => store.updateProgress(() => ({ unreadable: null })));
   return (
     unreadable && (
       <Notice

@@ -17,7 +17,7 @@ export function SyncLine(): ReactNode {
   const today = useToday();
   const { isOnline } = useConnection();
   const { lastSyncedAt, waiting, outcome } = useAccount(({ store, sync }) => ({
-    lastSyncedAt: store.ledger.lastSyncedAt,
+    lastSyncedAt: store.progress.lastSyncedAt,
     waiting: store.outbox.madeByUser().length,
     outcome: sync.outcome,
   }));

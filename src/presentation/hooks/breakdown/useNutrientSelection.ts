@@ -16,8 +16,8 @@ interface Selection {
 
 /** The user's pick, else `suggested` as it was when `subject` came up: changing an amount must not switch the topic. */
 export function useNutrientSelection(suggested: NutrientKey, subject: string): Selection {
-  const [held, setHeld] = useState({ suggested, subject });
-  if (held.subject !== subject) setHeld({ suggested, subject });
+  const [opening, setOpening] = useState({ suggested, subject });
+  if (opening.subject !== subject) setOpening({ suggested, subject });
 
   // A new object for each tap, so that tapping the selected nutrient scrolls too.
   const [pick, setPick] = useState<{ key: NutrientKey }>();
@@ -33,7 +33,7 @@ export function useNutrientSelection(suggested: NutrientKey, subject: string): S
   }, [pick, showsSources, animated]);
 
   return {
-    key: pick?.key ?? held.suggested,
+    key: pick?.key ?? opening.suggested,
     select: useCallback((key) => setPick({ key }), []),
     showsSources,
     scrollRef,

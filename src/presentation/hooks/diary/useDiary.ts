@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { useEffect, useMemo } from "react";
 import { oncePerObject } from "@/core/oncePerObject";
-import type { Held } from "@/data/store/tables";
+import type { LocalRow } from "@/data/store/tables";
 import type { Day } from "@/domain/diary/days";
 import { totalsOf } from "@/domain/diary/entry";
 import { type Goals, goalsOn } from "@/domain/goals/goals";
@@ -9,7 +9,7 @@ import type { Totals } from "@/domain/nutrients/tally";
 import { useFailScreen } from "@/presentation/hooks/app/useFailScreen";
 import { currentAccount, useAccount } from "@/presentation/state/session";
 
-export type DiaryEntry = Held<"log_entries">;
+export type DiaryEntry = LocalRow<"log_entries">;
 
 interface Readiness {
   /** Read from this phone's storage. */
@@ -31,7 +31,7 @@ interface DiaryDay extends Readiness, DaySum {
 function useReadiness(days: Day[]): Readiness {
   const failScreen = useFailScreen();
   useEffect(
-    () => void currentAccount().store.shelves.load("log_entries", days).catch(failScreen),
+    () => void currentAccount().store.confirmed.load("log_entries", days).catch(failScreen),
     [days, failScreen],
   );
   return useAccount(({ store }) => ({

@@ -1,21 +1,21 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import type { Placement } from "@/domain/diary/entry";
-import type { Helping } from "@/domain/diary/recents";
+import type { FoodAmount } from "@/domain/diary/recents";
 import { absorbSecondTap } from "@/presentation/components/ui/TapShield";
 import { useSingleTap } from "@/presentation/hooks/ui/useSingleTap";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { uncoverRoot } from "@/presentation/navigation/stackScene";
 import { showDay } from "@/presentation/state/calendar";
-import { logHelping } from "@/presentation/state/diaryActions";
+import { logFood } from "@/presentation/state/diaryActions";
 import { publishSession } from "@/presentation/state/session";
 
 /** Logs once, then shows that day on Today. */
 export function useLogAndReturn(
   onSettled?: () => void,
-): (helping: Helping, placement: Placement) => void {
+): (foodAmount: FoodAmount, placement: Placement) => void {
   const navigation = useRoutes();
-  return useSingleTap(async (helping, placement) => {
-    if (!(await logHelping(helping, placement))) {
+  return useSingleTap(async (foodAmount, placement) => {
+    if (!(await logFood(foodAmount, placement))) {
       onSettled?.();
       return;
     }

@@ -2,4 +2,4 @@ import { hasPremium } from "@/domain/premium/plan";
 import { useAccount } from "@/presentation/state/session";
 
 export const useHasPremium = (): boolean =>
-  useAccount(({ store }) => hasPremium(store.ledger.plan, new Date()));
+  useAccount(({ store }) => hasPremium(store.progress.plan, new Date()));

@@ -1,9 +1,14 @@
 import { sortBy } from "es-toolkit";
 import { useEffect, useMemo, useState } from "react";
-import type { Helping } from "@/domain/diary/recents";
-import { findLoggables, inNameOrder, type Loggable, type Pantry } from "@/domain/foods/loggable";
+import type { FoodAmount } from "@/domain/diary/recents";
+import {
+  findLoggables,
+  inNameOrder,
+  type Loggable,
+  type FoodLookup,
+} from "@/domain/foods/loggable";
 import { type Filter, passesFilter } from "@/domain/search/filters";
-import { usePantry, useStarredIds } from "@/presentation/hooks/foods/usePantry";
+import { useFoodLookup, useStarredIds } from "@/presentation/hooks/foods/useFoodLookup";
 import { catalog } from "@/presentation/state/catalog";
 import { useAccount } from "@/presentation/state/session";
 import { useRecents } from "./useRecents";
@@ -15,8 +20,8 @@ interface FoodSearch {
   /** The text that the results are for, which trails what is typed. */
   query: string;
   results: Loggable[];
-  recents: Helping[];
-  pantry: Pantry;
+  recents: FoodAmount[];
+  lookup: FoodLookup;
 }
 
 export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
@@ -26,14 +31,14 @@ export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
     return () => clearTimeout(pause);
   }, [typed]);
 
-  const pantry = usePantry();
+  const lookup = useFoodLookup();
   const starred = useStarredIds();
-  const recents = useRecents(pantry);
+  const recents = useRecents(lookup);
   const own = useAccount(({ store }) => [...store.rows("foods"), ...store.rows("meals")]);
 
   const results = useMemo(() => {
-    const itemsOf = (ids: string[]): Loggable[] => findLoggables(pantry, ids);
-    const accepts = (id: string): boolean => passesFilter(filter, id, pantry, starred);
+    const itemsOf = (ids: string[]): Loggable[] => findLoggables(lookup, ids);
+    const accepts = (id: string): boolean => passesFilter(filter, id, lookup, starred);
     const ownIds = own.map(({ id }) => id);
     if (query) {
       catalog.index.setOwnItems(own);
@@ -44,7 +49,7 @@ export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
       const meals = catalog.meals
         .ids()
         .filter(accepts)
-        .flatMap((id) => pantry.meal(id) ?? []);
+        .flatMap((id) => lookup.meal(id) ?? []);
       return itemsOf(
         sortBy(meals, ["name"])
           .slice(0, MOST_RESULTS)
@@ -54,15 +59,15 @@ export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
     return inNameOrder(
       itemsOf(filter === "Favorites" ? [...starred] : filter === "My foods" ? ownIds : []),
     );
-  }, [query, filter, pantry, starred, recents, own]);
+  }, [query, filter, lookup, starred, recents, own]);
 
   const showsRecents = !query && (filter === "All" || filter === "Ingredients");
   return {
     query,
     results,
-    pantry,
+    lookup,
     recents: showsRecents
-      ? recents.filter(({ item }) => passesFilter(filter, item.id, pantry, starred))
+      ? recents.filter(({ item }) => passesFilter(filter, item.id, lookup, starred))
       : [],
   };
 }

@@ -2,10 +2,10 @@ import { z } from "zod";
 import { planSchema } from "@/domain/premium/plan";
 import { perTable, TABLES } from "./tables";
 
-export const LEDGER = "ledger";
+export const PROGRESS_KEY = "ledger";
 
 /** What this phone knows about its copy of the account. */
-export const ledgerSchema = z.object({
+export const syncProgressSchema = z.object({
   cursors: z.record(z.enum(TABLES), z.number()),
   /** The whole history has arrived at least once. */
   hasHistory: z.boolean(),
@@ -19,10 +19,10 @@ export const ledgerSchema = z.object({
   plan: planSchema,
 });
 
-export type Ledger = z.infer<typeof ledgerSchema>;
-export type Cursors = Ledger["cursors"];
+export type SyncProgress = z.infer<typeof syncProgressSchema>;
+export type Cursors = SyncProgress["cursors"];
 
-export const NEW_LEDGER: Ledger = {
+export const NO_PROGRESS: SyncProgress = {
   cursors: perTable(() => 0),
   hasHistory: false,
   fetched: [],

@@ -1,10 +1,10 @@
 import { useMemo } from "react";
-import type { Pantry } from "@/domain/foods/loggable";
+import type { FoodLookup } from "@/domain/foods/loggable";
 import { catalog, useCatalogStatus } from "@/presentation/state/catalog";
 import { useAccount } from "@/presentation/state/session";
 
-/** A new pantry whenever the catalog or the user's own items change. */
-export function usePantry(): Pantry {
+/** A new lookup whenever the catalog or the user's own items change. */
+export function useFoodLookup(): FoodLookup {
   const catalogStatus = useCatalogStatus();
   const own = useAccount(({ store }) => ({
     foods: store.rowsById("foods"),

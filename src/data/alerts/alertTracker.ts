@@ -26,7 +26,7 @@ const BANNER = "banner";
 const shownSchema = z.array(alertSentSchema.shape.nutrient);
 
 /** Raises each alert once per nutrient and day on this phone, whatever other phones have shown. */
-export class AlertKeeper {
+export class AlertTracker {
   /** Alerts not yet dismissed. */
   banner: AlertSent[] = [];
   private readonly inTurn = serialQueue();
@@ -56,8 +56,8 @@ export class AlertKeeper {
       const shownKey = `shown/${day}`;
       const [shown = []] = await Promise.all([
         store.folder.read(shownKey, shownSchema),
-        store.shelves.load("log_entries", [day]),
-        store.shelves.load("alerts_sent", [day]),
+        store.confirmed.load("log_entries", [day]),
+        store.confirmed.load("alerts_sent", [day]),
       ]);
 
       const [totals, goals] = [

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { partsFor } from "@/domain/diary/entry";
-import type { Helping } from "@/domain/diary/recents";
+import type { FoodAmount } from "@/domain/diary/recents";
 import { kindText } from "@/domain/foods/loggable";
 import { partsTotals } from "@/domain/foods/part";
 import { MAIN_NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
@@ -15,14 +15,14 @@ import { Tap } from "@/presentation/components/ui/Tap";
 import { useSingleTap } from "@/presentation/hooks/ui/useSingleTap";
 import { layout } from "@/presentation/theme/layout";
 
-interface Props extends Helping {
+interface Props extends FoodAmount {
   onOpen(): void;
   /** Adds a button that logs this amount in one tap. */
   onLog?(): unknown;
   onRemove?(): void;
 }
 
-export function HelpingCard({ item, quantity, onOpen, onLog, onRemove }: Props): ReactNode {
+export function FoodCard({ item, quantity, onOpen, onLog, onRemove }: Props): ReactNode {
   const log = useSingleTap(async () => onLog?.());
   const note = abbreviationNote(`${item.name} ${quantity.unit.label}`);
   const logLabel = `Log ${quantityText(quantity)}`;
