@@ -13,14 +13,15 @@ export const hasUsdaData = existsSync(sharedPath("usda/serve.mjs"));
 export const readSharedJson = <Value>(path: string): Value =>
   JSON.parse(readFileSync(sharedPath(path), "utf8"));
 
+export const readUsdaFile = (name: string): unknown[] =>
+  gunzipSync(readFileSync(sharedPath(`usda/${name}.jsonl.gz`)))
+    .toString()
+    .trim()
+    .split("\n")
+    .map((line) => JSON.parse(line));
+
 export const readUsdaRecords = (): unknown[] =>
-  ["survey-fndds", "sr-legacy", "foundation"].flatMap((name) =>
-    gunzipSync(readFileSync(sharedPath(`usda/${name}.jsonl.gz`)))
-      .toString()
-      .trim()
-      .split("\n")
-      .map((line) => JSON.parse(line)),
-  );
+  ["survey-fndds", "sr-legacy", "foundation"].flatMap(readUsdaFile);
 
 /** Refreshes the test emulator's catalog from whatever answers on the USDA port; gives the closing line. */
 export async function refreshTestCatalog(): Promise<string> {
