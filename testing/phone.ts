@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { Account } from "@/data/account/account";
 import { Session } from "@/data/account/session";
 import type { Crossing } from "@/data/alerts/alertTracker";
@@ -29,6 +30,7 @@ export class Phone {
   isDiskFull = false;
   /** The app is killed when it tries one storage write more than this. */
   writesUntilKill = Infinity;
+  readonly errors: { during: string; error: unknown }[] = [];
   readonly crossings: Crossing[] = [];
   catalogHead: CatalogHead | undefined;
   session: Session;
@@ -113,7 +115,10 @@ export class Phone {
       {
         storage,
         now: () => new Date(this.time),
+        newId: randomUUID,
         onChange: () => undefined,
+        onEdited: () => undefined,
+        onError: (during, error) => this.errors.push({ during, error }),
         onCrossed: (crossing) => this.crossings.push(crossing),
         onCatalogHead: (head) => (this.catalogHead = head),
       },

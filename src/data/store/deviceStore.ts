@@ -19,6 +19,12 @@ import {
   UNDATED,
 } from "./tables";
 
+export interface Edit {
+  table: Table;
+  content: Content<Table>;
+  isDeletion?: boolean;
+}
+
 interface View<Name extends Table> {
   byId: ReadonlyMap<string, LocalRow<Name>>;
   live: readonly LocalRow<Name>[];
@@ -79,6 +85,11 @@ export class DeviceStore {
     return this.view(table, period).byId;
   }
 
+  /** Several rows in one write. `plan` runs in turn, so it sees the newest version of every loaded row. */
+  edit(plan: () => Edit[]): Promise<void> {
+    return this.outbox.add(() => plan().map((edit) => this.stamp(edit)));
+  }
+
   /** Saved once this resolves; rejects when storage refuses the write. */
   save<Name extends Table>(table: Name, content: Content<Name>): Promise<void> {
     return this.write(table, content, false);
@@ -106,21 +117,18 @@ export class DeviceStore {
   }
 
   private async write(table: Table, content: Content<Table>, isDeletion: boolean): Promise<void> {
-    const period = periodOf(content);
-    await this.confirmed.load(table, [period]);
-    await this.outbox.add(table, () => {
-      const replaced = this.rowsById(table, period).get(content.id);
-      // An edit has to beat the version it replaces, whatever this phone's clock says.
-      const updatedAt = new Date(
-        Math.max(this.now().getTime(), replaced ? Date.parse(replaced.updatedAt) + 1 : 0),
-      ).toISOString();
-      return ROW_SCHEMAS[table].parse({
-        ...content,
-        updatedAt,
-        deletedAt: isDeletion ? updatedAt : null,
-        rev: 0,
-      });
-    });
+    await this.confirmed.load(table, [periodOf(content)]);
+    await this.edit(() => [{ table, content, isDeletion }]);
+  }
+
+  private stamp({ table, content, isDeletion }: Edit): Change {
+    const replaced = this.rowsById(table, periodOf(content)).get(content.id);
+    // An edit has to beat the version it replaces, whatever this phone's clock says.
+    const updatedAt = new Date(
+      Math.max(this.now().getTime(), replaced ? Date.parse(replaced.updatedAt) + 1 : 0),
+    ).toISOString();
+    const stamps = { updatedAt, deletedAt: isDeletion ? updatedAt : null, rev: 0 };
+    return { table, row: ROW_SCHEMAS[table].parse({ ...content, ...stamps }), failure: null };
   }
 
   private view<Name extends Table>(table: Name, period: string): View<Name> {

@@ -1,3 +1,4 @@
+import { keyBy } from "es-toolkit";
 import { z } from "zod";
 import { serialQueue } from "@/core/serialQueue";
 import type { JsonFolder } from "@/core/storage/jsonFolder";
@@ -46,13 +47,13 @@ export class Outbox {
   }
 
   /** `stamp` runs in turn, so that it sees every change made before it. */
-  add(table: Table, stamp: () => Row): Promise<void> {
-    return this.inTurn(() => this.put({ table, row: stamp(), failure: null }));
+  add(stamp: () => Change[]): Promise<void> {
+    return this.inTurn(() => this.put(stamp()));
   }
 
   markRefused(sent: Change, failure: string): Promise<void> {
     return this.inTurn(async () => {
-      if (this.stillHolds(sent) && sent.failure !== failure) await this.put({ ...sent, failure });
+      if (this.stillHolds(sent) && sent.failure !== failure) await this.put([{ ...sent, failure }]);
     });
   }
 
@@ -71,10 +72,10 @@ export class Outbox {
     return this.changes.get(keyOf(table, row.id))?.row.updatedAt === row.updatedAt;
   }
 
-  private async put(change: Change): Promise<void> {
-    const key = keyOf(change.table, change.row.id);
-    await this.folder.write({ [key]: change });
-    this.changes.set(key, change);
-    this.onChange([change]);
+  private async put(changes: Change[]): Promise<void> {
+    const byKey = keyBy(changes, ({ table, row }) => keyOf(table, row.id));
+    await this.folder.write(byKey);
+    for (const [key, change] of Object.entries(byKey)) this.changes.set(key, change);
+    this.onChange(changes);
   }
 }

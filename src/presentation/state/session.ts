@@ -1,13 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
 import { createContext, use, useSyncExternalStore } from "react";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { now } from "@/core/clock";
 import { supabaseSettings } from "@/core/settings";
 import { deviceStorage } from "@/core/storage/deviceStorage";
 import type { Account } from "@/data/account/account";
 import { Session } from "@/data/account/session";
 import { announceCrossing } from "./announceCrossing";
 import { catalog } from "./catalog";
+import { logError } from "./errors";
 
 interface SessionState {
   isSignedIn: boolean;
@@ -50,7 +53,10 @@ export function session(): Session {
     },
     {
       storage: deviceStorage,
-      now: () => new Date(),
+      now,
+      newId: randomUUID,
+      onEdited: () => void syncNow(),
+      onError: logError,
       onChange: publishNextFrame,
       onCrossed: (crossing) => void announceCrossing(crossing),
       onCatalogHead: (head) => void catalog.update(session().client, head),

@@ -1,0 +1,11 @@
+import { z } from "zod";
+
+/** They belong to an account on one phone: a caregiver may want other units than the patient. */
+export const preferencesSchema = z.object({
+  mineralUnit: z.enum(["mg", "g"]).default("mg"),
+  notifies: z.boolean().default(true),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
