@@ -6,7 +6,7 @@ const EVERYDAY_FOODS = {
     "fndds-56207160": "Couscous",
     "fndds-56205018": "Brown rice",
   },
-  pasta: { "fndds-56130000": "Pasta", "fndds-56117090": "Rice noodles" },
+  pasta: { "fndds-56130000": "Pasta" },
   potato: {
     "fndds-71103010": "Boiled potato, peeled",
     "fndds-71508001": "Baked potato",
@@ -14,18 +14,10 @@ const EVERYDAY_FOODS = {
   },
   fries: { "fndds-71401030": "French fries" },
   peasOrCorn: { "fndds-75224022": "Green peas", "fndds-75216111": "Corn" },
-  beans: {
-    "fndds-41302020": "Chickpeas",
-    "fndds-41102020": "Black beans",
-    "fndds-41305000": "Lentils",
-  },
+  beans: { "fndds-41302020": "Chickpeas", "fndds-41102020": "Black beans" },
 
   // Bread
-  bread: {
-    "fndds-51101000": "White bread",
-    "fndds-51133010": "Sourdough bread",
-    "fndds-51300110": "Whole wheat bread",
-  },
+  bread: { "fndds-51101000": "White bread", "fndds-51300110": "Whole wheat bread" },
   roll: { "fndds-51154100": "Hamburger bun", "fndds-51153000": "Hard roll" },
   bagel: { "fndds-51186010": "English muffin", "fndds-51180010": "Bagel" },
   flatbread: {
@@ -41,11 +33,7 @@ const EVERYDAY_FOODS = {
     "fndds-57151000": "Crisp rice cereal",
     "fndds-57417000": "Shredded wheat",
   },
-  hotCereal: {
-    "fndds-56203056": "Oatmeal made with water",
-    "fndds-56207016": "Cream of wheat",
-    "fndds-56201051": "Grits",
-  },
+  hotCereal: { "fndds-56203056": "Oatmeal made with water", "fndds-56207016": "Cream of wheat" },
 
   // Fruit
   fruit: {
@@ -57,11 +45,7 @@ const EVERYDAY_FOODS = {
     "fndds-63107010": "Banana",
   },
   berries: { "fndds-63203010": "Blueberries", "fndds-63223020": "Strawberries" },
-  cutFruit: {
-    "fndds-63141010": "Pineapple",
-    "fndds-63149010": "Watermelon",
-    "fndds-63109010": "Cantaloupe",
-  },
+  cutFruit: { "fndds-63141010": "Pineapple", "fndds-63149010": "Watermelon" },
   cannedFruit: { "fndds-63135110": "Canned peaches", "fndds-63101110": "Applesauce" },
   driedFruit: { "fndds-62109100": "Dried cranberries", "fndds-62125100": "Raisins" },
 
@@ -75,7 +59,6 @@ const EVERYDAY_FOODS = {
   },
   saladVegetable: {
     "fndds-75111000": "Cucumber",
-    "fndds-75122100": "Green pepper",
     "fndds-75122200": "Red pepper",
     "fndds-74101000": "Tomato",
     "fndds-63105010": "Avocado",
@@ -86,7 +69,6 @@ const EVERYDAY_FOODS = {
     "sr-11053": "Boiled green beans",
     "sr-11136": "Boiled cauliflower",
     "fndds-73102211": "Cooked carrots",
-    "fndds-75202011": "Asparagus",
     "fndds-72201211": "Broccoli",
   },
   cookedGreens: { "fndds-75211020": "Cooked cabbage", "sr-11234": "Boiled kale" },
@@ -100,17 +82,12 @@ const EVERYDAY_FOODS = {
   redMeat: {
     "fndds-21401000": "Roast beef",
     "fndds-22400100": "Roast pork",
-    "fndds-21101000": "Steak",
     "fndds-22101000": "Pork chop",
   },
-  groundMeat: { "fndds-21500310": "Hamburger patty", "fndds-22002000": "Ground pork" },
+  groundMeat: { "fndds-21500310": "Hamburger patty" },
   curedMeat: { "fndds-22311000": "Ham" },
   bacon: { "fndds-22600200": "Bacon" },
-  fish: {
-    "fndds-26158010": "Baked tilapia",
-    "fndds-26109120": "Baked cod",
-    "fndds-26137120": "Baked salmon",
-  },
+  fish: { "fndds-26158010": "Baked tilapia", "fndds-26137120": "Baked salmon" },
   shellfish: { "fndds-26319130": "Shrimp" },
   cannedFish: { "sr-15184": "Canned tuna, no salt added", "fndds-26155110": "Canned tuna" },
   egg: { "fndds-31103010": "Boiled egg", "fndds-32130020": "Scrambled egg" },
@@ -133,28 +110,19 @@ const EVERYDAY_FOODS = {
     "fndds-11360000": "Rice milk",
     "fndds-11320100": "Unsweetened soy milk",
   },
-  yogurt: {
-    "fndds-11411410": "Plain Greek yogurt",
-    "fndds-11411100": "Plain whole milk yogurt",
-    "fndds-42401100": "Coconut milk yogurt",
-  },
+  yogurt: { "fndds-11411410": "Plain Greek yogurt", "fndds-42401100": "Coconut milk yogurt" },
   cream: { "fndds-12120100": "Half and half" },
 
   // Juice
   juice: {
     "fndds-64104010": "Apple juice",
     "sr-14242": "Cranberry juice cocktail",
-    "fndds-64116020": "Grape juice",
     "fndds-61210000": "Orange juice",
   },
 
   // Other drinks
   coffee: { "fndds-92101000": "Black coffee" },
-  tea: {
-    "fndds-92302000": "Black tea",
-    "fndds-92303010": "Green tea",
-    "fndds-92306000": "Herbal tea",
-  },
+  tea: { "fndds-92302000": "Black tea", "fndds-92303010": "Green tea" },
   softDrink: { "fndds-92410610": "Ginger ale", "fndds-92410310": "Cola" },
   fruitDrink: { "fndds-92510955": "Lemonade" },
   water: { "fndds-92410250": "Flavored sparkling water", "fndds-94000100": "Water" },
@@ -181,12 +149,8 @@ const EVERYDAY_FOODS = {
   },
   pudding: { "fndds-91501010": "Gelatin dessert" },
   cake: { "fndds-53301000": "Apple pie", "fndds-53116000": "Pound cake" },
-  cookie: {
-    "fndds-53239000": "Shortbread",
-    "fndds-53247000": "Vanilla wafers",
-    "fndds-53206000": "Chocolate chip cookie",
-  },
-  candy: { "fndds-91745010": "Gummy candy", "fndds-91745025": "Hard candy" },
+  cookie: { "fndds-53239000": "Shortbread", "fndds-53206000": "Chocolate chip cookie" },
+  candy: { "fndds-91745010": "Gummy candy" },
 
   // Condiments
   butter: { "sr-1145": "Unsalted butter", "fndds-81100500": "Butter" },
@@ -196,7 +160,7 @@ const EVERYDAY_FOODS = {
   tableSauce: { "fndds-74401010": "Ketchup", "fndds-75506010": "Mustard" },
   salsa: { "fndds-74402110": "Pico de gallo" },
   soySauce: { "fndds-41420350": "Reduced-sodium soy sauce", "fndds-41420300": "Soy sauce" },
-  sourSeasoning: { "fndds-61204010": "Lemon juice", "fndds-64401000": "Vinegar" },
+  sourSeasoning: { "fndds-61204010": "Lemon juice" },
   tomatoSauce: { "sr-43217": "Tomato sauce, no salt added" },
   syrup: { "fndds-91302010": "Honey", "fndds-91402000": "Jam" },
   sugar: { "fndds-91101010": "Sugar" },
