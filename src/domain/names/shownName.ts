@@ -16,19 +16,24 @@ const FILING_WORDS: [RegExp, string][] = [
   [/, (generic|composite|from raw)(?=,|$)/g, ""],
   [/^(Milk|Cream)(.*), fluid(?=,|$)/, "$1$2"],
   [/^Eggs, Grade A, Large, egg /, "Egg, "],
-  [/^Tomato products, canned, /, "Tomato, canned "],
+  [/^Tomato products, canned, (\w+)/, "Tomato $1, canned"],
   [/\bseparable /g, ""],
   [/\bbaked, broiled, or roasted/, "baked or roasted"],
   [
     /\bcooked, (?=boiled|hard-boiled|roasted|broiled|braised|grilled|(pan-)?fried|baked|stewed)/,
     "",
   ],
-  [/^(Beverages|Crustaceans|Mollusks|Leavening agents|Game meat|Spices|Snacks), /, ""],
+  [/^Beverages, carbonated, /i, "Carbonated drink, "],
+  [/^Alcoholic beverage, rice \(sake\)/, "Sake (rice wine)"],
+  [/^(Nuts|Seeds), (?=[^,]*(nut|seed|almond|pecan|cashew|sesame))/, ""],
+  [/^Snacks, corn-based/, "Corn snacks"],
+  [/^(Beverages|Crustaceans|Mollusks|Leavening agents|Game meat|Spices|Snacks?), /, ""],
   [/^Alcoholic beverages?, (?!distilled|malt)/i, ""],
+  [/, NFSMI Recipe.*| from item \d+|, all$|,$/, ""],
 ];
 
 /** A USDA description without its filing words. Every word that changes the food stays. */
-export const withoutFilingWords: (description: string) => string = memoize((description: string) =>
+const withoutFilingWords: (description: string) => string = memoize((description: string) =>
   upperFirst(
     FILING_WORDS.reduce((text, [words, kept]) => text.replace(words, kept), description).trim(),
   ),
