@@ -4,6 +4,7 @@ import {
   type SupabaseClientOptions,
   type SupportedStorage,
 } from "@supabase/supabase-js";
+import { ServerNotReached } from "./networkFault";
 
 export const SESSION_KEY = "v1/session";
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -32,7 +33,11 @@ function guarded(send: typeof fetch): typeof fetch {
       }
       // Read here, so that the timeout also covers a reply that stalls halfway.
       const { status, statusText, headers } = response;
-      return new Response((await response.text()) || null, { status, statusText, headers });
+      const body = await response.text();
+      if (response.ok && /^\s*</.test(body)) throw new Error("A Wi-Fi sign-in page answered.");
+      return new Response(body || null, { status, statusText, headers });
+    } catch (cause) {
+      throw new ServerNotReached(String(cause));
     } finally {
       clearTimeout(timer);
     }
