@@ -2,10 +2,15 @@ import { attempt } from "es-toolkit";
 import type { z } from "zod";
 import type { KeyValueStorage } from "./keyValue";
 
-/** Part of every key. A release that changes a stored shape raises it and migrates the earlier keys. */
-const FORMAT_VERSION = 1;
+/** Starts every key for good: a migration rewrites only the keys whose shape changed. */
+const ROOT = "v1";
 
+/** The disk refused a write or a removal. */
 export class StorageWriteError extends Error {}
+
+function refused(cause: unknown): never {
+  throw new StorageWriteError(String(cause));
+}
 
 /** JSON values under one key prefix. A value that cannot be read is set aside, never overwritten. */
 export class JsonFolder {
@@ -17,7 +22,7 @@ export class JsonFolder {
     folder: "device" | "catalog" | `user/${string}`,
     private readonly onUnreadable?: (name: string) => Promise<void>,
   ) {
-    this.prefix = `v${FORMAT_VERSION}/${folder}/`;
+    this.prefix = `${ROOT}/${folder}/`;
   }
 
   async read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
@@ -44,7 +49,8 @@ export class JsonFolder {
   }
 
   async remove(names: string[]): Promise<void> {
-    if (names.length > 0) await this.storage.remove(names.map((name) => this.prefix + name));
+    if (names.length > 0)
+      await this.storage.remove(names.map((name) => this.prefix + name)).catch(refused);
   }
 
   async names(start = ""): Promise<string[]> {
@@ -61,11 +67,9 @@ export class JsonFolder {
   private async writeTexts(pairs: [string, string][]): Promise<void> {
     if (this.isSealed) throw new StorageWriteError("The account is closed.");
     if (pairs.length === 0) return;
-    try {
-      await this.storage.write(pairs.map(([name, text]) => [this.prefix + name, text]));
-    } catch (cause) {
-      throw new StorageWriteError(String(cause));
-    }
+    await this.storage
+      .write(pairs.map(([name, text]) => [this.prefix + name, text]))
+      .catch(refused);
   }
 
   private async setAside(name: string, text: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { SupabaseClient } from "@supabase/supabase-js";
 import { z } from "zod";
 import { type Result, success } from "@/core/result";
 import { JsonFolder } from "@/core/storage/jsonFolder";
+import { migrated } from "@/core/storage/migrate";
 import {
   type Identity,
   identitySchema,
@@ -12,6 +13,7 @@ import { callFunction } from "@/data/supabase/callFunction";
 import { connect, type ConnectionOptions, SESSION_KEY } from "@/data/supabase/connection";
 import { type PurchaseStatus, purchaseStatusSchema, type Receipt } from "@shared/purchaseShapes";
 import { type Account, type Host, openAccount } from "./account";
+import { ACCOUNT_MIGRATIONS } from "./migrations";
 
 const IDENTITY = "identity";
 
@@ -21,15 +23,17 @@ export class Session {
   /** Set when the user did not choose to leave. */
   endedBy: "signedOut" | "deleted" | null = null;
   readonly client: SupabaseClient;
+  private readonly host: Host;
   private readonly device: JsonFolder;
   private leaving: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly connection: ConnectionOptions,
-    private readonly host: Host,
+    host: Host,
   ) {
     this.client = connect(connection);
-    this.device = new JsonFolder(host.storage, "device");
+    this.host = { ...host, storage: migrated(host.storage, ACCOUNT_MIGRATIONS, host.onError) };
+    this.device = new JsonFolder(this.host.storage, "device");
   }
 
   /** Starts from the stored user: asking the SDK would block while offline with an expired token. */
