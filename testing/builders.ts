@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { pick } from "es-toolkit";
 import type { Sentence } from "@/domain/breakdown/sentences";
 import { type LogEntry, newEntry } from "@/domain/diary/entry";
 import type { Food, Meal } from "@/domain/foods/food";
@@ -9,6 +10,7 @@ import {
   loggableFood,
   type FoodLookup,
 } from "@/domain/foods/loggable";
+import { partsTotals, scaleParts } from "@/domain/foods/part";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
 import { GRAM, type Quantity } from "@/domain/units/quantity";
 import type { Nutrients } from "@shared/foodShapes";
@@ -24,6 +26,9 @@ export function foodWith(values: Partial<Nutrients>, fields: Partial<Food> = {})
     source: "custom",
     fdcId: null,
     aliases: "",
+    category: "",
+    recipe: null,
+    recipeUses: 0,
     foodGroup: "plain",
     per100: { ...perNutrient(() => 0), ...values },
     servingG: 50,
@@ -66,7 +71,19 @@ export function lookupOf(foods: Food[], meals: Meal[] = []): FoodLookup {
 export function dishOf(components: [Food, number][], fields: Partial<Meal> = {}): Loggable {
   const meal = mealOf(components, fields);
   const foods = components.map(([food]) => food);
-  return findLoggable(lookupOf(foods, [meal]), meal.id) as Loggable;
+  const own = findLoggable(lookupOf(foods, [{ ...meal, isPreset: false }]), meal.id) as Loggable;
+  if (!meal.isPreset) return own;
+  // A ready-made meal is also a USDA food, here with just the figures that its components give.
+  const totals = partsTotals(scaleParts(own.parts, 100 / own.partsWeightG));
+  const dish = foodWith(
+    perNutrient((key) => totals[key].known),
+    {
+      ...pick(meal, ["id", "name", "fdcId", "isDrink", "density"]),
+      source: "usda",
+      servingG: own.partsWeightG,
+    },
+  );
+  return findLoggable(lookupOf([...foods, dish], [meal]), meal.id) as Loggable;
 }
 
 export const plainText = (sentence: Sentence): string =>

@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { type Food, foodSchema, type Meal } from "@/domain/foods/food";
 import { NUTRIENT_KEYS, perNutrient } from "@/domain/nutrients/nutrientTable";
-import type { Portion } from "@shared/foodShapes";
+import type { Portion, Recipe } from "@shared/foodShapes";
 
-/** The catalog is cached as tuples, with each chunk's portion labels written once: a quarter of the size of rows. */
+/** The catalog is cached as tuples, with each chunk's repeated texts written once: a quarter of the size of rows. */
 export interface ChunkFormat<Item> {
   encode(items: Item[]): unknown;
   schema: z.ZodType<Item[]>;
@@ -24,19 +24,21 @@ type Served = Pick<
 
 const FOOD_GROUPS = foodSchema.shape.foodGroup.options;
 const [number, text] = [z.number(), z.string()];
+/** Much quicker than z.array(number) where there is no JIT. */
+const numbers = z.custom<number[]>((list) => Array.isArray(list) && list.every(Number.isFinite));
 const FLAG = { drink: 1, servingIsNoPortion: 2 };
 
 function chunkFormat<Item extends Food | Meal, Rest>(
   restSchema: z.ZodType<Rest>,
-  restOf: (item: Item) => Rest,
-  itemOf: (served: Served, rest: Rest) => Item,
+  restOf: (item: Item, indexOf: (label: string) => number) => Rest,
+  itemOf: (served: Served, rest: Rest, labels: string[]) => Item,
 ): ChunkFormat<Item> {
   const rowSchema = z.tuple([
     text,
     number.nullable(),
     text,
     number,
-    z.array(number),
+    numbers,
     restSchema,
     number,
     text.optional(),
@@ -44,11 +46,12 @@ function chunkFormat<Item extends Food | Meal, Rest>(
   return {
     encode(items) {
       const labels = new Map<string, number>();
-      const pairOf = ({ label, grams }: Portion): number[] => {
+      const indexOf = (label: string): number => {
         const index = labels.get(label) ?? labels.size;
         labels.set(label, index);
-        return [index, grams];
+        return index;
       };
+      const pairOf = ({ label, grams }: Portion): number[] => [indexOf(label), grams];
       const rows = items.map((item) => {
         const serving = { label: item.servingLabel ?? "", grams: item.servingG ?? 0 };
         const isApart = item.portions[0]?.label !== serving.label;
@@ -60,7 +63,7 @@ function chunkFormat<Item extends Food | Meal, Rest>(
           item.name,
           flags,
           pairs,
-          restOf(item),
+          restOf(item, indexOf),
           item.density ?? 0,
           ...(item.deletedAt ? [item.deletedAt] : []),
         ];
@@ -97,26 +100,50 @@ function chunkFormat<Item extends Food | Meal, Rest>(
               deletedAt,
             },
             rest as Rest,
+            labels,
           );
         }),
       ),
   };
 }
 
-export const FOOD_CHUNKS = chunkFormat<Food, [string, number, (number | null)[]]>(
-  z.tuple([text, number, z.array(number.nullable()).length(NUTRIENT_KEYS.length)]),
-  ({ aliases, foodGroup, per100 }) => [
+function recipeFrom(links: number[], labels: string[]): Recipe | null {
+  const recipe: Recipe = [];
+  for (let at = 2; at < links.length; at += 2)
+    recipe.push({ foodId: labels[links[at] ?? 0] ?? "", grams: links[at + 1] ?? 0 });
+  return recipe.length > 0 ? recipe : null;
+}
+
+/** `links` is the category, the uses, then each ingredient and its grams. The first edition has none. */
+type FoodRest = [aliases: string, group: number, values: (number | null)[], links?: number[]];
+
+export const FOOD_CHUNKS = chunkFormat<Food, FoodRest>(
+  z.tuple([
+    text,
+    number,
+    z.array(number.nullable()).length(NUTRIENT_KEYS.length),
+    numbers.optional(),
+  ]),
+  ({ aliases, foodGroup, per100, category, recipeUses, recipe }, indexOf) => [
     aliases,
     FOOD_GROUPS.indexOf(foodGroup),
     NUTRIENT_KEYS.map((key) => per100[key]),
+    [
+      indexOf(category),
+      recipeUses,
+      ...(recipe ?? []).flatMap(({ foodId, grams }) => [indexOf(foodId), grams]),
+    ],
   ],
-  (served, [aliases, group, values]) => ({
+  (served, [aliases, group, values, links = []], labels) => ({
     ...served,
     source: "usda",
     servingUnit: "g",
     aliases,
     foodGroup: FOOD_GROUPS[group] ?? "plain",
     per100: perNutrient((key) => values[NUTRIENT_KEYS.indexOf(key)] ?? null),
+    category: labels[links[0] ?? labels.length] ?? "",
+    recipeUses: links[1] ?? 0,
+    recipe: recipeFrom(links, labels),
   }),
 );
 

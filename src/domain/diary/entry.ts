@@ -1,7 +1,15 @@
 import { z } from "zod";
 import { oncePerObject } from "@/core/oncePerObject";
 import type { Loggable } from "@/domain/foods/loggable";
-import { type Part, partSchema, partsTotals, scaleParts } from "@/domain/foods/part";
+import {
+  type Makeup,
+  MOST_PARTS,
+  type Part,
+  partSchema,
+  partsTotals,
+  scaleMakeup,
+  scaleParts,
+} from "@/domain/foods/part";
 import { perNutrient } from "@/domain/nutrients/nutrientTable";
 import { isComplete, sumTotals, type Totals } from "@/domain/nutrients/tally";
 import { gramsOf, millilitre, type Quantity, unitSchema } from "@/domain/units/quantity";
@@ -26,6 +34,8 @@ export const entrySchema = z.object({
   fluidMl: z.number().nullable(),
   density: z.number().positive().nullable(),
   parts: z.array(partSchema).min(1),
+  /** What was taken out, weighed per gram of the entry so that it follows any change of amount. */
+  leftOut: z.array(partSchema).default([]),
   snapshot: nutrientsSchema,
   /** An ingredient was changed after logging. */
   adjusted: z.boolean(),
@@ -48,9 +58,22 @@ export const entryTotals = ({ parts }: LogEntry): Totals => totalsOfParts(parts)
 export const totalsOf = (entries: readonly LogEntry[]): Totals =>
   sumTotals(entries.map(entryTotals));
 
+/** Removed and replaced ingredients and left-out salt, at the entry's present amount. */
+export const leftOutParts = (entry: LogEntry): Part[] =>
+  scaleParts(entry.leftOut, gramsOf(quantityOf(entry)));
+
+export const makeupOf = (entry: LogEntry): Makeup => ({
+  parts: entry.parts,
+  leftOut: leftOutParts(entry),
+});
+
 type Unmeasured = Identity & Pick<LogEntry, "refType" | "refId" | "name" | "density" | "adjusted">;
 
-function measured(entry: Unmeasured, quantity: Quantity, parts: Part[]): LogEntry {
+export function measured(
+  entry: Unmeasured,
+  quantity: Quantity,
+  { parts, leftOut }: Makeup,
+): LogEntry {
   const totals = partsTotals(parts);
   const isFluid = entry.refType === "fluid";
   return {
@@ -62,6 +85,7 @@ function measured(entry: Unmeasured, quantity: Quantity, parts: Part[]): LogEntr
     grams: isFluid ? null : gramsOf(quantity),
     fluidMl: isFluid ? quantity.amount : null,
     parts,
+    leftOut: scaleParts(leftOut.slice(-MOST_PARTS), 1 / gramsOf(quantity)),
     snapshot: perNutrient((key) => (isComplete(totals[key]) ? totals[key].known : null)),
   };
 }
@@ -74,7 +98,7 @@ export function newEntry(identity: Identity, item: Loggable, quantity: Quantity)
   return measured(
     { ...identity, refType, refId, name, density, adjusted: false },
     quantity,
-    partsFor(item, quantity),
+    scaleMakeup(item, gramsOf(quantity) / item.partsWeightG),
   );
 }
 
@@ -84,7 +108,12 @@ export function newFluidEntry(identity: Identity): LogEntry {
   return measured(
     { ...identity, ...water, refType: "fluid", refId: null, adjusted: false },
     { amount: QUICK_FLUID_ML, unit: millilitre(1) },
-    [{ ...water, grams: QUICK_FLUID_ML, per100, fluidShare: 1, source: "fluid", fdcId: null }],
+    {
+      parts: [
+        { ...water, grams: QUICK_FLUID_ML, per100, fluidShare: 1, source: "fluid", fdcId: null },
+      ],
+      leftOut: [],
+    },
   );
 }
 
@@ -93,7 +122,7 @@ export const withQuantity = (entry: LogEntry, quantity: Quantity): LogEntry =>
   measured(
     entry,
     quantity,
-    scaleParts(entry.parts, gramsOf(quantity) / gramsOf(quantityOf(entry))),
+    scaleMakeup(makeupOf(entry), gramsOf(quantity) / gramsOf(quantityOf(entry))),
   );
 
 /** Zero removes the ingredient; null means that nothing is left of the entry. */
@@ -101,5 +130,7 @@ export function withPartGrams(entry: LogEntry, partIndex: number, grams: number)
   const parts = entry.parts
     .map((part, index) => (index === partIndex ? { ...part, grams } : part))
     .filter((part) => part.grams > 0);
-  return parts.length > 0 ? measured({ ...entry, adjusted: true }, quantityOf(entry), parts) : null;
+  return parts.length > 0
+    ? measured({ ...entry, adjusted: true }, quantityOf(entry), { ...makeupOf(entry), parts })
+    : null;
 }

@@ -1,9 +1,11 @@
 import { measuringUnits, portionText, quantityText, type Unit } from "@/domain/units/quantity";
 import { type LogEntry, quantityOf } from "./entry";
+import { entrySalt } from "./entrySalt";
 
 export function entryPortionText(entry: LogEntry): string {
   if (entry.refType === "fluid") return quantityText(quantityOf(entry));
-  return portionText(quantityOf(entry)) + (entry.adjusted ? " · adjusted" : "");
+  const salt = entry.leftOut.length > 0 && entrySalt(entry)?.isLeftOut ? " · without salt" : "";
+  return portionText(quantityOf(entry)) + (entry.adjusted ? " · adjusted" : "") + salt;
 }
 
 export function unitsOfEntry(entry: LogEntry): Unit[] {

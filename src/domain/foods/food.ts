@@ -11,10 +11,18 @@ export const foodSchema = foodFactsSchema.extend({
   deletedAt,
 });
 
+const mealComponentSchema = componentSchema.extend({
+  unit: unitSchema.optional(),
+  /** The salt in this food's USDA recipe is left out. */
+  withoutSalt: z.boolean().optional(),
+  /** It was taken from this USDA dish, and counts as it does there. */
+  dishId: z.string().optional(),
+});
+
 export const mealSchema = readyMealSchema.extend({
   isPreset: z.boolean(),
   servings: z.number().positive(),
-  components: z.array(componentSchema.extend({ unit: unitSchema.optional() })).min(1),
+  components: z.array(mealComponentSchema).min(1),
   // An own meal's serving is its share of the components' weight.
   servingG: z.number().positive().nullable(),
   servingLabel: z.string().nullable(),
@@ -31,3 +39,6 @@ export const favoriteSchema = z.object({
 export type Food = z.infer<typeof foodSchema>;
 export type Meal = z.infer<typeof mealSchema>;
 export type MealComponent = Meal["components"][number];
+
+export const componentName = (food: Food): string =>
+  food.source === "custom" && food.deletedAt ? `${food.name} (deleted)` : food.name;

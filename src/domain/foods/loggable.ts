@@ -1,53 +1,122 @@
 import { pick, sortBy, sumBy } from "es-toolkit";
-import type { Portion } from "@shared/foodShapes";
-import type { Food, Meal } from "./food";
+import { shownName } from "@/domain/names/shownName";
+import { type Portion, type Recipe, SALT_ID } from "@shared/foodShapes";
+import type { Food, Meal, MealComponent } from "./food";
 import { type Measures, measuresOf } from "./measures";
-import type { Part } from "./part";
+import { type Makeup, MOST_PARTS, type Part, partOf, scaleMakeup, scaleParts } from "./part";
+import { RECIPE_G, recipeParts } from "./recipe";
+import {
+  closedDish,
+  isRecipeSalt,
+  madeWithoutSalt,
+  type RecipeSalt,
+  saltIn,
+  withOneSalt,
+} from "./recipeSalt";
+
+export { componentName } from "./food";
+export { partOf };
 
 /** Every food and meal on this phone: the catalog's and the user's own. */
 export interface FoodLookup {
   food(id: string): Food | undefined;
   meal(id: string): Meal | undefined;
+  /** The user's remembered choice; USDA's figure is the default. */
+  isMadeWithoutSalt?(id: string): boolean;
 }
 
 /** A food or a meal, in the one shape that logging needs. */
-export interface Loggable extends Measures {
+export interface Loggable extends Measures, Makeup {
   refType: "food" | "meal";
   id: string;
   name: string;
   isOwn: boolean;
   fdcId: number | null;
   density: number | null;
-  parts: Part[];
+  isDrink: boolean;
+  /** USDA's; empty for the user's own. */
+  category: string;
+  /** The food unopened, at `partsWeightG`; null for an own meal. */
+  whole: Part | null;
   /** The weight as eaten that `parts` make; cooking can make it differ from their sum. */
   partsWeightG: number;
 }
 
 export const defaultFluidShare = (food: Food): number => (food.isDrink ? 1 : 0);
 
-export const componentName = (food: Food): string =>
-  food.source === "custom" && food.deletedAt ? `${food.name} (deleted)` : food.name;
-
-export function partOf(food: Food, grams: number, fluidShare: number): Part {
-  const { per100, density, source, fdcId } = food;
-  return { name: componentName(food), grams, per100, fluidShare, density, source, fdcId };
-}
-
 const served = (
   item: Food | Meal,
   serving: Portion,
-): Omit<Loggable, "refType" | "isOwn" | "parts" | "partsWeightG"> => ({
-  ...pick(item, ["id", "name", "fdcId", "density"]),
+): Measures & Pick<Loggable, "id" | "name" | "fdcId" | "density" | "isDrink" | "leftOut"> => ({
+  ...pick(item, ["id", "name", "fdcId", "density", "isDrink"]),
   ...measuresOf(item, serving),
+  leftOut: [],
 });
 
-export const loggableFood = (food: Food): Loggable => ({
-  ...served(food, { label: food.servingLabel, grams: food.servingG }),
-  refType: "food",
-  isOwn: food.source === "custom",
-  parts: [partOf(food, 1, defaultFluidShare(food))],
-  partsWeightG: 1,
-});
+/** The food as one part. `findLoggable` also opens its recipe. */
+export function loggableFood(food: Food): Loggable & { whole: Part } {
+  const whole = partOf(food, RECIPE_G, defaultFluidShare(food));
+  return {
+    ...served(food, { label: food.servingLabel, grams: food.servingG }),
+    refType: "food",
+    isOwn: food.source === "custom",
+    category: food.category,
+    whole,
+    parts: [whole],
+    partsWeightG: RECIPE_G,
+  };
+}
+
+/** Until the catalog has recipes, a ready-made meal's components serve as one. */
+const recipeIn = ({ components }: Meal, { servingG }: Food): Recipe =>
+  components.map(({ foodId, grams }) => ({ foodId, grams: (grams * RECIPE_G) / servingG }));
+
+/** A dish shares its id with its ready-made meal: it is the meal while that lasts, then a food again. */
+function openedFood(food: Food, lookup: FoodLookup): Loggable {
+  const [item, meal] = [loggableFood(food), lookup.meal(food.id)];
+  const isMeal = meal !== undefined && !meal.deletedAt;
+  const recipe = food.recipe ?? (isMeal ? recipeIn(meal, food) : null);
+  if (!recipe) return item;
+  const parts = recipeParts(item.whole, recipe, (id) => lookup.food(id));
+  return { ...item, refType: isMeal ? "meal" : "food", parts };
+}
+
+type ComponentUse = Omit<MealComponent, "foodId">;
+
+const isSalt = (part: Part): boolean => isRecipeSalt(part, null);
+
+/** What one component brings to an own meal. */
+export function componentParts(
+  food: Food,
+  { grams, fluidShare, withoutSalt = false, dishId }: ComponentUse,
+  lookup: FoodLookup,
+): Makeup {
+  const dish = dishId === undefined ? undefined : lookup.food(dishId);
+  const inDish = dish && openedFood(dish, lookup).parts.find(({ foodId }) => foodId === food.id);
+  if (inDish) {
+    // A soup's recipe has already allowed for the water that boils off.
+    const share = dish.isDrink ? Math.ceil(fluidShare) : fluidShare;
+    return { parts: [{ ...inDish, grams, fluidShare: share }], leftOut: [] };
+  }
+  const salt = scaleParts(openedFood(food, lookup).parts, grams / RECIPE_G).find(isSalt);
+  return closedDish(partOf(food, grams, fluidShare), salt, withoutSalt);
+}
+
+/** The salt inside a component's food; null too where the component is itself a recipe's salt. */
+export const componentSalt = (
+  food: Food,
+  component: ComponentUse,
+  lookup: FoodLookup,
+): RecipeSalt | null =>
+  food.id === SALT_ID ? null : saltIn(componentParts(food, component, lookup), food.id);
+
+/** `grams` of an item as it goes into another dish. */
+export function ingredientParts(item: Loggable, grams: number): Part[] {
+  const { parts, leftOut } = scaleMakeup(item, grams / item.partsWeightG);
+  if (!item.whole) return parts;
+  const salt = [...parts, ...leftOut].find(isSalt);
+  return closedDish({ ...item.whole, grams }, salt, leftOut.some(isSalt)).parts;
+}
 
 export const rawServingG = ({
   components,
@@ -56,36 +125,52 @@ export const rawServingG = ({
   sumBy(components, ({ grams }) => grams) / servings;
 
 /** Undefined until every component has reached this phone: a meal short of one would give wrong totals. */
-function loggableMeal(meal: Meal, lookup: FoodLookup): Loggable | undefined {
-  const parts = meal.components.flatMap(({ foodId, grams, fluidShare }) => {
-    const food = lookup.food(foodId);
-    return food ? [partOf(food, grams, fluidShare)] : [];
+function ownMeal(meal: Meal, lookup: FoodLookup): Loggable | undefined {
+  const found = meal.components.flatMap((component) => {
+    const food = lookup.food(component.foodId);
+    return food ? [{ ...component, food, ...componentParts(food, component, lookup) }] : [];
   });
-  if (parts.length < meal.components.length) return undefined;
+  if (found.length < meal.components.length) return undefined;
+  const opened = withOneSalt(
+    found.flatMap((each) => each.parts),
+    meal.id,
+  );
+  // A meal with no room for one more part keeps the salt inside its dishes.
+  const parts =
+    opened.length <= MOST_PARTS
+      ? opened
+      : found.flatMap((each) =>
+          each.parts.length > 1 ? partOf(each.food, each.grams, each.fluidShare) : each.parts,
+        );
   const servingG = meal.servingG ?? rawServingG(meal);
   return {
     ...served(meal, { label: meal.servingLabel ?? "1 serving", grams: servingG }),
     refType: "meal",
-    isOwn: !meal.isPreset,
+    isOwn: true,
+    category: "",
+    whole: null,
     parts,
     partsWeightG: servingG * meal.servings,
   };
 }
 
-/** A dish shares its id with its ready-made meal: it is the meal while that lasts, then the plain food again. */
+function asListed(lookup: FoodLookup, id: string): Loggable | undefined {
+  const food = lookup.food(id);
+  if (food) return food.source === "usda" || !food.deletedAt ? openedFood(food, lookup) : undefined;
+  const meal = lookup.meal(id);
+  return meal && !meal.isPreset && !meal.deletedAt ? ownMeal(meal, lookup) : undefined;
+}
+
 export function findLoggable(lookup: FoodLookup, id: string): Loggable | undefined {
-  const [meal, food] = [lookup.meal(id), lookup.food(id)];
-  const asMeal = meal && !meal.deletedAt ? loggableMeal(meal, lookup) : undefined;
-  return (
-    asMeal ?? (food && (food.source === "usda" || !food.deletedAt) ? loggableFood(food) : undefined)
-  );
+  const item = asListed(lookup, id);
+  return item && lookup.isMadeWithoutSalt?.(id) ? madeWithoutSalt(item) : item;
 }
 
 export const findLoggables = (lookup: FoodLookup, ids: string[]): Loggable[] =>
   ids.flatMap((id) => findLoggable(lookup, id) ?? []);
 
 export const inNameOrder = (items: Loggable[]): Loggable[] =>
-  sortBy(items, [({ name }) => name.toLowerCase()]);
+  sortBy(items, [(item) => shownName(item).toLowerCase()]);
 
 export function kindText({ refType, isOwn }: Loggable): string {
   if (refType === "meal") return isOwn ? "Your own meal" : "Ready-made meal";

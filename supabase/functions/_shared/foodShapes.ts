@@ -14,9 +14,9 @@ export const nutrientsSchema = z.object({
 
 const portionSchema = z.object({ label: z.string(), grams: z.number().positive() });
 
-export const componentSchema = z.object({
-  foodId: z.string(),
-  grams: z.number().positive(),
+const ingredientSchema = z.object({ foodId: z.string(), grams: z.number().positive() });
+
+export const componentSchema = ingredientSchema.extend({
   /** The share of this food's water that counts as fluid. */
   fluidShare: z.number().min(0).max(1),
 });
@@ -39,6 +39,15 @@ export const foodFactsSchema = servedSchema.extend({
   /** For ranking in search: "niche" is baby food, recipe-only ingredients and the like. */
   foodGroup: z.enum(["plain", "dish", "niche"]),
   per100: nutrientsSchema,
+  /** USDA's own words; empty for the user's foods. */
+  category: z.string().default(""),
+  /**
+   * What goes into 100 g of the food as eaten, weighed before cooking. It is the salt alone where the
+   * ingredients do not add up to USDA's figures.
+   */
+  recipe: z.array(ingredientSchema).nullable().default(null),
+  /** How many of USDA's recipes name this food. */
+  recipeUses: z.number().default(0),
 });
 
 export const readyMealSchema = servedSchema.extend({ components: z.array(componentSchema) });
@@ -47,3 +56,9 @@ export type Nutrients = z.infer<typeof nutrientsSchema>;
 export type Portion = z.infer<typeof portionSchema>;
 export type FoodFacts = z.infer<typeof foodFactsSchema>;
 export type ReadyMeal = z.infer<typeof readyMealSchema>;
+export type Recipe = z.infer<typeof ingredientSchema>[];
+
+export const SALT_ID = "sr-2047";
+
+export const isFullyListed = (nutrients: Nutrients): boolean =>
+  !Object.values(nutrients).includes(null);

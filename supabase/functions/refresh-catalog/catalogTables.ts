@@ -2,7 +2,7 @@ import type { SupabaseClient } from "@supabase/supabase-js";
 import { chunk, uniqBy } from "es-toolkit";
 import { fromColumns, toColumns } from "../_shared/columns.ts";
 import { type FoodFacts, foodFactsSchema, type ReadyMeal } from "../_shared/foodShapes.ts";
-import { isRecipe } from "./readyMeals.ts";
+import { inputCodes } from "./recipes.ts";
 import type { StagedFood } from "./stagedFood.ts";
 import type { DataType } from "./usdaShapes.ts";
 
@@ -47,7 +47,7 @@ export class CatalogTables {
         fdcId: record.food.fdcId,
         id: record.food.id,
         dataType,
-        isRecipe: isRecipe(record),
+        inputCodes: inputCodes(record),
         record,
       }),
     );
@@ -69,18 +69,27 @@ export class CatalogTables {
   }
 
   async nextStaged(
-    needing: "portions" | "meals",
+    needing: "portions" | "recipes",
     afterFdcId: number,
     count: number,
   ): Promise<StagedFood[]> {
     const later = this.database.from("catalog_staged").select("record").gt("fdc_id", afterFdcId);
-    const wanted =
-      needing === "meals" ? later.eq("is_recipe", true) : later.neq("data_type", "Survey (FNDDS)");
+    const wanted = later.filter(
+      "data_type",
+      needing === "recipes" ? "eq" : "neq",
+      "Survey (FNDDS)",
+    );
     return recordsOf((await wanted.order("fdc_id").limit(count).throwOnError()).data);
   }
 
-  async stagedFoods(ids: string[]): Promise<FoodFacts[]> {
-    return recordsOf(await this.rowsById("catalog_staged", ids)).map(({ food }) => food);
+  async staged(ids: string[]): Promise<StagedFood[]> {
+    return recordsOf(await this.rowsById("catalog_staged", ids));
+  }
+
+  /** By code. A food that no recipe names is absent. */
+  async recipeUses(records: StagedFood[]): Promise<Record<number, number>> {
+    const batch = { codes: records.map(({ code }) => code) };
+    return (await this.database.rpc("count_recipe_uses", { batch }).throwOnError()).data;
   }
 
   async publishedFoods(ids: string[]): Promise<FoodFacts[]> {

@@ -33,7 +33,7 @@ const FROZEN_DESSERT =
 const SOLID_DESPITE_CATEGORY = /^yokan|\bsyrup$/;
 
 const LIQUID_ANYWHERE =
-  /^(soup|broth)\b|^[^,]*\bgumbo\b|^(lemon|lime) juice|^yogurt, liquid|^(butter)?milk,|^cream, (fluid|heavy|light|half|ns )|^coffee creamer/;
+  /^(soup|broth|(\w+ |white sauce or )?gravy)\b|^[^,]*\bgumbo\b|^(lemon|lime) juice|^yogurt, liquid|^(butter)?milk,|^cream, (fluid|heavy|light|half|ns )|^coffee creamer/;
 const JUICE = /^[^,]*\b(juice|nectar)\b/;
 const LIQUID_BY_CATEGORY: Record<string, RegExp> = {
   Beverages: /./,

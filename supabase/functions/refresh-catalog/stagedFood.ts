@@ -7,7 +7,8 @@ import type { DataType, UsdaFood } from "./usdaShapes.ts";
 /** A food in our shape, with what later steps of the refresh need to know about it. */
 export interface StagedFood {
   food: FoodFacts;
-  category: string;
+  /** Its food code or NDB number, by which recipes name it; 0 if it has neither. */
+  code: number;
   wweia: number | null;
   consistency: Consistency;
   recipe: { moistureChange: number; inputs: { code: number; grams: number }[] };
@@ -61,18 +62,22 @@ export function stageFood(usda: UsdaFood): StagedFood {
   const per100 = per100Of(usda);
   const wweia = attributeNumber(usda, ATTRIBUTE.category, /^(\d{4})$/);
   const consistency = consistencyOf({ name, category, wweia, waterMl: per100.waterMl });
+  const code = Number(usda.foodCode || usda.ndbNumber) || 0;
   return {
     food: {
-      id: lastingId(usda.dataType, Number(usda.foodCode || usda.ndbNumber) || `fdc${usda.fdcId}`),
+      id: lastingId(usda.dataType, code || `fdc${usda.fdcId}`),
       fdcId: usda.fdcId,
       name,
       aliases: [usda.commonNames, usda.additionalDescriptions].filter(Boolean).join(";"),
       foodGroup: groupOf(category, wweia),
       per100,
+      category,
+      recipe: null,
+      recipeUses: 0,
       isDrink: consistency !== "solid",
       ...surveyServing(usda.foodMeasures, consistency),
     },
-    category,
+    code,
     wweia,
     consistency,
     recipe: {

@@ -2,9 +2,10 @@ import { chunk, pick, uniq } from "es-toolkit";
 import { z } from "zod";
 import { Refusal } from "../_shared/refusal.ts";
 import type { CatalogTables } from "./catalogTables.ts";
-import { ingredientIds, readyMealOf } from "./readyMeals.ts";
+import { finishDish } from "./readyMeals.ts";
+import { ingredientIds, inputCodes, type Pantry } from "./recipes.ts";
 import { referenceServing } from "./servings.ts";
-import { stageFood } from "./stagedFood.ts";
+import { type StagedFood, stageFood } from "./stagedFood.ts";
 import { IDS_PER_CALL, type UsdaApi } from "./usdaApi.ts";
 import { DATA_TYPES } from "./usdaShapes.ts";
 
@@ -13,7 +14,7 @@ const PASSES_BEFORE_STOPPING = 3;
 
 /** Where a run stands. The defaults are its beginning. */
 const stepSchema = z.object({
-  phase: z.enum(["foods", "portions", "meals", "finish"]).default("foods"),
+  phase: z.enum(["foods", "portions", "recipes", "finish"]).default("foods"),
   dataType: z.enum(DATA_TYPES).default(DATA_TYPES[0]),
   page: z.number().default(1),
   pass: z.number().default(1),
@@ -42,9 +43,13 @@ async function listFoods(
   if (totalHits === 0) throw new Refusal(424, `USDA listed no ${dataType} foods.`);
   const records = foods.map(stageFood);
   if (records.length > 0) await tables.stage(dataType, records);
-  const latest = await tables.stagedFoods(uniq(records.map(({ food }) => food.id)));
-  // Only FNDDS is whole by now. The others are usable by weight meanwhile, but must not lose stored portions.
-  await tables.publishFoods(version, latest, { onlyNew: dataType !== "Survey (FNDDS)" });
+  const latest = await tables.staged(uniq(records.map(({ food }) => food.id)));
+  // New foods are usable at once. Stored ones wait for their portions and recipes, so as not to lose them.
+  await tables.publishFoods(
+    version,
+    latest.map(({ food }) => food),
+    { onlyNew: true },
+  );
 
   const progress = `${dataType}: page ${page} of ${totalPages}`;
   if (page < totalPages) return { next: { dataType, page: page + 1, pass }, progress };
@@ -72,10 +77,12 @@ async function addPortions({ usda, tables, version }: Run, step: Step): Promise<
     records.flatMap(({ food }) => (details.has(food.fdcId) ? [] : food.id)),
   );
 
-  const foods = records.map(({ food, category, consistency }) => {
+  const uses = await tables.recipeUses(records);
+
+  const foods = records.map(({ food: listed, code, consistency }) => {
+    const food = { ...listed, recipeUses: uses[code] ?? 0 };
     const portions = details.get(food.fdcId)?.foodPortions;
-    if (portions)
-      return { ...food, ...referenceServing(portions, { name: food.name, category, consistency }) };
+    if (portions) return { ...food, ...referenceServing(portions, { ...food, consistency }) };
     // A food that USDA left out of its answer keeps the portions it has.
     const stored = omitted.find(({ id }) => id === food.id) ?? food;
     return { ...food, ...pick(stored, ["servingG", "servingLabel", "portions", "density"]) };
@@ -85,28 +92,41 @@ async function addPortions({ usda, tables, version }: Run, step: Step): Promise<
   const count = step.count + foods.length;
   const afterFdcId = fdcIds.at(-1);
   return {
-    next: afterFdcId ? { phase: "portions", afterFdcId, count } : { phase: "meals" },
+    next: afterFdcId ? { phase: "portions", afterFdcId, count } : { phase: "recipes" },
     progress: `Portions: ${count} foods`,
   };
 }
 
-async function buildMeals({ tables, version }: Run, step: Step): Promise<Outcome> {
-  const dishes = await tables.nextStaged("meals", step.afterFdcId, FOODS_PER_STEP);
-  const codes = uniq(dishes.flatMap(({ recipe }) => recipe.inputs.map(({ code }) => code)));
-  const ingredients = await tables.stagedFoods(codes.flatMap(ingredientIds));
-  const byId = new Map(ingredients.map((food) => [food.id, food]));
-  const meals = dishes.flatMap((dish) => readyMealOf(dish, byId) ?? []);
-  await tables.publishMeals(version, meals);
+async function pantryFor(tables: CatalogTables, dishes: StagedFood[]): Promise<Pantry> {
+  const pantry = new Map<string, StagedFood>();
+  for (let found = dishes; found.length > 0;) {
+    for (const record of found) pantry.set(record.food.id, record);
+    const ids = uniq(found.flatMap(inputCodes)).flatMap(ingredientIds);
+    found = await tables.staged(ids.filter((id) => !pantry.has(id)));
+  }
+  return pantry;
+}
 
-  const count = step.count + meals.length;
+async function addRecipes({ tables, version }: Run, step: Step): Promise<Outcome> {
+  const dishes = await tables.nextStaged("recipes", step.afterFdcId, FOODS_PER_STEP);
+  const [pantry, uses] = await Promise.all([pantryFor(tables, dishes), tables.recipeUses(dishes)]);
+  const finished = dishes.map((dish) => ({ ...finishDish(dish, pantry), code: dish.code }));
+  const foods = finished.map(({ food, code }) => ({ ...food, recipeUses: uses[code] ?? 0 }));
+  await tables.publishFoods(version, foods, { onlyNew: false });
+  await tables.publishMeals(
+    version,
+    finished.flatMap(({ meal }) => meal ?? []),
+  );
+
+  const count = step.count + foods.length;
   const afterFdcId = dishes.at(-1)?.food.fdcId;
   return {
-    next: afterFdcId ? { phase: "meals", afterFdcId, count } : { phase: "finish" },
-    progress: `Ready-made meals: ${count}`,
+    next: afterFdcId ? { phase: "recipes", afterFdcId, count } : { phase: "finish" },
+    progress: `Recipes: ${count} foods`,
   };
 }
 
-const PHASES = { foods: listFoods, portions: addPortions, meals: buildMeals };
+const PHASES = { foods: listFoods, portions: addPortions, recipes: addRecipes };
 
 /** One bounded, repeatable piece of the refresh: a hosted function gets two seconds of CPU a call. */
 export async function takeStep(
