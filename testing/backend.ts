@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { createClient, type SupabaseClient } from "@supabase/supabase-js";
 import { chunk } from "es-toolkit";
-import { Client, type QueryResultRow } from "pg";
+import type { QueryResultRow } from "pg";
 import WebSocketClient from "ws";
 import type { Content, Table } from "@/data/store/tables";
 import type { ConnectionOptions } from "@/data/supabase/connection";
 import { foodSchema, mealSchema } from "@/domain/foods/food";
 import { findLoggable, type Loggable } from "@/domain/foods/loggable";
 import { fromColumns, toColumns } from "@shared/columns";
+import { runSql } from "../scripts/lib/database";
 import { testEmulator } from "../scripts/lib/testEmulator";
 import { lookupOf } from "./builders";
 
@@ -43,18 +44,10 @@ export async function newUser(): Promise<TestUser> {
 }
 
 /** Runs as the database's owner, past row-level security. */
-export async function sql<Row extends QueryResultRow>(
+export const sql = <Row extends QueryResultRow>(
   text: string,
   ...values: unknown[]
-): Promise<Row[]> {
-  const client = new Client(testEmulator().databaseUrl);
-  await client.connect();
-  try {
-    return (await client.query<Row>(text, values)).rows;
-  } finally {
-    await client.end();
-  }
-}
+): Promise<Row[]> => runSql(testEmulator().databaseUrl, text, values);
 
 export const ownerColumn = (table: string): string =>
   ({ foods: "owner_id", meals: "owner_id", users: "id" })[table] ?? "user_id";

@@ -3,6 +3,7 @@ import { isEqual, pickBy } from "es-toolkit";
 import type { Environment } from "./commands";
 import { type Emulator, startEmulator, supabaseCli } from "./emulator";
 import { FUNCTION_SECRETS_FILE, readEnvFile, writeEnvFile } from "./settings";
+import { updateStarterList } from "./starterSeed";
 
 interface LocalProject extends Emulator {
   refreshSecret: string;
@@ -30,5 +31,6 @@ export async function startLocalProject(settings: Environment): Promise<LocalPro
   console.log("Starting the local Supabase emulator…");
   const emulator = await startEmulator();
   supabaseCli(["migration", "up"]);
+  await updateStarterList(emulator.databaseUrl);
   return { ...emulator, refreshSecret };
 }
