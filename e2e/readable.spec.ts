@@ -1,212 +1,185 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { catalogItems, grantPremium, newCredentials, seed } from "@testing/backend";
 import { entryOf } from "@testing/builders";
 import { daysAgo, expect, GREENS_ID, seedEntries, test, WORKED_DINNER } from "./app";
-import { layoutFaults } from "./layoutFaults";
+import { inEveryLook } from "./looks";
 
-const LOOKS = [
-  { name: "light", colorScheme: "light", width: 390, textScale: 1 },
-  { name: "dark", colorScheme: "dark", width: 390, textScale: 1 },
-  { name: "narrow", colorScheme: "dark", width: 320, textScale: 1 },
-  { name: "large", colorScheme: "light", width: 320, textScale: 2 },
-];
+inEveryLook((check, textScale) => {
+  const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
-for (const { name: look, colorScheme, width, textScale } of LOOKS) {
-  test.describe(`${look}: ${width} wide, ${textScale * 100}% text`, () => {
-    test.use({ colorScheme, viewport: { width, height: 844 } });
-    test.slow();
-
-    test.beforeEach(({ app }) => app.scaleText(textScale));
-
-    async function check({ page }, screen) {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      await page.screenshot({ path: `.tmp/screens/${look}-${screen}.png` });
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          screen,
-        )
-        .toEqual([]);
-      expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
-    }
-
-    const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
-
-    test("first run", async ({ app }) => {
-      const { email, password } = newCredentials();
-      await app.page.goto("/");
-      await app.tap("Sign in");
-      await expect(app.text("Enter your password.")).toHaveCSS("font-size", `${14 * textScale}px`);
-      await check(app, "sign-in");
-      await app.fill({ Email: newCredentials().email });
-      await app.tap("Send me a one-time code");
-      await app.field("Code").waitFor();
-      await check(app, "code");
-      await app.tap("Back");
-      await app.tap("New here? Sign up");
-      await app.fill({ Email: email, Password: password });
-      await app.tap("Create account");
-      await app.fill({ "Potassium (mg)": "10000" });
-      await check(app, "onboarding");
-      await app.tap("Save");
-      await app.text("Nothing logged yet").waitFor();
-      await check(app, "today-empty");
-      await app.log("Mustard greens, fresh, cooked, fat added", 2500);
-      await app.expectBar("Potassium", "10,000 of 10,000 mg");
-      await scrollTo(app.role("progressbar", "Potassium"));
-      await check(app, "today-ten-thousand");
-      await app.tap("Previous day");
-      await app.tap("Open calendar");
-      await check(app, "calendar");
-    });
-
-    test("logging and the other tabs", async ({ app, user }) => {
-      await seedEntries(user, [
-        ...WORKED_DINNER,
-        ...[1, 2, 4, 5].map((days) => [GREENS_ID, 290 + days * 45, { date: daysAgo(days) }]),
-        [174612, 50, { date: daysAgo(1) }],
-      ]);
-      await app.signIn(user);
-      await app.id("entry").first().click();
-      await check(app, "edit-entry");
-      await app.tap("Back");
-      await app.tap("Add to Lunch");
-      await app.fill({ "Search foods": "chicken" });
-      await app.text("Soup, chicken noodle").waitFor();
-      await check(app, "search");
-      await app.tap("Create custom food");
-      await app.fill({ "Serving size": "30", "Sodium (mg)": "120" });
-      await check(app, "custom-food");
-      await app.tap("Cancel");
-      await check(app, "discard");
-      await app.tap("Discard");
-      await app.pick("Soup, chicken noodle");
-      await app.tap("Add to favorites");
-      await check(app, "food-detail");
-      await app.tap("Copy and edit");
-      await check(app, "meal-builder");
-      await app.tap("Back");
-      await app.tap("Log");
-      await app.role("button", "Log to Lunch").click({ trial: true });
-      await check(app, "sheet");
-      await app.tap("Log to Lunch");
-      for (const tab of ["Favorites", "Trends", "Settings"]) {
-        await app.tab(tab);
-        await check(app, tab.toLowerCase());
-      }
-      await app.tap("Delete account");
-      await check(app, "delete-account");
-      await app.tap("Cancel");
-      await app.tab("Trends");
-      await app.tab("Month");
-      await check(app, "lock");
-      await app.id("premium-lock").click();
-      await check(app, "upgrade");
-    });
-
-    test("waiting, goals, a month and a failed screen", async ({ app, user }) => {
-      await seedEntries(
-        user,
-        [0, 3, 9, 10, 22, 29].map((days) => [GREENS_ID, 300 + days * 12, { date: daysAgo(days) }]),
-      );
-      await grantPremium(user.id);
-      await app.page.route("**/rest/**", (route) => route.abort());
-      await app.page.goto("/");
-      await app.submitSignIn(user);
-      await app.text("Server not reached").waitFor();
-      await check(app, "fetching");
-      await app.page.unrouteAll();
-      await app.page.reload();
-      await app.tab("Trends");
-      await app.tab("Month");
-      await app.id("trend-days").waitFor();
-      await check(app, "month");
-      await app.tab("Settings");
-      await app.tap("Edit goals");
-      await check(app, "goals");
-      await app.tap("Back");
-      await app.tab("Today");
-      await app.page.evaluate(() => {
-        document.createElementNS = () => {
-          throw new Error("This browser draws no charts.");
-        };
-      });
-      await app.tap("Dinner breakdown");
-      await app.text("This screen could not be shown").waitFor();
-      await check(app, "error");
-      await app.tap("Back to Today");
-      await app.expectBar("Potassium", "1,200 of 2,000 mg");
-    });
-
-    test("the breakdown of an ordinary day", async ({ app, user }) => {
-      const [breakfast, lunch] = [{ mealSlot: "breakfast" }, { mealSlot: "lunch" }];
-      await seedEntries(user, [
-        [2707154, 50, breakfast],
-        [2710375, 240, breakfast],
-        [2709149, 245, lunch],
-        [2709215, 200, lunch],
-        ...WORKED_DINNER,
-      ]);
-      await app.signIn(user);
-      await check(app, "today");
-      await scrollTo(app.id("meal-breakfast"));
-      await check(app, "today-meals");
-      await app.tap("Dinner breakdown");
-      await check(app, "breakdown");
-      await app.id("source-row").first().click();
-      await app.tap("½", "radio");
-      await scrollTo(app.role("heading", "Where the potassium came from").locator(".."));
-      await check(app, "breakdown-half");
-      await app.tap("All foods, all nutrients");
-      await scrollTo(app.id("fluid-card"));
-      await check(app, "breakdown-table");
-      await app.tab("Snacks");
-      await check(app, "breakdown-empty");
-    });
-
-    test("the breakdown at its extremes", async ({ app, user }) => {
-      const items = await catalogItems();
-      const forty = [...items.keys()].slice(20, 60).map((fdcId) => [fdcId, 30]);
-      await seedEntries(user, [
-        ...forty,
-        [2706743, 162, { mealSlot: "lunch" }],
-        [174612, 56, { mealSlot: "snacks" }],
-        [GREENS_ID, 100, { mealSlot: "snacks" }],
-      ]);
-      const name = "Greens, mustard, fresh, chopped, cooked, boiled, drained, with fat added, "
-        .repeat(3)
-        .slice(0, 184);
-      await seed(user, "log_entries", [
-        entryOf({ ...items.get(GREENS_ID), name }, 1500, {
-          date: daysAgo(0),
-          mealSlot: "breakfast",
-        }),
-      ]);
-      await app.signIn(user);
-      await app.tap("Breakfast breakdown");
-      await app.expectWords(app.id("breakdown-summary"), "300%");
-      await check(app, "breakdown-long-name");
-      await app.tab("Lunch");
-      await app.id("source-row").click();
-      await expect(app.id("source-row")).toHaveCount(16);
-      await app.id("source-row").nth(1).click();
-      await scrollTo(app.id("source-row").first());
-      await check(app, "breakdown-dish");
-      await app.tab("Dinner");
-      await expect(app.id("source-row")).toHaveCount(40);
-      await scrollTo(app.id("source-row").first());
-      await check(app, "breakdown-forty");
-      await app.tab("Snacks");
-      await app.tap(/^Potassium/, "radio");
-      await check(app, "breakdown-unknown-sources");
-      await scrollTo(app.id("breakdown-summary"));
-      await check(app, "breakdown-unknown");
-      await app.tap("Back");
-      await app.tap("Dismiss alert");
-      await app.tap("Previous day");
-      await app.tap("+ Fluid");
-      await app.role("progressbar", "Fluid").click();
-      await check(app, "breakdown-water");
-    });
+  test("first run", async ({ app }) => {
+    const { email, password } = newCredentials();
+    await app.page.goto("/");
+    await app.tap("Sign in");
+    await expect(app.text("Enter your password.")).toHaveCSS("font-size", `${14 * textScale}px`);
+    await check(app, "sign-in");
+    await app.fill({ Email: newCredentials().email });
+    await app.tap("Send me a one-time code");
+    await app.field("Code").waitFor();
+    await check(app, "code");
+    await app.tap("Back");
+    await app.tap("New here? Sign up");
+    await app.fill({ Email: email, Password: password });
+    await app.tap("Create account");
+    await app.fill({ "Potassium (mg)": "10000" });
+    await check(app, "onboarding");
+    await app.tap("Save");
+    await app.text("Nothing logged yet").waitFor();
+    await check(app, "today-empty");
+    await app.log("Mustard greens, fresh, cooked, fat added", 2500);
+    await app.expectBar("Potassium", "10,000 of 10,000 mg");
+    await scrollTo(app.role("progressbar", "Potassium"));
+    await check(app, "today-ten-thousand");
+    await app.tap("Previous day");
+    await app.tap("Open calendar");
+    await check(app, "calendar");
   });
-}
+
+  test("logging and the other tabs", async ({ app, user }) => {
+    await seedEntries(user, [
+      ...WORKED_DINNER,
+      ...[1, 2, 4, 5].map((days) => [GREENS_ID, 290 + days * 45, { date: daysAgo(days) }]),
+      [174612, 50, { date: daysAgo(1) }],
+    ]);
+    await app.signIn(user);
+    await app.id("entry").first().click();
+    await check(app, "edit-entry");
+    await app.tap("Back");
+    await app.tap("Add to Lunch");
+    await app.fill({ "Search foods": "chicken" });
+    await app.text("Soup, chicken noodle").waitFor();
+    await check(app, "search");
+    await app.tap("Create custom food");
+    await app.fill({ "Serving size": "30", "Sodium (mg)": "120" });
+    await check(app, "custom-food");
+    await app.tap("Cancel");
+    await check(app, "discard");
+    await app.tap("Discard");
+    await app.pick("Soup, chicken noodle");
+    await app.tap("Add to favorites");
+    await check(app, "food-detail");
+    await app.tap("Copy and edit");
+    await check(app, "meal-builder");
+    await app.tap("Back");
+    await app.tap("Log");
+    await app.role("button", "Log to Lunch").click({ trial: true });
+    await check(app, "sheet");
+    await app.tap("Log to Lunch");
+    for (const tab of ["Favorites", "Trends", "Settings"]) {
+      await app.tab(tab);
+      await check(app, tab.toLowerCase());
+    }
+    await app.tap("Delete account");
+    await check(app, "delete-account");
+    await app.tap("Cancel");
+    await app.tab("Trends");
+    await app.tab("Month");
+    await check(app, "lock");
+    await app.id("premium-lock").click();
+    await check(app, "upgrade");
+  });
+
+  test("waiting, goals, a month and a failed screen", async ({ app, user }) => {
+    await seedEntries(
+      user,
+      [0, 3, 9, 10, 22, 29].map((days) => [GREENS_ID, 300 + days * 12, { date: daysAgo(days) }]),
+    );
+    await grantPremium(user.id);
+    await app.page.route("**/rest/**", (route) => route.abort());
+    await app.page.goto("/");
+    await app.submitSignIn(user);
+    await app.text("Server not reached").waitFor();
+    await check(app, "fetching");
+    await app.page.unrouteAll();
+    await app.page.reload();
+    await app.tab("Trends");
+    await app.tab("Month");
+    await app.id("trend-days").waitFor();
+    await check(app, "month");
+    await app.tab("Settings");
+    await app.tap("Edit goals");
+    await check(app, "goals");
+    await app.tap("Back");
+    await app.tab("Today");
+    await app.page.evaluate(() => {
+      document.createElementNS = () => {
+        throw new Error("This browser draws no charts.");
+      };
+    });
+    await app.tap("Dinner breakdown");
+    await app.text("This screen could not be shown").waitFor();
+    await check(app, "error");
+    await app.tap("Back to Today");
+    await app.expectBar("Potassium", "1,200 of 2,000 mg");
+  });
+
+  test("the breakdown of an ordinary day", async ({ app, user }) => {
+    const [breakfast, lunch] = [{ mealSlot: "breakfast" }, { mealSlot: "lunch" }];
+    await seedEntries(user, [
+      [2707154, 50, breakfast],
+      [2710375, 240, breakfast],
+      [2709149, 245, lunch],
+      [2709215, 200, lunch],
+      ...WORKED_DINNER,
+    ]);
+    await app.signIn(user);
+    await check(app, "today");
+    await scrollTo(app.role("button", "Breakfast breakdown"));
+    await check(app, "today-meals");
+    await app.tap("Dinner breakdown");
+    await check(app, "breakdown");
+    await app.id("source-row").first().click();
+    await app.tap("½", "radio");
+    await scrollTo(app.role("heading", "Where the potassium came from").locator(".."));
+    await check(app, "breakdown-half");
+    await app.tap("All foods, all nutrients");
+    await scrollTo(app.id("fluid-card"));
+    await check(app, "breakdown-table");
+    await app.tab("Snacks");
+    await check(app, "breakdown-empty");
+  });
+
+  test("the breakdown at its extremes", async ({ app, user }) => {
+    const items = await catalogItems();
+    const forty = [...items.keys()].slice(20, 60).map((fdcId) => [fdcId, 30]);
+    await seedEntries(user, [
+      ...forty,
+      [2706743, 162, { mealSlot: "lunch" }],
+      [174612, 56, { mealSlot: "snacks" }],
+      [GREENS_ID, 100, { mealSlot: "snacks" }],
+    ]);
+    const name = "Greens, mustard, fresh, chopped, cooked, boiled, drained, with fat added, "
+      .repeat(3)
+      .slice(0, 184);
+    await seed(user, "log_entries", [
+      entryOf({ ...items.get(GREENS_ID), name }, 1500, {
+        date: daysAgo(0),
+        mealSlot: "breakfast",
+      }),
+    ]);
+    await app.signIn(user);
+    await app.tap("Breakfast breakdown");
+    await app.expectWords(app.id("breakdown-summary"), "300%");
+    await check(app, "breakdown-long-name");
+    await app.tab("Lunch");
+    await app.id("source-row").click();
+    await expect(app.id("source-row")).toHaveCount(16);
+    await app.id("source-row").nth(1).click();
+    await scrollTo(app.id("source-row").first());
+    await check(app, "breakdown-dish");
+    await app.tab("Dinner");
+    await expect(app.id("source-row")).toHaveCount(40);
+    await scrollTo(app.id("source-row").first());
+    await check(app, "breakdown-forty");
+    await app.tab("Snacks");
+    await app.tap(/^Potassium/, "radio");
+    await check(app, "breakdown-unknown-sources");
+    await scrollTo(app.id("breakdown-summary"));
+    await check(app, "breakdown-unknown");
+    await app.tap("Back");
+    await app.tap("Dismiss alert");
+    await app.tap("Previous day");
+    await app.tap("+ Fluid");
+    await app.role("progressbar", "Fluid").click();
+    await check(app, "breakdown-water");
+  });
+});
