@@ -13,7 +13,13 @@ import {
   perNutrient,
 } from "@/domain/nutrients/nutrientTable";
 
-export type Goals = PerNutrient<number>;
+export interface Goals extends PerNutrient<number> {
+  /** The goals that are a least amount, not a limit. */
+  toReach?: readonly NutrientKey[];
+}
+
+export const isToReach = ({ toReach = [] }: Goals, key: NutrientKey): boolean =>
+  toReach.includes(key);
 
 const HIGHEST_GOAL = 10_000;
 
