@@ -3,6 +3,8 @@ const expo = require("eslint-config-expo/flat");
 
 const TESTS = ["**/*.test.ts", "**/*.test.tsx", "e2e/**", "supabase/tests/**"];
 const SUPABASE = "@supabase/*";
+const BEHIND_REPOSITORIES = ["@/data/store/*", "@/data/sync/*"];
+const THROUGH_HOOKS = "Screens and components reach data through named hooks and actions.";
 
 const layer = (files, group) => ({
   files,
@@ -50,17 +52,45 @@ module.exports = defineConfig([
     ["@/data/*", "@/presentation/*", "@/core/storage/*", "../*", "react*", "expo*", SUPABASE],
   ),
   layer(["src/data/**"], ["@/presentation/*", "../*"]),
-  layer(["src/presentation/**"], ["../*", SUPABASE]),
-  layer(["app/**"], ["@/data/*", SUPABASE]),
+  layer(["src/presentation/**"], ["../*", SUPABASE, ...BEHIND_REPOSITORIES]),
+  {
+    files: ["app/**", "src/presentation/components/**"],
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            {
+              name: "@/presentation/state/session",
+              importNames: ["session", "currentAccount", "useAccount"],
+              message: THROUGH_HOOKS,
+            },
+          ],
+          patterns: [
+            {
+              group: ["@/data/*", "@/core/clock", SUPABASE],
+              allowTypeImports: true,
+              message: THROUGH_HOOKS,
+            },
+          ],
+        },
+      ],
+    },
+  },
   {
     files: ["app/**", "src/**"],
-    ignores: ["src/presentation/theme/**"],
+    ignores: ["src/presentation/theme/**", "src/core/clock.ts", ...TESTS],
     rules: {
       "no-restricted-syntax": [
         "error",
         {
           selector: "Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]",
           message: "Colours come from the theme.",
+        },
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: "The time comes from the clock in src/core.",
         },
       ],
     },

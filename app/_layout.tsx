@@ -5,11 +5,12 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { ErrorBoundary } from "@/presentation/components/ui/ErrorBoundary";
+import { ScreenGuard } from "@/presentation/components/ui/ScreenGuard";
 import { TapShield } from "@/presentation/components/ui/TapShield";
 import { useAccountUpkeep } from "@/presentation/hooks/app/useAccountUpkeep";
 import { useLaunch } from "@/presentation/hooks/app/useLaunch";
-import { useAccount, useSession } from "@/presentation/state/session";
+import { useHasGoals } from "@/presentation/hooks/goals/useGoals";
+import { useSession } from "@/presentation/state/session";
 import { COLORS } from "@/presentation/theme/colors";
 import { layout } from "@/presentation/theme/layout";
 import { SchemeContext, useColors } from "@/presentation/theme/theme";
@@ -21,11 +22,7 @@ void preventAutoHideAsync();
 
 function SignedIn(): ReactNode {
   useAccountUpkeep();
-  return useAccount(({ store }) => store.rows("goals").length > 0) ? (
-    <DiaryStack />
-  ) : (
-    <FirstRunLayout />
-  );
+  return useHasGoals() ? <DiaryStack /> : <FirstRunLayout />;
 }
 
 function Launched(): ReactNode {
@@ -59,9 +56,9 @@ export function RootLayout(): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <View style={[layout.fill, { backgroundColor }]}>
-          <ErrorBoundary onError={hide}>
+          <ScreenGuard onError={hide}>
             <Launched />
-          </ErrorBoundary>
+          </ScreenGuard>
           <TapShield />
         </View>
       </SafeAreaProvider>

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { diaryScreenLayout } from "@/presentation/navigation/diaryScreenLayout";
 import type { Routes } from "@/presentation/navigation/routes";
-import { guardedScreen, useStackOptions } from "@/presentation/navigation/screenOptions";
-import { SCENE_OPTIONS, StackScene } from "@/presentation/navigation/stackScene";
+import { useStackOptions } from "@/presentation/navigation/screenOptions";
 import { TabsLayout } from "./(tabs)/_layout";
 import { BreakdownScreen } from "./breakdown";
 import { CustomFoodScreen } from "./custom-food";
@@ -17,12 +17,7 @@ const Stack = createNativeStackNavigator<Routes>();
 
 export function DiaryStack(): ReactNode {
   return (
-    <Stack.Navigator
-      screenOptions={{ ...useStackOptions(), ...SCENE_OPTIONS }}
-      screenLayout={(scene) => (
-        <StackScene isRoot={scene.route.name === "Tabs"}>{guardedScreen(scene)}</StackScene>
-      )}
-    >
+    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={diaryScreenLayout}>
       <Stack.Screen name="Tabs" component={TabsLayout} />
       <Stack.Screen name="Breakdown" component={BreakdownScreen} />
       <Stack.Screen name="FoodSearch" component={FoodSearchScreen} />

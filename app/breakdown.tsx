@@ -1,7 +1,6 @@
-import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { buildBreakdown } from "@/domain/breakdown/breakdown";
-import { slotAt } from "@/domain/diary/mealSlots";
 import { AnswerCard } from "@/presentation/components/breakdown/AnswerCard";
 import { BreakdownHeader } from "@/presentation/components/breakdown/BreakdownHeader";
 import { FactCards } from "@/presentation/components/breakdown/FactCards";
@@ -15,34 +14,27 @@ import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { useNutrientSelection } from "@/presentation/hooks/breakdown/useNutrientSelection";
+import { useAddFood } from "@/presentation/hooks/diary/useAddFood";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import type { ScreenProps } from "@/presentation/navigation/routes";
-import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
 
-export function BreakdownScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<"Breakdown">): ReactNode {
+export function BreakdownScreen({ route: { params } }: ScreenProps<"Breakdown">): ReactNode {
   const { date } = params;
   const [scope, setScope] = useState(params.scope);
   const { entries, goals, isLoaded, hasArrived } = useDay(date);
   const breakdown = useMemo(() => buildBreakdown(entries, goals, scope), [entries, goals, scope]);
   const foodCount = breakdown.sources.length;
-  const { key, select, showsSources, scrollRef, aboveSourcesRef } = useNutrientSelection(
+  const { key, select, scrollRef, aboveSourcesRef } = useNutrientSelection(
     params.nutrient ?? breakdown.leading,
     `${scopeName(scope)} ${foodCount > 0}`,
   );
   const explained = { breakdown, nutrient: useNutrients()[key] };
-  const addFood = useCallback(
-    () =>
-      navigation.navigate("FoodSearch", {
-        date,
-        mealSlot: scope.kind === "meal" ? scope.slot : slotAt(new Date()),
-      }),
-    [navigation, date, scope],
-  );
+  const addFoodTo = useAddFood();
+  const addFood = (): void =>
+    addFoodTo({ date, mealSlot: scope.kind === "meal" ? scope.slot : undefined });
 
   return (
     <Screen
@@ -66,7 +58,7 @@ export function BreakdownScreen({
           <Button icon="plus" label="Add" onPress={addFood} />
         </EmptyCard>
       )}
-      {foodCount > 0 && showsSources && (
+      {foodCount > 0 && (
         <>
           <Card title={`Where the ${explained.nutrient.noun} came from`}>
             <SourceList {...explained} sources={breakdown.sources} />

@@ -9,9 +9,9 @@ import { Choices } from "@/presentation/components/ui/Choices";
 import { FormField } from "@/presentation/components/ui/Field";
 import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
 import { useCustomFoodForm } from "@/presentation/hooks/foods/useCustomFoodForm";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import { useOwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
 import type { ScreenProps } from "@/presentation/navigation/routes";
-import { useAccount } from "@/presentation/state/session";
 
 const UNITS = ["g", "mL"] as const;
 const HINTS: Partial<Record<NutrientKey, string>> = {
@@ -22,8 +22,8 @@ const HINTS: Partial<Record<NutrientKey, string>> = {
 const EDITED = { shouldDirty: true };
 
 export function CustomFoodScreen({ route: { params } }: ScreenProps<"CustomFood">): ReactNode {
-  const saved = useAccount(({ store }) => store.rows("foods").find(({ id }) => id === params.id));
-  const editor = useOwnItemEditor(params.id, params.thenLog);
+  const saved = useFoodLookup().food(params.id ?? "");
+  const editor = useOwnItemEditor(saved, params.thenLog);
   const { form, draft } = useCustomFoodForm(
     editor.id,
     saved ? foodDraftOf(saved) : blankFoodDraft(params.name),

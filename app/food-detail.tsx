@@ -2,15 +2,15 @@ import type { ReactNode } from "react";
 import { findLoggable } from "@/domain/foods/loggable";
 import { LogForm } from "@/presentation/components/foods/LogForm";
 import { Button, IconButton } from "@/presentation/components/ui/Button";
-import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
-import { Screen } from "@/presentation/components/ui/Screen";
+import { DeletedScreen } from "@/presentation/components/ui/DeletedScreen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
-import { useFoodLookup, useStarredIds } from "@/presentation/hooks/foods/useFoodLookup";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
+import { useStarredIds } from "@/presentation/hooks/foods/useStarredIds";
 import type { ScreenProps } from "@/presentation/navigation/routes";
-import { setStarred } from "@/presentation/state/libraryActions";
+import { setStarred } from "@/presentation/state/foodActions";
 
 export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail">): ReactNode {
-  const { id, ...placement } = route.params;
+  const { id } = route.params;
   const item = findLoggable(useFoodLookup(), id);
   const isStarred = useStarredIds().has(id);
   const star = item && (
@@ -22,20 +22,10 @@ export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail"
   );
   const header = <BackBar title="How much?" trailing={star} />;
 
-  if (!item) {
-    return (
-      <Screen header={header}>
-        <EmptyCard
-          icon="trash-can-outline"
-          title="This food was deleted"
-          hint="Go back to pick another."
-        />
-      </Screen>
-    );
-  }
+  if (!item) return <DeletedScreen header={header} noun="food" />;
   return (
     // The form starts over when an edit changes what its units weigh.
-    <LogForm key={JSON.stringify(item.units)} header={header} item={item} placement={placement}>
+    <LogForm key={JSON.stringify(item.units)} header={header} item={item}>
       {item.isOwn && (
         <Button
           kind="outlined"
@@ -51,7 +41,7 @@ export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail"
           kind="outlined"
           icon="content-copy"
           label="Copy and edit"
-          onPress={() => navigation.navigate("MealBuilder", { id, thenLog: placement })}
+          onPress={() => navigation.navigate("MealBuilder", { id, thenLog: true })}
         />
       )}
     </LogForm>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { GoalsForm } from "@/presentation/components/goals/GoalsForm";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
-import { useGoals } from "@/presentation/hooks/diary/useDiary";
+import { useGoals } from "@/presentation/hooks/goals/useGoals";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 import { useToday } from "@/presentation/state/calendar";
 

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { useHasNoGoalsOnServer } from "@/presentation/hooks/auth/useHasNoGoalsOnServer";
+import { useIsNewAccount } from "@/presentation/hooks/account/useAccountStatus";
 import { useStackOptions } from "@/presentation/navigation/screenOptions";
 import { FetchingScreen } from "./fetching";
 import { OnboardingGoalsScreen } from "./goals";
@@ -8,7 +8,7 @@ import { OnboardingGoalsScreen } from "./goals";
 const Stack = createNativeStackNavigator();
 
 export function FirstRunLayout(): ReactNode {
-  const hasNoGoals = useHasNoGoalsOnServer();
+  const hasNoGoals = useIsNewAccount();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       {hasNoGoals ? (

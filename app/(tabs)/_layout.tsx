@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useNavigationState } from "@react-navigation/native";
-import { Activity, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { diaryScreenLayout } from "@/presentation/navigation/diaryScreenLayout";
 import type { TabRoutes } from "@/presentation/navigation/routes";
-import { guardedScreen } from "@/presentation/navigation/screenOptions";
 import { TabBar } from "@/presentation/navigation/TabBar";
+import { chooseSlot, returnToNow } from "@/presentation/state/calendar";
 import { FavoritesScreen } from "./favorites";
 import { SettingsTab } from "./settings";
 import { TodayScreen } from "./today";
@@ -11,21 +11,19 @@ import { TrendsScreen } from "./trends";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-/** A tab that is not shown keeps its state but does no work when the diary changes. */
-function WhileShown({ name, children }: { name: string; children: ReactNode }): ReactNode {
-  const isShown = useNavigationState(({ routes, index }) => routes[index]?.name === name);
-  return <Activity mode={isShown ? "visible" : "hidden"}>{guardedScreen({ children })}</Activity>;
-}
-
 export function TabsLayout(): ReactNode {
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <WhileShown name={route.name}>{children}</WhileShown>}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={diaryScreenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Favorites" component={FavoritesScreen} />
+      <Tabs.Screen name="Today" component={TodayScreen} listeners={{ tabPress: returnToNow }} />
+      <Tabs.Screen
+        name="Favorites"
+        component={FavoritesScreen}
+        listeners={{ tabPress: () => chooseSlot(null) }}
+      />
       <Tabs.Screen name="Trends" component={TrendsScreen} />
       <Tabs.Screen name="Settings" component={SettingsTab} />
     </Tabs.Navigator>

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import type { MineralUnit } from "@/domain/nutrients/nutrientTable";
-import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { DeleteAccountButton } from "@/presentation/components/settings/DeleteAccountButton";
 import { GoalsCard } from "@/presentation/components/settings/GoalsCard";
 import { NotificationsCard } from "@/presentation/components/settings/NotificationsCard";
@@ -11,10 +10,11 @@ import { Card } from "@/presentation/components/ui/Card";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { TitleBar } from "@/presentation/components/ui/TitleBar";
+import { useEmail } from "@/presentation/hooks/account/useAccountStatus";
+import { usePreferences } from "@/presentation/hooks/account/usePreferences";
 import { useHasPremium } from "@/presentation/hooks/premium/useHasPremium";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { changePreferences, usePreferences } from "@/presentation/state/preferences";
-import { useAccount } from "@/presentation/state/session";
+import { changePreferences } from "@/presentation/state/accountActions";
 
 const MINERAL_UNITS: MineralUnit[] = ["mg", "g"];
 
@@ -22,17 +22,10 @@ export function SettingsTab(): ReactNode {
   const navigation = useRoutes();
   const { mineralUnit } = usePreferences();
   const hasPremium = useHasPremium();
-  const email = useAccount(({ identity }) => identity.email);
+  const email = useEmail();
 
   return (
-    <Screen
-      header={
-        <>
-          <TitleBar title="Settings" />
-          <NewAlertBanner />
-        </>
-      }
-    >
+    <Screen header={<TitleBar title="Settings" />}>
       <GoalsCard />
       <NotificationsCard />
       <Card title="Units">

@@ -1,24 +1,29 @@
-import { type ReactNode, useRef, useState } from "react";
-import { RefreshControl, type ScrollView } from "react-native";
-import { LeadingAlertBanner } from "@/presentation/components/alerts/AlertBanner";
+import { type ReactNode, useMemo, useState } from "react";
+import { RefreshControl } from "react-native";
+import { dayRows } from "@/domain/diary/dayRows";
+import { shiftDay } from "@/domain/diary/days";
 import { RefusedNotices, UnreadableNotice } from "@/presentation/components/sync/StorageNotices";
 import { SyncLine } from "@/presentation/components/sync/SyncLine";
 import { DayBar } from "@/presentation/components/today/DayBar";
 import { GoalBars } from "@/presentation/components/today/GoalBars";
+import { MealRow } from "@/presentation/components/today/MealRow";
 import { QuickAdd } from "@/presentation/components/today/QuickAdd";
-import { SlotCards } from "@/presentation/components/today/SlotCards";
+import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Notice } from "@/presentation/components/ui/Notice";
-import { Screen } from "@/presentation/components/ui/Screen";
-import { useSyncOnFocus } from "@/presentation/hooks/app/useSyncOnFocus";
-import { useCalendar } from "@/presentation/state/calendar";
+import { ListScreen } from "@/presentation/components/ui/Screen";
+import { useDay, useLoadedDays } from "@/presentation/hooks/diary/useDiary";
+import { useShownDay, useToday } from "@/presentation/state/calendar";
 import { syncNow } from "@/presentation/state/session";
 
-/** Each part reads the diary for itself, so that a change redraws only what shows it. */
+/** An ordinary day is drawn whole; only a very long one is drawn in part. */
+const ROWS_OF_AN_ORDINARY_DAY = 32;
+
 export function TodayScreen(): ReactNode {
-  const { today, shownDay: date } = useCalendar();
-  const scrollRef = useRef<ScrollView>(null);
+  const date = useShownDay();
+  const { entries, totals, isLoaded, hasArrived } = useDay(date);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  useSyncOnFocus();
+  // So that a step to either side has its food at once.
+  useLoadedDays(useMemo(() => [shiftDay(date, -1), shiftDay(date, 1)], [date]));
 
   function refresh(): void {
     setIsRefreshing(true);
@@ -26,19 +31,26 @@ export function TodayScreen(): ReactNode {
   }
 
   return (
-    <Screen
+    <ListScreen
       header={<DayBar />}
-      scrollRef={scrollRef}
+      data={isLoaded ? dayRows(entries, totals) : []}
+      renderItem={({ item }) => <MealRow row={item} />}
+      initialNumToRender={ROWS_OF_AN_ORDINARY_DAY}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
     >
-      <LeadingAlertBanner scrollRef={scrollRef} />
       <UnreadableNotice />
       <GoalBars date={date} />
-      <QuickAdd date={date} />
+      <QuickAdd />
       <SyncLine />
       <RefusedNotices />
-      {date > today && <Notice isHeadline icon="calendar-clock-outline" text="Planning" />}
-      <SlotCards date={date} />
-    </Screen>
+      {date > useToday() && <Notice isHeadline icon="calendar-clock-outline" text="Planning" />}
+      {isLoaded && hasArrived && entries.length === 0 && (
+        <EmptyCard
+          icon="notebook-outline"
+          title="Nothing logged yet"
+          hint="Tap Add to find a food, or + Fluid for a glass of water."
+        />
+      )}
+    </ListScreen>
   );
 }

@@ -7,10 +7,9 @@ import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { Tap } from "@/presentation/components/ui/Tap";
 import { TitleBar } from "@/presentation/components/ui/TitleBar";
-import { useSyncOnFocus } from "@/presentation/hooks/app/useSyncOnFocus";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { useHasPremium } from "@/presentation/hooks/premium/useHasPremium";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { useNutrients } from "@/presentation/state/preferences";
 
 const PERIODS: Period[] = ["Week", "Month"];
 
@@ -20,7 +19,6 @@ export function TrendsScreen(): ReactNode {
   const hasPremium = useHasPremium();
   const [period, setPeriod] = useState<Period>("Week");
   const [key, setKey] = useState<NutrientKey>("potassiumMg");
-  useSyncOnFocus();
 
   return (
     <Screen header={<TitleBar title="Trends" />}>

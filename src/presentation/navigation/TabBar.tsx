@@ -42,7 +42,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               aria-label={name}
               aria-selected={isActive}
               style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
             >
               <Icon
                 name={ICONS[name as keyof TabRoutes][isActive ? 1 : 0]}

@@ -5,7 +5,6 @@ import type {
 } from "@react-navigation/native-stack";
 import type { Scope } from "@/domain/breakdown/breakdown";
 import type { Day } from "@/domain/diary/days";
-import type { Placement } from "@/domain/diary/entry";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
 
 export type TabRoutes = Record<"Today" | "Favorites" | "Trends" | "Settings", undefined>;
@@ -15,12 +14,12 @@ export type AuthRoutes = { SignIn: undefined; Code: { email: string } };
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Breakdown: { date: Day; scope: Scope; nutrient?: NutrientKey };
-  FoodSearch: Placement;
-  FoodDetail: Placement & { id: string };
+  FoodSearch: undefined;
+  FoodDetail: { id: string };
   EditEntry: { date: Day; id: string };
   /** With `thenLog`, saving goes on to Food Detail. */
-  CustomFood: { id?: string; name?: string; thenLog?: Placement };
-  MealBuilder: { id?: string; thenLog?: Placement };
+  CustomFood: { id?: string; name?: string; thenLog?: boolean };
+  MealBuilder: { id?: string; thenLog?: boolean };
   Goals: undefined;
   Upgrade: undefined;
 };

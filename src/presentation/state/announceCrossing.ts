@@ -1,22 +1,25 @@
 import { AccessibilityInfo } from "react-native";
+import { now } from "@/core/clock";
+import type { Preferences } from "@/data/account/preferences";
 import type { Crossing } from "@/data/alerts/alertTracker";
 import { localNotifier } from "@/data/notifications/localNotifier";
 import { alertTitle } from "@/domain/alerts/alerts";
 import { dayOf, longDate } from "@/domain/diary/days";
+import { goalProgress } from "@/domain/goals/goalProgress";
 import { NUTRIENTS_SHOWN_IN } from "@/domain/nutrients/nutrientTable";
-import { progressText } from "@/domain/nutrients/nutrientText";
 import { buzz } from "@/presentation/utils/haptics";
-import { usePreferences } from "./preferences";
 
 /** Everything an alert does besides its banner. */
-export async function announceCrossing({ day, nutrients, totals, goals }: Crossing): Promise<void> {
-  const { mineralUnit, notifies } = usePreferences.getState();
+export async function announceCrossing(
+  { day, nutrients, totals, goals }: Crossing,
+  { mineralUnit, notifies }: Preferences,
+): Promise<void> {
   const crossed = nutrients.map((key) => NUTRIENTS_SHOWN_IN[mineralUnit][key]);
-  const today = dayOf(new Date());
+  const today = dayOf(now());
   const title = alertTitle(crossed.map(({ noun }) => noun));
   const amounts = crossed.map(
     (nutrient) =>
-      `${nutrient.label}: ${progressText(nutrient, totals[nutrient.key], goals[nutrient.key])}`,
+      `${nutrient.label}: ${goalProgress(nutrient, totals[nutrient.key], goals).amountText}`,
   );
   const body = [...(day === today ? [] : [longDate(day, today)]), ...amounts].join(". ");
 

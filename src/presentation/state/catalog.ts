@@ -2,6 +2,7 @@ import { throttle } from "es-toolkit";
 import { create } from "zustand";
 import { deviceStorage } from "@/core/storage/deviceStorage";
 import { Catalog, type CatalogStatus, UNOPENED_CATALOG } from "@/data/catalog/catalog";
+import { OwnFoodsRepository } from "@/data/foods/ownFoodsRepository";
 
 const REDRAW_EVERY_MS = 300;
 
@@ -16,3 +17,13 @@ export const catalog = new Catalog(deviceStorage, (status) => {
   publish(status);
   if (status.activity === "ready") publish.flush();
 });
+
+let indexed: unknown[] = [];
+
+/** Keeps the user's own foods and meals searchable beside the catalog's. */
+export function indexOwnItems(ownFoods: OwnFoodsRepository | undefined): void {
+  const tables = [ownFoods?.foodsById(), ownFoods?.mealsById()];
+  if (tables.every((table, index) => table === indexed[index])) return;
+  indexed = tables;
+  catalog.index.setOwnItems(ownFoods?.all() ?? []);
+}

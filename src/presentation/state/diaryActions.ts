@@ -1,5 +1,7 @@
+import { sumBy } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
-import type { Day } from "@/domain/diary/days";
+import { now } from "@/core/clock";
+import type { DiaryChange, Revision } from "@/data/diary/diaryRepository";
 import {
   type LogEntry,
   newEntry,
@@ -7,62 +9,79 @@ import {
   type Placement,
   quantityOf,
 } from "@/domain/diary/entry";
-import { SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
+import { type MealSlot, SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
 import type { FoodAmount } from "@/domain/diary/recents";
 import { quantityText, withinLimits } from "@/domain/units/quantity";
-import { commit } from "./commit";
-import { type Message, showMessage } from "./message";
+import { placementNow } from "./calendar";
+import { trySaving } from "./errors";
+import { type Message, type MessageAction, showMessage, useMessage } from "./message";
+import { currentAccount } from "./session";
 
 const fresh = (placement: Placement): Placement & Pick<LogEntry, "id" | "createdAt"> => ({
-  date: placement.date,
-  mealSlot: placement.mealSlot,
+  ...placement,
   id: randomUUID(),
-  createdAt: new Date().toISOString(),
+  createdAt: now().toISOString(),
 });
 
-const keep = (entry: LogEntry): Promise<boolean> =>
-  commit((store) => store.save("log_entries", entry), entry.date);
-
-const drop = (entry: LogEntry): Promise<boolean> =>
-  commit((store) => store.remove("log_entries", entry), entry.date);
-
-async function add(entry: LogEntry, otherActions: Message["actions"] = []): Promise<boolean> {
-  const isLogged = await keep(entry);
-  if (isLogged) {
-    showMessage({
-      text: `Added ${quantityText(quantityOf(entry))} to ${SLOT_NAMES[entry.mealSlot]}.`,
-      actions: [{ label: "Undo", onPress: () => void drop(entry) }, ...otherActions],
-    });
-  }
-  return isLogged;
+async function undo(change: DiaryChange): Promise<void> {
+  const undone = await trySaving(() => currentAccount().diary.undo(change));
+  if (undone.ok && !undone.value)
+    showMessage({ text: "Not undone: it has been changed again since.", isError: true });
 }
 
-export async function logFood(
-  { item, quantity }: FoodAmount,
-  placement: Placement,
-): Promise<boolean> {
+const undoAction = (change: DiaryChange): MessageAction => ({
+  label: "Undo",
+  onPress: () => undo(change),
+});
+
+/** Logs to the day in force at the tap, and to its meal unless one is given. */
+export async function logFood({ item, quantity }: FoodAmount, slot?: MealSlot): Promise<boolean> {
   const allowed = withinLimits(quantity);
-  if (allowed.ok) return add(newEntry(fresh(placement), item, quantity));
-  showMessage({ text: allowed.message, isError: true });
-  return false;
-}
-
-export function logQuickFluid(
-  date: Day,
-  onChangeAmount: (entry: LogEntry) => void,
-): Promise<boolean> {
-  const entry = newFluidEntry(fresh({ date, mealSlot: slotAt(new Date()) }));
-  return add(entry, [{ label: "Change amount", onPress: () => onChangeAmount(entry) }]);
-}
-
-/** Null deletes the entry. */
-export async function replaceEntry(before: LogEntry, after: LogEntry | null): Promise<boolean> {
-  const isReplaced = await (after ? keep(after) : drop(before));
-  if (isReplaced) {
+  if (!allowed.ok) {
+    showMessage({ text: allowed.message, isError: true });
+    return false;
+  }
+  const placement = { ...placementNow(), ...(slot && { mealSlot: slot }) };
+  const added = await trySaving(() =>
+    currentAccount().diary.add([newEntry(fresh(placement), item, quantity)]),
+  );
+  if (added.ok) {
     showMessage({
-      text: after ? "Entry changed." : "Entry deleted.",
-      actions: [{ label: "Undo", onPress: () => void keep(before) }],
+      text: `Added ${quantityText(quantity)} to ${SLOT_NAMES[placement.mealSlot]}.`,
+      actions: [undoAction(added.value)],
     });
   }
-  return isReplaced;
+  return added.ok;
+}
+
+/** The glasses that the message on screen counts, which its Undo takes back together. */
+let glasses: { message: Message; mealSlot: MealSlot; change: DiaryChange } | undefined;
+
+export async function logQuickFluid(onChangeAmount: (entry: LogEntry) => void): Promise<void> {
+  const mealSlot = slotAt(now());
+  const entry = newFluidEntry(fresh({ date: placementNow().date, mealSlot }));
+  const added = await trySaving(() => currentAccount().diary.add([entry]));
+  if (!added.ok) return;
+
+  const isAnother =
+    glasses?.message === useMessage.getState().message && glasses.mealSlot === mealSlot;
+  const change = [...(isAnother && glasses ? glasses.change : []), ...added.value];
+  const amount = sumBy(change, ({ after }) => after?.amount ?? 0);
+  const message = {
+    text: `Added ${quantityText({ ...quantityOf(entry), amount })} to ${SLOT_NAMES[mealSlot]}.`,
+    actions: [
+      undoAction(change),
+      ...(isAnother ? [] : [{ label: "Change amount", onPress: () => onChangeAmount(entry) }]),
+    ],
+  };
+  glasses = { message, mealSlot, change };
+  showMessage(message);
+}
+
+/** Changes entries in one write with one Undo, and says `text` if that changed anything. */
+export async function reviseEntries(revisions: Revision[], text: string): Promise<boolean> {
+  const revised = await trySaving(() => currentAccount().diary.revise(revisions));
+  if (revised.ok && revised.value.length > 0)
+    showMessage({ text, actions: [undoAction(revised.value)] });
+  return revised.ok;
 }

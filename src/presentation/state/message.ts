@@ -2,10 +2,15 @@ import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 import { buzz } from "@/presentation/utils/haptics";
 
+export interface MessageAction {
+  label: string;
+  onPress(): unknown;
+}
+
 export interface Message {
   text: string;
   isError?: boolean;
-  actions?: { label: string; onPress(): void }[];
+  actions?: MessageAction[];
 }
 
 /** Long enough to read slowly and reach Undo. An error stays until dismissed. */
@@ -27,16 +32,3 @@ export function showMessage(message: Message): void {
   buzz(message.isError ? "Error" : "Success");
   if (!message.isError) timer = setTimeout(dismissMessage, SHOWN_FOR_MS);
 }
-
-export const NOT_SAVED =
-  "Not saved: this phone could not store the change. Free some space and try again.";
-
-/** Every write to the phone goes through here, so that none fails unseen. */
-export const trySaving = (write: Promise<unknown>): Promise<boolean> =>
-  write.then(
-    () => true,
-    () => {
-      showMessage({ text: NOT_SAVED, isError: true });
-      return false;
-    },
-  );

@@ -1,23 +1,28 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { debounce } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
-import { createContext, use, useSyncExternalStore } from "react";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { now } from "@/core/clock";
 import { supabaseSettings } from "@/core/settings";
 import { deviceStorage } from "@/core/storage/deviceStorage";
-import type { Account } from "@/data/account/account";
+import type { Account, Repositories } from "@/data/account/account";
 import { Session } from "@/data/account/session";
 import { announceCrossing } from "./announceCrossing";
-import { catalog } from "./catalog";
+import { catalog, indexOwnItems } from "./catalog";
 import { logError } from "./errors";
+
+type SignedInAccount = Repositories & Pick<Account, "identity">;
 
 interface SessionState {
   isSignedIn: boolean;
   endedBy: Session["endedBy"];
   /** Kept after sign-out, for the screens that are still on their way out. */
-  latestAccount: Account | null;
+  latestAccount: SignedInAccount | null;
 }
+
+/** Sends a burst of taps together. */
+const SYNC_DELAY_MS = 250;
 
 export const useSession = create<SessionState>(() => ({
   isSignedIn: false,
@@ -25,21 +30,18 @@ export const useSession = create<SessionState>(() => ({
   latestAccount: null,
 }));
 
-export function publishSession(): void {
+export const syncNow = async (): Promise<void> => session().account?.account.syncNow();
+
+export const syncSoon = debounce(() => void syncNow(), SYNC_DELAY_MS);
+
+function onChange(): void {
   const { account, endedBy } = session();
+  indexOwnItems(account?.ownFoods);
   useSession.setState({
     isSignedIn: account !== null,
     endedBy,
     ...(account && { latestAccount: account }),
   });
-}
-
-let frame = 0;
-
-/** One redraw for a burst of changes, and none for the screens that a save closes. */
-function publishNextFrame(): void {
-  cancelAnimationFrame(frame);
-  frame = requestAnimationFrame(publishSession);
 }
 
 let instance: Session | undefined;
@@ -55,31 +57,24 @@ export function session(): Session {
       storage: deviceStorage,
       now,
       newId: randomUUID,
-      onEdited: () => void syncNow(),
+      onChange,
+      onEdited: syncSoon,
       onError: logError,
-      onChange: publishNextFrame,
-      onCrossed: (crossing) => void announceCrossing(crossing),
+      onCrossed: (crossing) =>
+        void announceCrossing(crossing, currentAccount().account.preferences).catch((error) =>
+          logError("announcing an alert", error),
+        ),
       onCatalogHead: (head) => void catalog.update(session().client, head),
     },
   ));
 }
 
-export function currentAccount(): Account {
+export function currentAccount(): SignedInAccount {
   const { latestAccount } = useSession.getState();
   if (!latestAccount) throw new Error("Nobody is signed in.");
   return latestAccount;
 }
 
-/** How a screen hears that the account changed. */
-export const AccountUpdates = createContext<(redraw: () => void) => () => void>(
-  useSession.subscribe,
-);
-
 /** Redraws when the selected value changes; arrays and objects are compared one level deep. */
-export const useAccount = <Value>(select: (account: Account) => Value): Value =>
-  useSyncExternalStore(
-    use(AccountUpdates),
-    useShallow<void, Value>(() => select(currentAccount())),
-  );
-
-export const syncNow = async (): Promise<void> => session().account?.sync.run();
+export const useAccount = <Value>(select: (account: SignedInAccount) => Value): Value =>
+  useSession(useShallow(() => select(currentAccount())));

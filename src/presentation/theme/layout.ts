@@ -11,6 +11,8 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   grow: { flexGrow: 1 },
   stack: { gap: BLOCK_GAP },
+  /** A virtualised list measures its rows, not the gaps between them. */
+  listRow: { paddingTop: BLOCK_GAP, gap: BLOCK_GAP },
   tightStack: { gap: 4 },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
   wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, maxWidth: "100%" },

@@ -1,99 +1,89 @@
-import { uniq } from "es-toolkit";
-import { memo, type ReactNode, type RefObject } from "react";
-import { type ScrollView, StyleSheet, View } from "react-native";
-import { type AlertSent, alertTitle } from "@/domain/alerts/alerts";
-import { longDate } from "@/domain/diary/days";
+import { type RouteProp, useIsFocused, useRoute } from "@react-navigation/native";
+import { difference, uniq } from "es-toolkit";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { alertTitle } from "@/domain/alerts/alerts";
+import { type Day, longDate } from "@/domain/diary/days";
+import { goalProgress } from "@/domain/goals/goalProgress";
 import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
-import { progressText } from "@/domain/nutrients/nutrientText";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Notice } from "@/presentation/components/ui/Notice";
-import { Pinned } from "@/presentation/components/ui/Pinned";
-import { useAlertsInView, useNewAlerts } from "@/presentation/hooks/alerts/useAlerts";
+import type { BannerProps } from "@/presentation/components/ui/Screen";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
+import { type BannerAlert, useAlerts } from "@/presentation/hooks/alerts/useAlerts";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
-import { useRoutes } from "@/presentation/navigation/routes";
-import { useToday } from "@/presentation/state/calendar";
-import { trySaving } from "@/presentation/state/message";
-import { useNutrients } from "@/presentation/state/preferences";
-import { currentAccount } from "@/presentation/state/session";
+import { type Routes, useRoutes } from "@/presentation/navigation/routes";
+import { dismissAlerts } from "@/presentation/state/accountActions";
+import { useShownDay, useToday } from "@/presentation/state/calendar";
 import { layout } from "@/presentation/theme/layout";
 
 const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: "60%" } });
 
-interface LineProps {
-  alert: AlertSent;
+function AlertLine({
+  alert: { date, nutrient: key },
+  pageDay,
+  isNamed,
+}: {
+  alert: BannerAlert;
+  pageDay: Day;
   isNamed: boolean;
-}
-
-function AlertAmount({ alert: { date, nutrient: key }, isNamed }: LineProps): ReactNode {
-  const today = useToday();
-  const nutrient = useNutrients()[key];
+}): ReactNode {
+  const [navigation, today, nutrient] = [useRoutes(), useToday(), useNutrients()[key]];
   const { totals, goals, isLoaded } = useDay(date);
   const words = [
-    date !== today && `${longDate(date, today)}:`,
+    (date !== today || date !== pageDay) && `${longDate(date, today)}:`,
     isNamed && nutrient.label,
-    isLoaded && progressText(nutrient, totals[key], goals[key]),
+    isLoaded && goalProgress(nutrient, totals[key], goals).amountText,
   ];
   return (
-    <Caption color="ink" style={styles.amount}>
-      {words.filter(Boolean).join(" ")}
-    </Caption>
-  );
-}
-
-function AlertLine({ alert, isNamed }: LineProps): ReactNode {
-  const navigation = useRoutes();
-  const { date, nutrient } = alert;
-  return (
     <View style={layout.spread}>
-      <AlertAmount alert={alert} isNamed={isNamed} />
+      <Caption color="ink" style={styles.amount}>
+        {words.filter(Boolean).join(" ")}
+      </Caption>
       <Button
         kind="link"
         label="See why"
-        aria-label={isNamed ? `See why ${NUTRIENTS[nutrient].noun} is over` : "See why"}
-        onPress={() => navigation.push("Breakdown", { date, scope: { kind: "day" }, nutrient })}
+        aria-label={isNamed ? `See why ${nutrient.noun} is over` : "See why"}
+        onPress={() =>
+          navigation.push("Breakdown", { date, scope: { kind: "day" }, nutrient: key })
+        }
       />
     </View>
   );
 }
 
-const AlertBanner = memo(function AlertBanner({ alerts }: { alerts: AlertSent[] }): ReactNode {
-  if (alerts.length === 0) return null;
+/** Leads the page of whichever screen is open, and brings itself into view for each new alert. */
+export function AlertBanner({ reveal }: BannerProps): ReactNode {
+  const [all, isFocused, shownDay] = [useAlerts(), useIsFocused(), useShownDay()];
+  const { name, params } = useRoute<RouteProp<Routes>>();
+  const pageDay = params && "date" in params ? params.date : shownDay;
+
+  // A day's breakdown is the answer to the alerts that it had, which would only push that answer down.
+  const [atOpening] = useState(all);
+  const alerts = all.filter(
+    (alert) => !(name === "Breakdown" && alert.date === pageDay && atOpening.includes(alert)),
+  );
+
+  const seen = useRef(all);
+  useEffect(() => {
+    if (!isFocused) return;
+    if (difference(all, seen.current).length > 0) reveal();
+    seen.current = all;
+  }, [all, isFocused, reveal]);
+
+  if (!isFocused || alerts.length === 0) return null;
   return (
     <Notice
       isError
       isHeadline
       testID="goal-alert"
       text={alertTitle(uniq(alerts.map(({ nutrient }) => NUTRIENTS[nutrient].noun)))}
-      dismiss={{
-        label: "Dismiss alert",
-        onPress: () => void trySaving(currentAccount().alerts.dismiss()),
-      }}
+      dismiss={{ label: "Dismiss alert", onPress: dismissAlerts }}
     >
       {alerts.map((alert) => (
-        <AlertLine key={alert.id} alert={alert} isNamed={alerts.length > 1} />
+        <AlertLine key={alert.id} alert={alert} pageDay={pageDay} isNamed={alerts.length > 1} />
       ))}
     </Notice>
-  );
-});
-
-/** For Today, whose page starts with every alert. */
-export function LeadingAlertBanner({
-  scrollRef,
-}: {
-  scrollRef: RefObject<ScrollView | null>;
-}): ReactNode {
-  return <AlertBanner alerts={useAlertsInView(scrollRef)} />;
-}
-
-/** For screens other than Today: pins the alerts raised while this screen is in front. */
-export function NewAlertBanner(): ReactNode {
-  const alerts = useNewAlerts();
-  return (
-    alerts.length > 0 && (
-      <Pinned>
-        <AlertBanner alerts={alerts} />
-      </Pinned>
-    )
   );
 }

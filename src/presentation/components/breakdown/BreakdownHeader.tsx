@@ -1,8 +1,7 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { Scope } from "@/domain/breakdown/breakdown";
 import { type Day, longDate } from "@/domain/diary/days";
 import { countOf } from "@/domain/numbers/numberText";
-import { NewAlertBanner } from "@/presentation/components/alerts/AlertBanner";
 import { IconButton } from "@/presentation/components/ui/Button";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
 import { useToday } from "@/presentation/state/calendar";
@@ -17,21 +16,13 @@ interface Props {
 
 const NO_BREAK_SPACE = "\u00a0";
 
-export const BreakdownHeader = memo(function BreakdownHeader({
-  date,
-  scope,
-  foodCount,
-  onAddFood,
-}: Props): ReactNode {
+export function BreakdownHeader({ date, scope, foodCount, onAddFood }: Props): ReactNode {
   const foods = countOf(foodCount, "food").replace(" ", NO_BREAK_SPACE);
   return (
-    <>
-      <BackBar
-        title={scopeName(scope)}
-        eyebrow={`${longDate(date, useToday())} · ${foods}`}
-        trailing={<IconButton label="Add food" icon="plus" onPress={onAddFood} />}
-      />
-      <NewAlertBanner />
-    </>
+    <BackBar
+      title={scopeName(scope)}
+      eyebrow={`${longDate(date, useToday())} · ${foods}`}
+      trailing={<IconButton label="Add food" icon="plus" onPress={onAddFood} />}
+    />
   );
-});
+}

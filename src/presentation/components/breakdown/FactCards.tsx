@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Breakdown } from "@/domain/breakdown/breakdown";
 import { drinkTexts } from "@/domain/breakdown/sentences";
@@ -13,7 +13,7 @@ import { layout } from "@/presentation/theme/layout";
 const { waterMl, phosphorusMg, proteinG } = NUTRIENTS;
 const RATIO = { ...phosphorusMg, unit: "mg/g", decimals: 1 };
 
-export const FactCards = memo(function FactCards({
+export function FactCards({
   breakdown: { totals, drinks, phosphorusPerProtein },
 }: {
   breakdown: Breakdown;
@@ -43,4 +43,4 @@ export const FactCards = memo(function FactCards({
       )}
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { type Breakdown, ingredientsOf, type Source } from "@/domain/breakdown/breakdown";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
@@ -6,12 +6,8 @@ import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card, useSurfaces } from "@/presentation/components/ui/Card";
 import { Icon } from "@/presentation/components/ui/Icon";
 import { Tap } from "@/presentation/components/ui/Tap";
-import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 import { layout } from "@/presentation/theme/layout";
 import { sourcePortionText } from "./SourceLine";
-
-/** Painted before the rest. */
-const LINES_IN_VIEW = 4;
 
 function Line({ source }: { source: Source }): ReactNode {
   const surfaces = useSurfaces();
@@ -30,14 +26,10 @@ function Line({ source }: { source: Source }): ReactNode {
 }
 
 /** Seven columns do not fit a phone, so each food's six values sit under its name, always in the same places. */
-export const FullTable = memo(function FullTable({
-  breakdown,
-}: {
-  breakdown: Breakdown;
-}): ReactNode {
+export function FullTable({ breakdown }: { breakdown: Breakdown }): ReactNode {
   const surfaces = useSurfaces();
   const [isOpen, setIsOpen] = useState(false);
-  const isSettled = useAfterPaint(isOpen);
+
   return (
     <Card testID="full-table">
       <Tap aria-expanded={isOpen} style={layout.row} onPress={() => setIsOpen(!isOpen)}>
@@ -48,7 +40,7 @@ export const FullTable = memo(function FullTable({
       </Tap>
       {isOpen && (
         <>
-          {breakdown.sources.slice(0, isSettled ? undefined : LINES_IN_VIEW).map((source) => (
+          {breakdown.sources.map((source) => (
             <Line key={source.id} source={source} />
           ))}
           <View style={surfaces.ruled}>
@@ -59,4 +51,4 @@ export const FullTable = memo(function FullTable({
       )}
     </Card>
   );
-});
+}

@@ -14,8 +14,7 @@ import { AppText } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Field, InlineError } from "@/presentation/components/ui/Field";
-import { useSingleTap } from "@/presentation/hooks/ui/useSingleTap";
-import { replaceEntry } from "@/presentation/state/diaryActions";
+import { reviseEntries } from "@/presentation/state/diaryActions";
 import type { Explained } from "./explained";
 import { PreviewTable } from "./PreviewTable";
 import { SentenceText } from "./SentenceText";
@@ -37,7 +36,11 @@ export function OtherAmount({
 }: Explained & { source: Source }): ReactNode {
   const [choice, setChoice] = useState<(typeof CHOICES)[number] | null>(null);
   const [typed, setTyped] = useState("");
-  const apply = useSingleTap(({ entry }: Preview) => replaceEntry(source.entry, entry));
+  const apply = ({ entry }: Preview): Promise<boolean> =>
+    reviseEntries(
+      [{ id: source.entry.id, date: source.entry.date, change: () => entry }],
+      entry ? "Entry changed." : "Entry deleted.",
+    );
 
   // A fraction keeps the unit that was logged; a typed amount is in grams or mL, like the allowance.
   const { unit } = choice === "Other" ? measuredQuantity(source.quantity) : source.quantity;

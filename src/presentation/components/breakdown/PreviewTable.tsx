@@ -8,7 +8,7 @@ import { NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
 import { balanceText, tallyText } from "@/domain/nutrients/nutrientText";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
-import { useNutrients } from "@/presentation/state/preferences";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout } from "@/presentation/theme/layout";
 
 export function PreviewTable({

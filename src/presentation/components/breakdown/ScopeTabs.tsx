@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { Scope } from "@/domain/breakdown/breakdown";
 import { MEAL_SLOTS, SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { Choices } from "@/presentation/components/ui/Choices";
@@ -11,11 +11,8 @@ const SCOPES: Scope[] = [
 export const scopeName = (scope: Scope): string =>
   scope.kind === "meal" ? SLOT_NAMES[scope.slot] : { day: "Day", dish: "Dish" }[scope.kind];
 
-export const ScopeTabs = memo(function ScopeTabs(props: {
-  value: Scope;
-  onChange(scope: Scope): void;
-}): ReactNode {
+export function ScopeTabs(props: { value: Scope; onChange(scope: Scope): void }): ReactNode {
   return (
     <Choices role="tab" label="Part of the day" options={SCOPES} textOf={scopeName} {...props} />
   );
-});
+}

@@ -16,7 +16,7 @@ import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card, useSurfaces } from "@/presentation/components/ui/Card";
 import { Legend } from "@/presentation/components/ui/Legend";
 import { Tap } from "@/presentation/components/ui/Tap";
-import { useNutrients } from "@/presentation/state/preferences";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import type { Explained } from "./explained";

@@ -3,18 +3,14 @@ import { View } from "react-native";
 import { ingredientsOf, rankSources, type Source } from "@/domain/breakdown/breakdown";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
-import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
-import { layout } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import type { Explained } from "./explained";
 import { SourceDetail } from "./SourceDetail";
 import { SourceLine, type SourceLineProps } from "./SourceLine";
 
-const ROWS_IN_VIEW = 10;
-
 const useStyles = themedStyles((colors) => ({
   row: { gap: 8 },
-  hidden: { display: "none" },
+
   ingredients: { gap: 10, paddingLeft: 10, borderLeftWidth: 2, borderLeftColor: colors.outline },
 }));
 
@@ -41,17 +37,13 @@ export function SourceList({
   nutrient,
   sources,
 }: Explained & { sources: Source[] }): ReactNode {
-  const [styles, surfaces] = [useStyles(), useSurfaces()];
+  const surfaces = useSurfaces();
   const { scope } = breakdown;
   const [openId, setOpenId] = useState(scope.kind === "dish" ? scope.entryId : null);
   const ranking = useMemo(
     () => ({ breakdown, nutrient, ...rankSources(sources, nutrient.key) }),
     [breakdown, nutrient, sources],
   );
-  // After a change, the rows that fit on screen are painted before the rest.
-  const trailing = useAfterPaint(ranking);
-  const isOffTopic = trailing.nutrient !== nutrient || trailing.breakdown.scope !== scope;
-  const lowerRows = trailing.ranked.slice(ROWS_IN_VIEW);
 
   // Keyed by place, a new ranking only rewrites text.
   const rowsOf = (some: Source[], explained: Explained): ReactNode =>
@@ -68,12 +60,8 @@ export function SourceList({
 
   return (
     <>
-      {rowsOf(ranking.ranked.slice(0, ROWS_IN_VIEW), ranking)}
-      {lowerRows.length > 0 && (
-        <View style={[layout.stack, isOffTopic && styles.hidden]}>
-          {rowsOf(lowerRows, trailing)}
-        </View>
-      )}
+      {rowsOf(ranking.ranked, ranking)}
+
       {ranking.unlisted.length > 0 && (
         <Caption style={surfaces.ruled}>
           Not ranked, because the {nutrient.noun} could be any amount:

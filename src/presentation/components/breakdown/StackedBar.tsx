@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import Svg, { Line, Rect } from "react-native-svg";
 import { dayStack } from "@/domain/breakdown/dayStack";
 import { useColors } from "@/presentation/theme/theme";
@@ -15,7 +15,7 @@ const band = (height: number): { y: number; height: number } => ({
 });
 
 /** The day by meal. What is being explained is drawn thick, so that colour is not the only sign of it. */
-export const StackedBar = memo(function StackedBar({ breakdown, nutrient }: Explained): ReactNode {
+export function StackedBar({ breakdown, nutrient }: Explained): ReactNode {
   const { segments, goalAt } = dayStack(breakdown, nutrient.key);
   const colors = useColors();
   const upright = (position: number): { x1: string; x2: string; y1: number; y2: number } => ({
@@ -44,4 +44,4 @@ export const StackedBar = memo(function StackedBar({ breakdown, nutrient }: Expl
       <Line {...upright(goalAt)} stroke={colors.ink} strokeWidth={2} />
     </Svg>
   );
-});
+}

@@ -2,15 +2,16 @@ import { type ReactNode, useState } from "react";
 import type { Food, Meal } from "@/domain/foods/food";
 import { FREE_CUSTOM_ITEMS } from "@/domain/premium/plan";
 import { Button } from "@/presentation/components/ui/Button";
+import { DeletedScreen } from "@/presentation/components/ui/DeletedScreen";
 import { Dialog } from "@/presentation/components/ui/Dialog";
 import { DiscardQuestion } from "@/presentation/components/ui/DiscardQuestion";
 import { InlineError } from "@/presentation/components/ui/Field";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
+import { useRefusalOf } from "@/presentation/hooks/foods/useOwnFoods";
 import type { OwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { useAccount } from "@/presentation/state/session";
 
 interface Props {
   noun: "food" | "meal";
@@ -19,7 +20,7 @@ interface Props {
   hasChanges: boolean;
   /** Why saving was refused, where no single field can show it. */
   problem?: string;
-  onSave(): void;
+  onSave(): unknown;
   children: ReactNode;
 }
 
@@ -35,7 +36,7 @@ export function EditorScreen({
 }: Props): ReactNode {
   const navigation = useRoutes();
   const [isDeleting, setIsDeleting] = useState(false);
-  const refusal = useAccount(({ store }) => store.rowsById(`${noun}s`).get(editor.id)?.failure);
+  const refusal = useRefusalOf(editor.id);
 
   function upgrade(): void {
     editor.dismissLimit();
@@ -47,13 +48,16 @@ export function EditorScreen({
     void editor.remove(item);
   }
 
+  const header = <BackBar title={`${saved ? "Edit" : "New"} ${noun}`} />;
+  if (saved?.deletedAt) return <DeletedScreen header={header} noun={noun} />;
+
   return (
     <Screen
-      header={<BackBar title={`${saved ? "Edit" : "New"} ${noun}`} />}
+      header={header}
       footer={
         <>
           {problem ? <InlineError message={problem} /> : null}
-          <Button label="Save" onPress={onSave} />
+          <Button label="Save" onPress={saved && !hasChanges ? navigation.goBack : onSave} />
         </>
       }
     >

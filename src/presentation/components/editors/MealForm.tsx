@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
-import type { Placement } from "@/domain/diary/entry";
 import type { Meal } from "@/domain/foods/food";
 import {
   fluidShareIn,
@@ -13,6 +12,7 @@ import { Card } from "@/presentation/components/ui/Card";
 import { FormField } from "@/presentation/components/ui/Field";
 import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
 import { useOwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
+import { useFollowStored } from "@/presentation/hooks/ui/useFollowStored";
 import { ComponentCard } from "./ComponentCard";
 import { ComponentSearch } from "./ComponentSearch";
 import { EditorScreen } from "./EditorScreen";
@@ -25,14 +25,16 @@ export function MealForm({
 }: {
   origin?: Meal;
   initial: MealDraft;
-  thenLog?: Placement;
+  thenLog?: boolean;
 }): ReactNode {
   const saved = origin?.isPreset ? undefined : origin;
-  const editor = useOwnItemEditor(saved?.id, thenLog);
-  const { control, setValue, handleSubmit, formState } = useForm<MealDraft, unknown, Meal>({
+  const editor = useOwnItemEditor(saved, thenLog);
+  const form = useForm<MealDraft, unknown, Meal>({
     resolver: zodResolver(mealFormSchema(editor.id, origin)),
     defaultValues: initial,
   });
+  useFollowStored(form, initial);
+  const { control, setValue, handleSubmit, formState } = form;
   const [servings, isDrink] = useWatch({ control, name: ["servings", "isDrink"] });
   const {
     field: { value: components, onChange: setComponents },

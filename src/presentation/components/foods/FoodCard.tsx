@@ -12,18 +12,16 @@ import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { useSurfaces } from "@/presentation/components/ui/Card";
 import { Tap } from "@/presentation/components/ui/Tap";
-import { useSingleTap } from "@/presentation/hooks/ui/useSingleTap";
 import { layout } from "@/presentation/theme/layout";
 
 interface Props extends FoodAmount {
   onOpen(): void;
   /** Adds a button that logs this amount in one tap. */
   onLog?(): unknown;
-  onRemove?(): void;
+  onRemove?(): unknown;
 }
 
 export function FoodCard({ item, quantity, onOpen, onLog, onRemove }: Props): ReactNode {
-  const log = useSingleTap(async () => onLog?.());
   const note = abbreviationNote(`${item.name} ${quantity.unit.label}`);
   const logLabel = `Log ${quantityText(quantity)}`;
   return (
@@ -44,7 +42,7 @@ export function FoodCard({ item, quantity, onOpen, onLog, onRemove }: Props): Re
             label={logLabel}
             aria-label={`${logLabel} of ${item.name}`}
             style={layout.grow}
-            onPress={log}
+            onPress={onLog}
           />
           {onRemove && (
             <Button

@@ -10,8 +10,8 @@ import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
-import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
 
 /** An amount's six nutrients, each against what the day has left. */

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
-import { partsFor, type Placement } from "@/domain/diary/entry";
+import { partsFor } from "@/domain/diary/entry";
 import { kindText, type Loggable } from "@/domain/foods/loggable";
 import { partsTotals } from "@/domain/foods/part";
 import { abbreviationNote } from "@/domain/search/words";
@@ -9,6 +9,7 @@ import { QuantityField } from "@/presentation/components/diary/QuantityField";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { Screen } from "@/presentation/components/ui/Screen";
+import { useShownDay } from "@/presentation/state/calendar";
 import { ImpactCard } from "./ImpactCard";
 import { IngredientsCard } from "./IngredientsCard";
 import { LogButton } from "./LogButton";
@@ -16,14 +17,14 @@ import { LogButton } from "./LogButton";
 interface Props {
   header: ReactNode;
   item: Loggable;
-  placement: Placement;
+
   children: ReactNode;
 }
 
-export function LogForm({ header, item, placement, children }: Props): ReactNode {
+export function LogForm({ header, item, children }: Props): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [draft, setDraft] = useState(draftOf(item.serving));
-  const [date, setDate] = useState(placement.date);
+  const date = useShownDay();
   const reading = parseQuantity(draft);
   const parts = reading.ok ? partsFor(item, reading.value) : [];
 
@@ -34,9 +35,7 @@ export function LogForm({ header, item, placement, children }: Props): ReactNode
       footer={
         <LogButton
           foodAmount={reading.ok ? { item, quantity: reading.value } : null}
-          date={date}
-          mealSlot={placement.mealSlot}
-          onChangeDate={setDate}
+
           onUnreadable={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
         />
       }

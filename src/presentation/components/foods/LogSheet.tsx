@@ -6,23 +6,20 @@ import { SLOT_ICONS } from "@/presentation/components/diary/SlotChoices";
 import { Button, IconButton } from "@/presentation/components/ui/Button";
 import { Sheet } from "@/presentation/components/ui/Sheet";
 import { Stepper } from "@/presentation/components/ui/Stepper";
-import { useToday } from "@/presentation/state/calendar";
+import { chooseDay, usePlacement, useToday } from "@/presentation/state/calendar";
 
 interface Props {
-  date: Day;
-  suggestedSlot: MealSlot;
-  onChangeDate(date: Day): void;
-  onLog(slot: MealSlot): void;
+  onLog(slot: MealSlot): unknown;
   onClose(): void;
 }
 
-export function LogSheet({ date, suggestedSlot, onChangeDate, onLog, onClose }: Props): ReactNode {
-  const today = useToday();
+export function LogSheet({ onLog, onClose }: Props): ReactNode {
+  const [today, { date, mealSlot: suggestedSlot }] = [useToday(), usePlacement()];
   const [showsCalendar, setShowsCalendar] = useState(false);
 
   function pick(day: Day): void {
     setShowsCalendar(false);
-    onChangeDate(day);
+    chooseDay(day);
   }
 
   return (

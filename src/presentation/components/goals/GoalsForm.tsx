@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { pickBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { type Goals, goalsFormSchema } from "@/domain/goals/goals";
@@ -11,7 +12,8 @@ import { FormField } from "@/presentation/components/ui/Field";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { useDraftGuard } from "@/presentation/hooks/ui/useDraftGuard";
-import { saveGoals } from "@/presentation/state/libraryActions";
+import { useFollowStored } from "@/presentation/hooks/ui/useFollowStored";
+import { saveGoals } from "@/presentation/state/goalActions";
 
 interface Props {
   header: ReactNode;
@@ -22,13 +24,15 @@ interface Props {
 
 export function GoalsForm({ header, note, goals, onSaved }: Props): ReactNode {
   const guard = useDraftGuard();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(goalsFormSchema),
-    defaultValues: perNutrient((key) => toFieldText(goals[key])),
+  const stored = perNutrient((key) => toFieldText(goals[key]));
+  const form = useForm({ resolver: zodResolver(goalsFormSchema), defaultValues: stored });
+  useFollowStored(form, stored);
+  const { control, formState } = form;
+
+  const save = form.handleSubmit(async (typed) => {
+    const changes = pickBy(typed, (_, key) => form.getValues(key) !== stored[key]);
+    if ((await saveGoals(changes)) && onSaved) guard.leave(onSaved);
   });
-  const save = handleSubmit(
-    async (typed) => (await saveGoals(typed)) && onSaved && guard.leave(onSaved),
-  );
 
   return (
     <Screen header={header} footer={<Button label="Save" onPress={save} />}>

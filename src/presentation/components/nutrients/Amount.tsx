@@ -1,5 +1,4 @@
-import { isEqual } from "es-toolkit";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { TextProps } from "react-native";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
 import { atLeast, figureText, NOT_LISTED } from "@/domain/nutrients/nutrientText";
@@ -18,8 +17,7 @@ interface Props extends Pick<TextProps, "style"> {
   below?: string;
 }
 
-/** Compared by value, since every sum makes new tallies. */
-export const Amount = memo(function Amount({
+export function Amount({
   nutrient,
   tally,
   type = "label",
@@ -40,4 +38,4 @@ export const Amount = memo(function Amount({
       {below && `\n${below}`}
     </Caption>
   );
-}, isEqual);
+}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
 import type { Totals } from "@/domain/nutrients/tally";
 import { useCellStyle } from "@/presentation/components/ui/Grid";
-import { useNutrients } from "@/presentation/state/preferences";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout } from "@/presentation/theme/layout";
 import { Amount } from "./Amount";
 

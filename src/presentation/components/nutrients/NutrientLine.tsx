@@ -4,7 +4,7 @@ import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTabl
 import { tallyText } from "@/domain/nutrients/nutrientText";
 import type { Totals } from "@/domain/nutrients/tally";
 import { Caption } from "@/presentation/components/ui/AppText";
-import { useNutrients } from "@/presentation/state/preferences";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: 5 },

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { GoalStatus } from "@/domain/nutrients/goalStatus";
 import { Caption } from "@/presentation/components/ui/AppText";
@@ -19,13 +19,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 4, maxWidth: "100%" },
 });
 
-export const StatusLine = memo(function StatusLine({
-  status,
-  text,
-}: {
-  status: GoalStatus;
-  text: string;
-}): ReactNode {
+export function StatusLine({ status, text }: { status: GoalStatus; text: string }): ReactNode {
   const { icon, ink } = STATUS_LOOK[status];
   return (
     <View style={styles.line}>
@@ -35,4 +29,4 @@ export const StatusLine = memo(function StatusLine({
       </Caption>
     </View>
   );
-});
+}

@@ -1,27 +1,21 @@
 import { memo, type ReactNode } from "react";
-import type { Placement } from "@/domain/diary/entry";
 import type { FoodAmount } from "@/domain/diary/recents";
 import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { useLogAndReturn } from "@/presentation/hooks/diary/useLogAndReturn";
 import { useRoutes } from "@/presentation/navigation/routes";
 
 interface Props extends FoodAmount {
-  placement: Placement;
   isRecent: boolean;
 }
 
-export const ResultCard = memo(function ResultCard({
-  placement,
-  isRecent,
-  ...foodAmount
-}: Props): ReactNode {
+export const ResultCard = memo(function ResultCard({ isRecent, ...foodAmount }: Props): ReactNode {
   const navigation = useRoutes();
   const log = useLogAndReturn();
   return (
     <FoodCard
       {...foodAmount}
-      onOpen={() => navigation.navigate("FoodDetail", { ...placement, id: foodAmount.item.id })}
-      onLog={isRecent ? () => log(foodAmount, placement) : undefined}
+      onOpen={() => navigation.navigate("FoodDetail", { id: foodAmount.item.id })}
+      onLog={isRecent ? () => log(foodAmount) : undefined}
     />
   );
 });

@@ -2,14 +2,14 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/presentation/components/ui/Button";
 import { Dialog } from "@/presentation/components/ui/Dialog";
 import { Notice } from "@/presentation/components/ui/Notice";
-import { session } from "@/presentation/state/session";
+import { deleteAccount } from "@/presentation/state/accountActions";
 
 export function DeleteAccountButton(): ReactNode {
   const [question, setQuestion] = useState<{ isBusy?: boolean; error?: string } | null>(null);
 
-  async function deleteAccount(): Promise<void> {
+  async function confirm(): Promise<void> {
     setQuestion({ isBusy: true });
-    const result = await session().deleteAccount();
+    const result = await deleteAccount();
     if (!result.ok) setQuestion({ error: result.message });
   }
 
@@ -29,7 +29,7 @@ export function DeleteAccountButton(): ReactNode {
             label: "Delete everything",
             kind: "danger",
             isBusy: question.isBusy,
-            onPress: deleteAccount,
+            onPress: confirm,
           }}
           onCancel={() => setQuestion(null)}
         >

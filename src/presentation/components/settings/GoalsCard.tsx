@@ -4,10 +4,10 @@ import { goalText } from "@/domain/nutrients/nutrientText";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
-import { useGoals } from "@/presentation/hooks/diary/useDiary";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
+import { useGoals } from "@/presentation/hooks/goals/useGoals";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useToday } from "@/presentation/state/calendar";
-import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
 
 export function GoalsCard(): ReactNode {

@@ -1,30 +1,21 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { AppState, Linking } from "react-native";
-import { localNotifier } from "@/data/notifications/localNotifier";
-import type { NotificationPermission } from "@/data/notifications/notifier";
+import type { ReactNode } from "react";
+import { Linking } from "react-native";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
-import { changePreferences, usePreferences } from "@/presentation/state/preferences";
+import { usePreferences } from "@/presentation/hooks/account/usePreferences";
+import { useNotificationPermission } from "@/presentation/hooks/alerts/useNotificationPermission";
+import { changePreferences } from "@/presentation/state/accountActions";
 
 export function NotificationsCard(): ReactNode {
   const { notifies } = usePreferences();
-  const [permission, setPermission] = useState<NotificationPermission>();
-  const ask = (): void => void localNotifier.ask().then(setPermission);
-
-  useEffect(() => {
-    const check = (): void => void localNotifier.permission().then(setPermission);
-    check();
-    // The user may be coming back from the phone's settings.
-    const focus = AppState.addEventListener("change", check);
-    return () => focus.remove();
-  }, []);
+  const { permission, ask } = useNotificationPermission();
 
   function setNotifies(isOn: boolean): void {
     void changePreferences({ notifies: isOn });
-    if (isOn) ask();
+    if (isOn) void ask();
   }
 
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import type { Row } from "@/data/store/tables";
+import type { RefusedChange } from "@/data/account/accountRepository";
 import { Button } from "@/presentation/components/ui/Button";
 import { Notice } from "@/presentation/components/ui/Notice";
+import { useRefusedChanges, useUnreadable } from "@/presentation/hooks/account/useAccountStatus";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { commit } from "@/presentation/state/commit";
-import { useAccount } from "@/presentation/state/session";
+import { acknowledgeUnreadable } from "@/presentation/state/accountActions";
 
 const UNREADABLE = {
   copy: "Some data on this phone could not be read. It was set aside, and is fetched again from your account when you are online.",
@@ -13,15 +13,13 @@ const UNREADABLE = {
 };
 
 export function UnreadableNotice(): ReactNode {
-  const unreadable = useAccount(({ store }) => store.progress.unreadable);
-  const acknowledge = (): void =>
-    void commit((store) => store.updateProgress(() => ({ unreadable: null })));
+  const unreadable = useUnreadable();
   return (
     unreadable && (
       <Notice
         isError
         text={UNREADABLE[unreadable]}
-        dismiss={{ label: "Close notice", onPress: acknowledge }}
+        dismiss={{ label: "Close notice", onPress: acknowledgeUnreadable }}
       />
     )
   );
@@ -37,27 +35,24 @@ export const NotArrivedNotice = (): ReactNode => (
 /** Each change that the server refused, with its reason and the way to mend it. */
 export function RefusedNotices(): ReactNode {
   const navigation = useRoutes();
-  const refused = useAccount(({ store }) =>
-    store.outbox.madeByUser().filter(({ failure }) => failure),
-  );
 
-  function open(row: Row): void {
-    if ("date" in row) navigation.navigate("EditEntry", { date: row.date, id: row.id });
-    else navigation.navigate("components" in row ? "MealBuilder" : "CustomFood", { id: row.id });
+  function open(id: string, item: NonNullable<RefusedChange["item"]>): void {
+    if (item.kind === "entry") navigation.navigate("EditEntry", { date: item.date, id });
+    else navigation.navigate(item.kind === "meal" ? "MealBuilder" : "CustomFood", { id });
   }
 
-  return refused.map(({ table, row, failure }) => (
+  return useRefusedChanges().map(({ id, name, reason, item }, index) => (
     <Notice
-      key={table + row.id}
+      key={index}
       isError
-      text={`${"name" in row ? `“${row.name}”` : "A change"} is only on this phone. ${failure}`}
+      text={`${name ? `“${name}”` : "A change"} is only on this phone. ${reason}`}
     >
-      {"name" in row && !row.deletedAt && (
+      {item && (
         <Button
           kind="link"
           label="Open"
-          aria-label={`Open ${row.name}`}
-          onPress={() => open(row)}
+          aria-label={`Open ${name}`}
+          onPress={() => open(id, item)}
         />
       )}
     </Notice>

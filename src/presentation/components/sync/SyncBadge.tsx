@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { SyncMark } from "@/data/store/tables";
+import type { DiaryEntry } from "@/data/diary/diaryRepository";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Icon } from "@/presentation/components/ui/Icon";
 import { layout } from "@/presentation/theme/layout";
 
-export function SyncBadge({ mark: { syncState, failure } }: { mark: SyncMark }): ReactNode {
+export function SyncBadge({ mark: { syncState, failure } }: { mark: DiaryEntry }): ReactNode {
   if (syncState === "synced") return null;
   const color = failure ? "red" : "softInk";
   return (

@@ -2,25 +2,22 @@ import type { ReactNode } from "react";
 import { momentText } from "@/domain/diary/days";
 import { countOf } from "@/domain/numbers/numberText";
 import { Caption } from "@/presentation/components/ui/AppText";
+import { useSyncStatus } from "@/presentation/hooks/account/useAccountStatus";
 import { useToday } from "@/presentation/state/calendar";
 import { useConnection } from "@/presentation/state/connection";
-import { useAccount } from "@/presentation/state/session";
 import { layout } from "@/presentation/theme/layout";
 
 const TROUBLE = {
   synced: null,
   unreachable: "Server not reached",
+  bug: "Sync stopped on a fault in the app",
   storageFull: "This phone's storage is full",
 };
 
 export function SyncLine(): ReactNode {
   const today = useToday();
   const { isOnline } = useConnection();
-  const { lastSyncedAt, waiting, outcome } = useAccount(({ store, sync }) => ({
-    lastSyncedAt: store.progress.lastSyncedAt,
-    waiting: store.outbox.madeByUser().length,
-    outcome: sync.outcome,
-  }));
+  const { lastSyncedAt, unsentCount: waiting, outcome } = useSyncStatus();
   const facts = [
     isOnline ? outcome && TROUBLE[outcome] : "No connection",
     lastSyncedAt

@@ -1,18 +1,18 @@
-import { memo, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { type Day, dayTitle, longDate, shiftDay } from "@/domain/diary/days";
 import { MonthCalendar } from "@/presentation/components/diary/MonthCalendar";
 import { IconButton } from "@/presentation/components/ui/Button";
 import { Dialog } from "@/presentation/components/ui/Dialog";
 import { TitleBar } from "@/presentation/components/ui/TitleBar";
-import { showDay, useCalendar } from "@/presentation/state/calendar";
+import { chooseDay, useShownDay, useToday } from "@/presentation/state/calendar";
 
-export const DayBar = memo(function DayBar(): ReactNode {
-  const { today, shownDay } = useCalendar();
+export function DayBar(): ReactNode {
+  const [today, shownDay] = [useToday(), useShownDay()];
   const [isPicking, setIsPicking] = useState(false);
 
   function pick(day: Day): void {
     setIsPicking(false);
-    showDay(day);
+    chooseDay(day);
   }
 
   return (
@@ -25,7 +25,8 @@ export const DayBar = memo(function DayBar(): ReactNode {
           <IconButton
             label="Previous day"
             icon="chevron-left"
-            onPress={() => showDay(shiftDay(shownDay, -1))}
+            isRepeatable
+            onPress={() => chooseDay(shiftDay(shownDay, -1))}
           />
         }
         trailing={
@@ -33,7 +34,8 @@ export const DayBar = memo(function DayBar(): ReactNode {
             <IconButton
               label="Next day"
               icon="chevron-right"
-              onPress={() => showDay(shiftDay(shownDay, 1))}
+              isRepeatable
+              onPress={() => chooseDay(shiftDay(shownDay, 1))}
             />
             <IconButton
               label="Open calendar"
@@ -54,4 +56,4 @@ export const DayBar = memo(function DayBar(): ReactNode {
       )}
     </>
   );
-});
+}

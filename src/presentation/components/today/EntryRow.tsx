@@ -1,4 +1,6 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { DiaryEntry } from "@/data/diary/diaryRepository";
 import { entryTotals } from "@/domain/diary/entry";
 import { entryPortionText } from "@/domain/diary/entryAmount";
 import { NutrientLine } from "@/presentation/components/nutrients/NutrientLine";
@@ -6,16 +8,17 @@ import { SyncBadge } from "@/presentation/components/sync/SyncBadge";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
 import { Tap } from "@/presentation/components/ui/Tap";
-import type { DiaryEntry } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
 
-export const EntryRow = memo(function EntryRow({ entry }: { entry: DiaryEntry }): ReactNode {
+const styles = StyleSheet.create({ row: { paddingBottom: 10 } });
+
+export function EntryRow({ entry }: { entry: DiaryEntry }): ReactNode {
   const navigation = useRoutes();
   return (
     <Tap
       testID="entry"
       accessibilityHint="Edits this entry"
-      style={useSurfaces().smallCard}
+      style={[useSurfaces().ruled, styles.row]}
       onPress={() => navigation.navigate("EditEntry", { date: entry.date, id: entry.id })}
     >
       <AppText type="label">{entry.name}</AppText>
@@ -24,4 +27,4 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: DiaryEntry })
       <SyncBadge mark={entry} />
     </Tap>
   );
-});
+}

@@ -1,15 +1,10 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Day } from "@/domain/diary/days";
-import { goalPercent, goalStatus } from "@/domain/nutrients/goalStatus";
+import { goalProgress } from "@/domain/goals/goalProgress";
+import type { Goals } from "@/domain/goals/goals";
 import { type Nutrient, NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
-import {
-  balanceText,
-  goalPercentText,
-  goalText,
-  progressText,
-  statusText,
-} from "@/domain/nutrients/nutrientText";
+import { goalText } from "@/domain/nutrients/nutrientText";
 import type { Tally } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { STATUS_LOOK, StatusLine } from "@/presentation/components/nutrients/StatusLine";
@@ -19,9 +14,9 @@ import { Bar } from "@/presentation/components/ui/Bar";
 import { useSurfaces } from "@/presentation/components/ui/Card";
 import { useCellStyle } from "@/presentation/components/ui/Grid";
 import { Tap } from "@/presentation/components/ui/Tap";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { useNutrients } from "@/presentation/state/preferences";
 import { layout } from "@/presentation/theme/layout";
 
 const styles = StyleSheet.create({
@@ -29,17 +24,16 @@ const styles = StyleSheet.create({
   amount: { width: "100%" },
 });
 
-const GoalBar = memo(function GoalBar({
-  date,
-  nutrient,
-  goal,
-  ...tally
-}: Tally & { date: Day; nutrient: Nutrient; goal: number }): ReactNode {
+interface RowProps extends Tally {
+  date: Day;
+  nutrient: Nutrient;
+  goals: Goals;
+}
+
+const GoalRow = memo(function GoalRow({ date, nutrient, goals, ...tally }: RowProps): ReactNode {
   const navigation = useRoutes();
-  const status = goalStatus(tally.known, goal);
-  const percent = goalPercentText(tally.known, goal);
-  const balance = balanceText(nutrient, tally, goal);
-  const spoken = `${progressText(nutrient, tally, goal)}, ${percent}, ${statusText(tally, goal)}, ${balance}`;
+  const progress = goalProgress(nutrient, tally, goals);
+  const { status, spoken } = progress;
   return (
     <Tap
       aria-label={`${nutrient.label}: ${spoken}`}
@@ -54,21 +48,24 @@ const GoalBar = memo(function GoalBar({
         aria-label={nutrient.label}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={Math.min(100, goalPercent(tally.known, goal))}
+        aria-valuenow={Math.min(100, progress.percent)}
         aria-valuetext={spoken}
         style={styles.bar}
       >
         <AppText type="label">{nutrient.label}</AppText>
-        <Caption>{percent}</Caption>
+        <Caption>{progress.percentText}</Caption>
         <Amount
           style={styles.amount}
           nutrient={nutrient}
           tally={tally}
           type="heading"
-          suffix={`/ ${goalText(nutrient, goal)}`}
+          suffix={`/ ${goalText(nutrient, goals[nutrient.key])}`}
         />
-        <Bar share={tally.known / goal} color={STATUS_LOOK[status].fill} />
-        <StatusLine status={status} text={status === "near" ? `Near: ${balance}` : balance} />
+        <Bar share={progress.share} color={STATUS_LOOK[status].fill} />
+        <StatusLine
+          status={status}
+          text={(status === "near" ? "Near: " : "") + progress.balanceText}
+        />
       </View>
     </Tap>
   );
@@ -83,11 +80,11 @@ export function GoalBars({ date }: { date: Day }): ReactNode {
       {isLoaded && (
         <View style={layout.grid}>
           {NUTRIENT_KEYS.map((key) => (
-            <GoalBar
+            <GoalRow
               key={key}
               date={date}
               nutrient={nutrients[key]}
-              goal={goals[key]}
+              goals={goals}
               known={totals[key].known}
               coverage={hasArrived ? totals[key].coverage : "partial"}
             />

@@ -1,27 +1,23 @@
-import { memo, type ReactNode } from "react";
-import type { Day } from "@/domain/diary/days";
-import { slotAt } from "@/domain/diary/mealSlots";
+import type { ReactNode } from "react";
 import { Button } from "@/presentation/components/ui/Button";
 import { Grid } from "@/presentation/components/ui/Grid";
+import { useAddFood } from "@/presentation/hooks/diary/useAddFood";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { logQuickFluid } from "@/presentation/state/diaryActions";
 
-export const QuickAdd = memo(function QuickAdd({ date }: { date: Day }): ReactNode {
-  const navigation = useRoutes();
+export function QuickAdd(): ReactNode {
+  const [navigation, addFood] = [useRoutes(), useAddFood()];
   return (
     <Grid columns={2} cellWidth={68}>
-      <Button
-        icon="plus"
-        label="Add"
-        onPress={() => navigation.navigate("FoodSearch", { date, mealSlot: slotAt(new Date()) })}
-      />
+      <Button icon="plus" label="Add" onPress={addFood} />
       <Button
         kind="outlined"
         label="+ Fluid"
+        isRepeatable
         onPress={() =>
-          void logQuickFluid(date, ({ id }) => navigation.navigate("EditEntry", { date, id }))
+          logQuickFluid(({ date, id }) => navigation.navigate("EditEntry", { date, id }))
         }
       />
     </Grid>
   );
-});
+}

@@ -1,8 +1,9 @@
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { daysEnding, dayTitle } from "@/domain/diary/days";
+import { goalProgress } from "@/domain/goals/goalProgress";
+import { goalsOn } from "@/domain/goals/goals";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
-import { progressText, statusText } from "@/domain/nutrients/nutrientText";
 import { buildTrend, type Period, PERIOD_DAYS } from "@/domain/trends/trends";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
@@ -11,9 +12,8 @@ import { AppText } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { useDays } from "@/presentation/hooks/diary/useDiary";
-import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
+import { useGoalHistory } from "@/presentation/hooks/goals/useGoals";
 import { useToday } from "@/presentation/state/calendar";
-import { useAccount } from "@/presentation/state/session";
 import { layout } from "@/presentation/theme/layout";
 import { TrendChart } from "./TrendChart";
 
@@ -34,9 +34,7 @@ export function TrendReport({
   const today = useToday();
   const days = useMemo(() => daysEnding(today, PERIOD_DAYS[period]), [today, period]);
   const { entriesByDay, isLoaded, hasArrived } = useDays(days);
-  const goalHistory = useAccount(({ store }) => store.rows("goals"));
-  // The chart is painted first; the list below it follows.
-  const showsList = useAfterPaint(isLoaded, false);
+  const goalHistory = useGoalHistory();
   if (!isLoaded) return null;
 
   const diary = days.map((day, index) => ({ day, entries: entriesByDay[index] ?? [] }));
@@ -69,22 +67,21 @@ export function TrendReport({
         </View>
         <TrendChart points={points} nutrient={nutrient} />
       </Card>
-      {showsList && (
-        <Card title="Day by day" testID="trend-days">
-          {[...points].reverse().map(
-            ({ day, goal, logged }) =>
-              logged && (
-                <View key={day} accessible style={layout.spread}>
-                  <AppText type="label">{dayTitle(day, today)}</AppText>
-                  <StatusLine
-                    status={logged.status}
-                    text={`${progressText(nutrient, logged.total, goal)}, ${statusText(logged.total, goal)}`}
-                  />
-                </View>
-              ),
-          )}
-        </Card>
-      )}
+      <Card title="Day by day" testID="trend-days">
+        {[...points].reverse().map(({ day, logged }) => {
+          if (!logged) return null;
+          const progress = goalProgress(nutrient, logged.total, goalsOn(goalHistory, day));
+          return (
+            <View key={day} accessible style={layout.spread}>
+              <AppText type="label">{dayTitle(day, today)}</AppText>
+              <StatusLine
+                status={progress.status}
+                text={`${progress.amountText}, ${progress.statusText}`}
+              />
+            </View>
+          );
+        })}
+      </Card>
     </>
   );
 }

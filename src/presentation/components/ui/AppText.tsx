@@ -1,5 +1,5 @@
 import { mapValues } from "es-toolkit";
-import { type FunctionComponent, memo, type ReactNode } from "react";
+import type { FunctionComponent, ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/presentation/theme/colors";
 import { themedStyles } from "@/presentation/theme/theme";
@@ -16,9 +16,8 @@ const faces = StyleSheet.create(
 );
 export const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
-/** Text is most of every screen, and most of it outlasts a redraw. */
 const textWith = (usual: Props): FunctionComponent<Props> =>
-  memo(function StyledText(given: Props): ReactNode {
+  function StyledText(given: Props): ReactNode {
     const { type = "body", color = "ink", style, ...props } = { ...usual, ...given };
     const inks = useInks();
     return (
@@ -28,7 +27,7 @@ const textWith = (usual: Props): FunctionComponent<Props> =>
         {...props}
       />
     );
-  });
+  };
 
 export const AppText = textWith({});
 export const Heading = textWith({ role: "heading", "aria-level": 2, type: "heading" });

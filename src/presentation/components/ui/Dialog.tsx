@@ -5,6 +5,7 @@ import { BLOCK_GAP, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { AppText, Heading } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
+import { TapShield } from "./TapShield";
 
 interface Props {
   title: string;
@@ -59,6 +60,7 @@ export function Dialog({
           <Button kind="outlined" label={cancelLabel} onPress={onCancel} />
         </ScrollView>
       </View>
+      <TapShield />
     </Modal>
   );
 }

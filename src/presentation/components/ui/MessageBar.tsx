@@ -1,19 +1,27 @@
-import { type ReactNode } from "react";
-import { View } from "react-native";
-import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { dismissMessage, useMessage } from "@/presentation/state/message";
-import { layout } from "@/presentation/theme/layout";
+import { GUTTER, layout } from "@/presentation/theme/layout";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
-import { Pinned } from "./Pinned";
 
+const styles = StyleSheet.create({
+  // With large text it scrolls rather than crowding out the page.
+  strip: { flexGrow: 0, flexShrink: 0, maxHeight: "28%" },
+  content: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+});
+
+/** Stays in view while the page scrolls. Only the screen in front draws it. */
 export function MessageBar(): ReactNode {
-  const { message } = useMessage();
-  // The figures that a change moves are painted before the word that it was made.
-  const isDue = useAfterPaint(message !== null);
-  if (!message || !isDue) return null;
+  const [{ message }, isFocused] = [useMessage(), useIsFocused()];
+  if (!message || !isFocused) return null;
   return (
-    <Pinned>
+    <ScrollView
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       <Notice
         icon="check-circle-outline"
         isError={message.isError}
@@ -28,13 +36,13 @@ export function MessageBar(): ReactNode {
                 label={label}
                 onPress={() => {
                   dismissMessage();
-                  onPress();
+                  return onPress();
                 }}
               />
             ))}
           </View>
         }
       />
-    </Pinned>
+    </ScrollView>
   );
 }

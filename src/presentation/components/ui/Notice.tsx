@@ -13,7 +13,7 @@ interface Props extends ViewProps {
   icon?: IconName;
   /** Beside the text where they fit. */
   actions?: ReactNode;
-  dismiss?: { label: string; onPress(): void };
+  dismiss?: { label: string; onPress(): unknown };
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,6 +1,16 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, type Ref, use } from "react";
 import {
+  type ComponentType,
+  createContext,
+  createElement,
+  type ReactNode,
+  type RefObject,
+  use,
+  useRef,
+} from "react";
+import {
+  FlatList,
+  type FlatListProps,
   KeyboardAvoidingView,
   ScrollView,
   type ScrollViewProps,
@@ -9,48 +19,38 @@ import {
 } from "react-native";
 import { isEdgeToEdge } from "react-native-is-edge-to-edge";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BLOCK_GAP, GUTTER, layout, WIDEST_PAGE } from "@/presentation/theme/layout";
+import { GUTTER, layout, WIDEST_PAGE } from "@/presentation/theme/layout";
 import { MessageBar } from "./MessageBar";
 
-interface Props {
+interface FrameProps {
   header?: ReactNode;
   /** The main action, kept above the keyboard. */
   footer?: ReactNode;
-  /** The child is a list that scrolls by itself, and takes SCROLLING_LIST. */
-  isList?: boolean;
-  scrollRef?: Ref<ScrollView>;
-  refreshControl?: ScrollViewProps["refreshControl"];
-  children: ReactNode;
+  children?: ReactNode;
 }
+
+export interface BannerProps {
+  /** Scrolls the page up to the banner. */
+  reveal(): void;
+}
+
+/** What leads every page. It scrolls away with the page, so that large text still leaves room. */
+export const PageBanner = createContext<ComponentType<BannerProps>>(() => null);
+
+const Banner = (props: BannerProps): ReactNode => createElement(use(PageBanner), props);
 
 const styles = StyleSheet.create({
   page: { flex: 1, width: "100%", maxWidth: WIDEST_PAGE, alignSelf: "center" },
-  body: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER, gap: BLOCK_GAP },
+  body: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 8 },
 });
 
-const SCROLLING_BODY = {
+const SCROLLING = {
   style: layout.fill,
-  contentContainerStyle: styles.body,
   keyboardShouldPersistTaps: "handled",
 } satisfies ScrollViewProps;
 
-/** Draws a screenful ahead, in small batches, so that taps and typing get through. */
-export const SCROLLING_LIST = {
-  ...SCROLLING_BODY,
-  initialNumToRender: 5,
-  maxToRenderPerBatch: 4,
-  windowSize: 3,
-};
-
-export function Screen({
-  header,
-  footer,
-  isList,
-  scrollRef,
-  refreshControl,
-  children,
-}: Props): ReactNode {
+function Frame({ header, footer, children }: FrameProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const insets = {
@@ -68,16 +68,62 @@ export function Screen({
     >
       <View style={[styles.page, insets]}>
         {header}
-        {isList ? (
-          children
-        ) : (
-          <ScrollView ref={scrollRef} refreshControl={refreshControl} {...SCROLLING_BODY}>
-            {children}
-          </ScrollView>
-        )}
+        {children}
         <MessageBar />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({
+  scrollRef,
+  children,
+  ...frame
+}: FrameProps & { scrollRef?: RefObject<ScrollView | null> }): ReactNode {
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  return (
+    <Frame {...frame}>
+      <ScrollView ref={ref} {...SCROLLING} contentContainerStyle={[styles.body, layout.stack]}>
+        <Banner reveal={() => ref.current?.scrollTo({ y: 0, animated: false })} />
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+type ListProps<Item> = FrameProps &
+  Omit<FlatListProps<Item>, "ListHeaderComponent"> & { listRef?: RefObject<FlatList<Item> | null> };
+
+/** A page whose rows are drawn only near the view. `children` come above the rows, which space themselves. */
+export function ListScreen<Item>({
+  header,
+  footer,
+  listRef,
+  children,
+  ...list
+}: ListProps<Item>): ReactNode {
+  const ownRef = useRef<FlatList<Item>>(null);
+  const ref = listRef ?? ownRef;
+  return (
+    <Frame header={header} footer={footer}>
+      <FlatList
+        ref={ref}
+        {...SCROLLING}
+        contentContainerStyle={styles.body}
+        // Small batches let taps and typing through.
+        initialNumToRender={5}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <Banner reveal={() => ref.current?.scrollToOffset({ offset: 0, animated: false })} />
+            {children}
+          </View>
+        }
+        {...list}
+      />
+    </Frame>
   );
 }

@@ -1,5 +1,7 @@
-import { Component, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { ScrollView, StyleSheet } from "react-native";
+import { logError } from "@/presentation/state/errors";
 import { GUTTER, layout } from "@/presentation/theme/layout";
 import { Caption } from "./AppText";
 import { Button } from "./Button";
@@ -12,45 +14,33 @@ interface Props {
   children: ReactNode;
 }
 
-interface State {
-  error: Error | null;
-}
-
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: "center", padding: GUTTER },
 });
 
-export class ErrorBoundary extends Component<Props, State> {
-  state: State = { error: null };
-
-  static getDerivedStateFromError(error: Error): State {
-    return { error };
-  }
-
-  componentDidCatch(): void {
-    this.props.onError?.();
-  }
-
-  render(): ReactNode {
-    const { children, onBack } = this.props;
-    if (!this.state.error) return children;
-    return (
-      <ScrollView role="main" contentContainerStyle={styles.page}>
-        <EmptyCard
-          icon="alert-circle-outline"
-          title="This screen could not be shown"
-          hint="What you logged is still saved."
-        >
-          <Caption style={layout.centered}>{this.state.error.message}</Caption>
-          <Button
-            label={onBack ? "Back to Today" : "Try again"}
-            onPress={() => {
-              onBack?.();
-              this.setState({ error: null });
-            }}
-          />
-        </EmptyCard>
-      </ScrollView>
-    );
-  }
+/** A screen that throws takes no other with it, is logged, and offers a way on. */
+export function ScreenGuard({ onBack, onError, children }: Props): ReactNode {
+  return (
+    <ErrorBoundary
+      onReset={onBack}
+      onError={(error) => {
+        logError("drawing a screen", error);
+        onError?.();
+      }}
+      fallbackRender={({ error, resetErrorBoundary }) => (
+        <ScrollView role="main" contentContainerStyle={styles.page}>
+          <EmptyCard
+            icon="alert-circle-outline"
+            title="This screen could not be shown"
+            hint="What you logged is still saved."
+          >
+            {error instanceof Error && <Caption style={layout.centered}>{error.message}</Caption>}
+            <Button label={onBack ? "Back to Today" : "Try again"} onPress={resetErrorBoundary} />
+          </EmptyCard>
+        </ScrollView>
+      )}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }

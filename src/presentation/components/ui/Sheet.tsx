@@ -2,17 +2,16 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode, useCallback, useEffect, useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { type ReactNode, useCallback } from "react";
+import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { DOUBLE_TAP_MS } from "@/presentation/hooks/ui/useSingleTap";
-import { SheetScene } from "@/presentation/navigation/stackScene";
 import { BLOCK_GAP, layout, RADIUS, WIDEST_PAGE } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { Heading } from "./AppText";
 import { IconButton } from "./Button";
 import { DIALOG_PADDING, OVER_WHOLE_SCREEN } from "./Dialog";
+import { TapShield } from "./TapShield";
 
 interface Props {
   title: string;
@@ -55,12 +54,7 @@ const Surface = ({ style }: BottomSheetBackgroundProps): ReactNode => (
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  // The second half of a double tap must not pick whatever rises under the finger.
-  const [isSettled, setIsSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+
   const handle = useCallback(
     () => (
       <View style={[styles.column, styles.handle]}>
@@ -76,38 +70,36 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 
   return (
     <Modal {...OVER_WHOLE_SCREEN} aria-label={title} onRequestClose={onClose}>
-      <SheetScene isSettled={isSettled}>
-        <GestureHandlerRootView style={layout.fill}>
-          <View
-            style={styles.scrim}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <BottomSheet
-            enablePanDownToClose
-            // Only the title drags, so that an unsteady tap on a button stays a tap.
-            enableContentPanningGesture={false}
-            // Over-dragging needs a hidden strip under the sheet, which a browser's focus scrolls into view.
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            handleComponent={handle}
-            backgroundComponent={Surface}
-            animationConfigs={ENTRANCE}
-            topInset={top}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView>
-              <View style={[styles.column, { paddingBottom: bottom + DIALOG_PADDING }]}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-          {!isSettled && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-        </GestureHandlerRootView>
-      </SheetScene>
+      <GestureHandlerRootView style={layout.fill}>
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <BottomSheet
+          enablePanDownToClose
+          // Only the title drags, so that an unsteady tap on a button stays a tap.
+          enableContentPanningGesture={false}
+          // Over-dragging needs a hidden strip under the sheet, which a browser's focus scrolls into view.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={handle}
+          backgroundComponent={Surface}
+          animationConfigs={ENTRANCE}
+          topInset={top}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.column, { paddingBottom: bottom + DIALOG_PADDING }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        <TapShield />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -14,11 +14,21 @@ interface Props {
 export function Stepper({ unit, text, onStep, children }: Props): ReactNode {
   return (
     <View style={layout.row}>
-      <IconButton label={`Previous ${unit}`} icon="chevron-left" onPress={() => onStep(-1)} />
+      <IconButton
+        label={`Previous ${unit}`}
+        icon="chevron-left"
+        isRepeatable
+        onPress={() => onStep(-1)}
+      />
       <AppText aria-live="polite" type="calendarDay" style={[layout.fill, layout.centered]}>
         {text}
       </AppText>
-      <IconButton label={`Next ${unit}`} icon="chevron-right" onPress={() => onStep(1)} />
+      <IconButton
+        label={`Next ${unit}`}
+        icon="chevron-right"
+        isRepeatable
+        onPress={() => onStep(1)}
+      />
       {children}
     </View>
   );

@@ -1,32 +1,20 @@
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
+import { useErrorBoundary } from "react-error-boundary";
 import { watchConnection } from "@/data/network/watchConnection";
-import { readPreferences } from "@/data/preferences/preferences";
 import { useConnection } from "@/presentation/state/connection";
-import { usePreferences } from "@/presentation/state/preferences";
-import { publishSession, session } from "@/presentation/state/session";
+import { session } from "@/presentation/state/session";
 import { FONTS } from "@/presentation/theme/typography";
-import { useFailScreen } from "./useFailScreen";
-
-async function readDevice(): Promise<void> {
-  const [preferences] = await Promise.all([
-    readPreferences(),
-    session().account ?? session().resume(),
-  ]);
-  usePreferences.setState(preferences);
-  publishSession();
-}
 
 /** True once the first screen can be drawn. Nothing here waits for the network. */
 export function useLaunch(): boolean {
   const [hasFonts, fontError] = useFonts(FONTS);
   const [isRead, setIsRead] = useState(false);
-  const failScreen = useFailScreen();
-
+  const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    readDevice().then(() => setIsRead(true), failScreen);
+    const resume = async (): Promise<unknown> => session().account ?? session().resume();
+    resume().then(() => setIsRead(true), showBoundary);
     return watchConnection((isOnline) => useConnection.setState({ isOnline }));
-  }, [failScreen]);
-
+  }, [showBoundary]);
   return isRead && (hasFonts || fontError !== null);
 }

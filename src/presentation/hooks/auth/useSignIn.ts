@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { failure } from "@/core/result";
 import type { SignInRequest } from "@/data/auth/signIn";
-import { NOT_SAVED } from "@/presentation/state/message";
+import { explainError } from "@/presentation/state/errors";
 import { session } from "@/presentation/state/session";
 
 interface SignIn {
@@ -20,7 +20,7 @@ export function useSignIn(onCodeSent: (email: string) => void): SignIn {
     setBusyWith(request.method);
     const result = await session()
       .signIn(request)
-      .catch(() => failure(NOT_SAVED));
+      .catch((cause) => failure(explainError("signing in", cause)));
     setBusyWith(null);
     if (!result.ok) setError(result.message);
     else if (result.value === "codeSent") onCodeSent(request.email);

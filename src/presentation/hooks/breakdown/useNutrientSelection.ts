@@ -2,13 +2,11 @@ import { type RefObject, useCallback, useEffect, useRef, useState } from "react"
 import type { ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { useAfterPaint } from "@/presentation/hooks/ui/useAfterPaint";
 
 interface Selection {
   key: NutrientKey;
   select(key: NutrientKey): void;
-  /** The answer is painted first; the sources, below the fold, follow. */
-  showsSources: boolean;
+
   scrollRef: RefObject<ScrollView | null>;
   /** Goes on everything above the sources, to scroll past it. */
   aboveSourcesRef: RefObject<View | null>;
@@ -23,19 +21,19 @@ export function useNutrientSelection(suggested: NutrientKey, subject: string): S
   const [pick, setPick] = useState<{ key: NutrientKey }>();
   const scrollRef = useRef<ScrollView>(null);
   const aboveSourcesRef = useRef<View>(null);
-  const showsSources = useAfterPaint(true, false);
+
   const animated = !useReducedMotion();
   useEffect(() => {
-    if (pick && showsSources)
+    if (pick)
       aboveSourcesRef.current?.measure((_x, _y, _width, height) =>
         scrollRef.current?.scrollTo({ y: height, animated }),
       );
-  }, [pick, showsSources, animated]);
+  }, [pick, animated]);
 
   return {
     key: pick?.key ?? opening.suggested,
     select: useCallback((key) => setPick({ key }), []),
-    showsSources,
+
     scrollRef,
     aboveSourcesRef,
   };

@@ -1,15 +1,14 @@
 import { sortBy } from "es-toolkit";
 import { useEffect, useMemo } from "react";
+import { useErrorBoundary } from "react-error-boundary";
 import { oncePerObject } from "@/core/oncePerObject";
-import type { LocalRow } from "@/data/store/tables";
+import type { DiaryEntry } from "@/data/diary/diaryRepository";
 import type { Day } from "@/domain/diary/days";
 import { totalsOf } from "@/domain/diary/entry";
-import { type Goals, goalsOn } from "@/domain/goals/goals";
+import type { Goals } from "@/domain/goals/goals";
 import type { Totals } from "@/domain/nutrients/tally";
-import { useFailScreen } from "@/presentation/hooks/app/useFailScreen";
+import { useGoals } from "@/presentation/hooks/goals/useGoals";
 import { currentAccount, useAccount } from "@/presentation/state/session";
-
-export type DiaryEntry = LocalRow<"log_entries">;
 
 interface Readiness {
   /** Read from this phone's storage. */
@@ -28,28 +27,20 @@ interface DiaryDay extends Readiness, DaySum {
 }
 
 /** Reads the days from this phone's storage. */
-function useReadiness(days: Day[]): Readiness {
-  const failScreen = useFailScreen();
-  useEffect(
-    () => void currentAccount().store.confirmed.load("log_entries", days).catch(failScreen),
-    [days, failScreen],
-  );
-  return useAccount(({ store }) => ({
-    isLoaded: days.every((day) => store.isLoaded(day)),
-    hasArrived: days.every((day) => store.hasArrived(day)),
+export function useLoadedDays(days: Day[]): Readiness {
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => void currentAccount().diary.load(days).catch(showBoundary), [days, showBoundary]);
+  return useAccount(({ diary }) => ({
+    isLoaded: days.every((day) => diary.isLoaded(day)),
+    hasArrived: days.every((day) => diary.hasArrived(day)),
   }));
 }
 
 export function useDays(days: Day[]): Readiness & { entriesByDay: (readonly DiaryEntry[])[] } {
   return {
-    ...useReadiness(days),
-    entriesByDay: useAccount(({ store }) => days.map((day) => store.rows("log_entries", day))),
+    ...useLoadedDays(days),
+    entriesByDay: useAccount(({ diary }) => days.map((day) => diary.entriesOn(day))),
   };
-}
-
-export function useGoals(day: Day): Goals {
-  const history = useAccount(({ store }) => store.rows("goals"));
-  return useMemo(() => goalsOn(history, day), [history, day]);
 }
 
 /** Once for everything that shows the same day. */
@@ -60,8 +51,8 @@ const summed = oncePerObject((rows: readonly DiaryEntry[]): DaySum => {
 
 export function useDay(day: Day): DiaryDay {
   return {
-    ...useReadiness(useMemo(() => [day], [day])),
-    ...useAccount(({ store }) => summed(store.rows("log_entries", day))),
+    ...useLoadedDays(useMemo(() => [day], [day])),
+    ...useAccount(({ diary }) => summed(diary.entriesOn(day))),
     goals: useGoals(day),
   };
 }

@@ -7,17 +7,19 @@ import {
   prefilledFluid,
 } from "@/domain/foods/customFoodForm";
 import type { Food } from "@/domain/foods/food";
-import { useAccount } from "@/presentation/state/session";
+import { useFollowStored } from "@/presentation/hooks/ui/useFollowStored";
+import { useOwnFoods } from "./useOwnFoods";
 
 export function useCustomFoodForm(
   id: string,
   initial: CustomFoodDraft,
 ): { form: UseFormReturn<CustomFoodDraft, unknown, Food>; draft: CustomFoodDraft } {
-  const ownFoods = useAccount(({ store }) => store.rows("foods"));
+  const ownFoods = useOwnFoods();
   const form = useForm<CustomFoodDraft, unknown, Food>({
     resolver: zodResolver(customFoodSchema(id, ownFoods)),
     defaultValues: initial,
   });
+  useFollowStored(form, initial);
   const draft = useWatch({
     control: form.control,
     compute: (values: CustomFoodDraft) => ({ ...values }),

@@ -6,9 +6,9 @@ import { useAccount } from "@/presentation/state/session";
 /** A new lookup whenever the catalog or the user's own items change. */
 export function useFoodLookup(): FoodLookup {
   const catalogStatus = useCatalogStatus();
-  const own = useAccount(({ store }) => ({
-    foods: store.rowsById("foods"),
-    meals: store.rowsById("meals"),
+  const own = useAccount(({ ownFoods }) => ({
+    foods: ownFoods.foodsById(),
+    meals: ownFoods.mealsById(),
   }));
   return useMemo(
     () => ({
@@ -18,9 +18,4 @@ export function useFoodLookup(): FoodLookup {
     }),
     [own, catalogStatus],
   );
-}
-
-export function useStarredIds(): ReadonlySet<string> {
-  const ids = useAccount(({ store }) => store.rows("favorites").map(({ refId }) => refId));
-  return useMemo(() => new Set(ids), [ids]);
 }

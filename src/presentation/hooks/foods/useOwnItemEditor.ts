@@ -1,10 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import type { Placement } from "@/domain/diary/entry";
 import type { Food, Meal } from "@/domain/foods/food";
 import { type DraftGuard, useDraftGuard } from "@/presentation/hooks/ui/useDraftGuard";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { deleteOwnItem, saveOwnItem } from "@/presentation/state/libraryActions";
+import { deleteOwnItem, saveOwnItem } from "@/presentation/state/foodActions";
 
 export interface OwnItemEditor {
   id: string;
@@ -16,13 +15,10 @@ export interface OwnItemEditor {
 }
 
 /** What the Custom Food Editor and the Meal Builder share: the id, the free limit, and where to go next. */
-export function useOwnItemEditor(
-  savedId: string | undefined,
-  thenLog: Placement | undefined,
-): OwnItemEditor {
+export function useOwnItemEditor(saved: Food | Meal | undefined, thenLog = false): OwnItemEditor {
   const navigation = useRoutes();
   const guard = useDraftGuard();
-  const [id] = useState(() => savedId ?? randomUUID());
+  const [id] = useState(() => saved?.id ?? randomUUID());
   const [isOverLimit, setIsOverLimit] = useState(false);
 
   return {
@@ -31,11 +27,11 @@ export function useOwnItemEditor(
     isOverLimit,
     dismissLimit: () => setIsOverLimit(false),
     async save(item) {
-      const outcome = await saveOwnItem(item);
+      const outcome = await saveOwnItem(item, saved);
       setIsOverLimit(outcome === "overLimit");
       if (outcome === "saved")
         guard.leave(() =>
-          thenLog ? navigation.replace("FoodDetail", { ...thenLog, id }) : navigation.goBack(),
+          thenLog ? navigation.replace("FoodDetail", { id }) : navigation.goBack(),
         );
     },
     async remove(item) {

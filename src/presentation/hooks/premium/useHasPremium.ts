@@ -1,5 +1,6 @@
+import { now } from "@/core/clock";
 import { hasPremium } from "@/domain/premium/plan";
 import { useAccount } from "@/presentation/state/session";
 
 export const useHasPremium = (): boolean =>
-  useAccount(({ store }) => hasPremium(store.progress.plan, new Date()));
+  useAccount(({ account }) => hasPremium(account.plan(), now()));

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
+import { deviceStorage } from "@/core/storage/deviceStorage";
 import type { Product } from "@/data/billing/billing";
 import { localBilling } from "@/data/billing/localBilling";
-import { deviceFolder } from "@/data/preferences/preferences";
 import { currentAccount, session } from "@/presentation/state/session";
 import type { PurchaseStatus, Receipt } from "@shared/purchaseShapes";
 
@@ -32,7 +32,7 @@ async function problemWith(receipts: Receipt[]): Promise<string | null> {
 }
 
 export function useUpgrade(): Upgrade {
-  const [billing] = useState(() => localBilling(deviceFolder, currentAccount().store.folder));
+  const [billing] = useState(() => localBilling(deviceStorage, currentAccount().identity.id));
   const [product, setProduct] = useState<Product>();
   const [state, setState] = useState<Pick<Upgrade, "isBusy" | "problem">>({
     isBusy: false,

@@ -3,14 +3,15 @@ import { useEffect, useMemo, useState } from "react";
 import type { FoodAmount } from "@/domain/diary/recents";
 import {
   findLoggables,
+  type FoodLookup,
   inNameOrder,
   type Loggable,
-  type FoodLookup,
 } from "@/domain/foods/loggable";
 import { type Filter, passesFilter } from "@/domain/search/filters";
-import { useFoodLookup, useStarredIds } from "@/presentation/hooks/foods/useFoodLookup";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
+import { useOwnItems } from "@/presentation/hooks/foods/useOwnFoods";
+import { useStarredIds } from "@/presentation/hooks/foods/useStarredIds";
 import { catalog } from "@/presentation/state/catalog";
-import { useAccount } from "@/presentation/state/session";
 import { useRecents } from "./useRecents";
 
 const PAUSE_MS = 300;
@@ -34,14 +35,13 @@ export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
   const lookup = useFoodLookup();
   const starred = useStarredIds();
   const recents = useRecents(lookup);
-  const own = useAccount(({ store }) => [...store.rows("foods"), ...store.rows("meals")]);
+  const own = useOwnItems();
 
   const results = useMemo(() => {
     const itemsOf = (ids: string[]): Loggable[] => findLoggables(lookup, ids);
     const accepts = (id: string): boolean => passesFilter(filter, id, lookup, starred);
     const ownIds = own.map(({ id }) => id);
     if (query) {
-      catalog.index.setOwnItems(own);
       const familiar = new Set([...ownIds, ...starred, ...recents.map(({ item }) => item.id)]);
       return itemsOf(catalog.index.search(query, { limit: MOST_RESULTS, accepts, familiar }));
     }

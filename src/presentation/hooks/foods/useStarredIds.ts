@@ -1,0 +1,4 @@
+import { useAccount } from "@/presentation/state/session";
+
+export const useStarredIds = (): ReadonlySet<string> =>
+  useAccount(({ favorites }) => favorites.starredIds());

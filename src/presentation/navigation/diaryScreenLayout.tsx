@@ -1,0 +1,29 @@
+import { useFocusEffect } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { AlertBanner } from "@/presentation/components/alerts/AlertBanner";
+import { PageBanner } from "@/presentation/components/ui/Screen";
+import { ScreenGuard } from "@/presentation/components/ui/ScreenGuard";
+import { returnToNow } from "@/presentation/state/calendar";
+import { syncSoon } from "@/presentation/state/session";
+import { useRoutes } from "./routes";
+
+function SignedInScreen({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useRoutes();
+  useFocusEffect(syncSoon);
+
+  function backToToday(): void {
+    returnToNow();
+    navigation.popTo("Tabs", { screen: "Today" });
+  }
+
+  return (
+    <ScreenGuard onBack={backToToday}>
+      <PageBanner value={AlertBanner}>{children}</PageBanner>
+    </ScreenGuard>
+  );
+}
+
+/** What every screen of the diary has: a sync on focus, the alert banner, and a way back from a failure. */
+export const diaryScreenLayout = ({ children }: { children: ReactNode }): ReactElement => (
+  <SignedInScreen>{children}</SignedInScreen>
+);

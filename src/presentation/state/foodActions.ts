@@ -1,0 +1,26 @@
+import type { OwnItem, SaveOutcome } from "@/data/foods/ownFoodsRepository";
+import type { Loggable } from "@/domain/foods/loggable";
+import { trySaving } from "./errors";
+import { showMessage } from "./message";
+import { currentAccount } from "./session";
+
+export const setStarred = async (
+  item: Pick<Loggable, "id" | "refType">,
+  isStarred: boolean,
+): Promise<boolean> =>
+  (await trySaving(() => currentAccount().favorites.setStarred(item, isStarred))).ok;
+
+/** `opened` is the saved item that the form showed, if there was one. */
+export async function saveOwnItem(
+  item: OwnItem,
+  opened?: OwnItem,
+): Promise<SaveOutcome | "failed"> {
+  const saved = await trySaving(() => currentAccount().ownFoods.save(item, opened));
+  if (!saved.ok) return "failed";
+  if (saved.value === "deleted")
+    showMessage({ text: `Not saved: “${item.name}” was deleted on another phone.`, isError: true });
+  return saved.value;
+}
+
+export const deleteOwnItem = async (item: OwnItem): Promise<boolean> =>
+  (await trySaving(() => currentAccount().ownFoods.remove(item))).ok;
