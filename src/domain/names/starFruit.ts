@@ -3,7 +3,7 @@ const STAR_FRUIT = /\bstar[\s-]*fruit|carambol/i;
 export const STAR_FRUIT_CAUTION =
   "The National Kidney Foundation cautions that star fruit holds a toxin that damaged kidneys cannot clear.";
 
-interface NamedWithParts {
+export interface NamedWithParts {
   name: string;
   parts?: readonly NamedWithParts[];
 }
