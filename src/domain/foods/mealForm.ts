@@ -1,21 +1,22 @@
 import { isEqual } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result } from "@/core/result";
+import { shownName } from "@/domain/names/shownName";
 import { nameField, parsedField, valueOrIssue } from "@/domain/numbers/fields";
 import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import type { Totals } from "@/domain/nutrients/tally";
 import { draftOf, GRAM, gramsOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantity";
+import { SALT_ID } from "@shared/foodShapes";
 import type { Food, Meal, MealComponent } from "./food";
-import { defaultFluidShare, loggableFood, type FoodLookup, partOf, rawServingG } from "./loggable";
-import { type Part, partsTotals, scaleParts } from "./part";
+import { componentParts, componentSalt, defaultFluidShare, loggableFood, type FoodLookup, rawServingG } from "./loggable";
+import { partsTotals, scaleParts } from "./part";
 
 const MOST_COMPONENTS = 100;
 const SERVINGS = { least: 0.1, most: 100 };
 
-export interface ComponentDraft {
+export interface ComponentDraft extends Omit<MealComponent, "foodId" | "grams" | "unit"> {
   food: Food;
   quantity: QuantityDraft;
-  fluidShare: number;
 }
 
 export interface MealDraft {
@@ -29,15 +30,18 @@ export const BLANK_MEAL: MealDraft = { name: "", servings: "1", isDrink: false, 
 
 /** Null until every component has reached this phone, since saving would drop the missing ones. */
 export function mealDraftOf(meal: Meal, lookup: FoodLookup): MealDraft | null {
-  const components = meal.components.flatMap(({ foodId, grams, fluidShare, unit = GRAM }) => {
+  // A copy's ingredients count as they do in USDA's dish, so that it starts with USDA's figures.
+  const inDish = meal.isPreset && { dishId: meal.id };
+  const isUnsalted = meal.isPreset && lookup.isMadeWithoutSalt?.(meal.id);
+  const components = meal.components.flatMap(({ foodId, grams, unit = GRAM, ...use }) => {
     const food = lookup.food(foodId);
-    return food
-      ? [{ food, fluidShare, quantity: draftOf({ amount: grams / unit.grams, unit }) }]
-      : [];
+    const quantity = draftOf({ amount: grams / unit.grams, unit });
+    const withoutSalt = Boolean(use.withoutSalt ?? (isUnsalted && foodId === SALT_ID));
+    return food ? [{ ...use, ...inDish, food, quantity, withoutSalt }] : [];
   });
   if (components.length < meal.components.length) return null;
   return {
-    name: meal.name,
+    name: shownName({ name: meal.name, isOwn: !meal.isPreset }),
     servings: toFieldText(meal.servings),
     isDrink: meal.isDrink,
     components,
@@ -48,10 +52,11 @@ export function mealDraftOf(meal: Meal, lookup: FoodLookup): MealDraft | null {
 export const fluidShareIn = (isDrinkMeal: boolean, food: Food): number =>
   isDrinkMeal ? 1 : defaultFluidShare(food);
 
-export const newComponent = (food: Food, isDrinkMeal: boolean): ComponentDraft => ({
+export const newComponent = (food: Food, isDrinkMeal: boolean, lookup: FoodLookup): ComponentDraft => ({
   food,
   quantity: draftOf(loggableFood(food).serving),
   fluidShare: fluidShareIn(isDrinkMeal, food),
+  withoutSalt: lookup.isMadeWithoutSalt?.(food.id) ?? false,
 });
 
 export function componentGrams({ quantity }: ComponentDraft): Result<number> {
@@ -73,15 +78,29 @@ function parseServings(text: string): Result<number> {
 export function runningTotals({
   components,
   servings,
-}: MealDraft): { whole: Totals; perServing: Totals } | null {
+}: MealDraft, lookup: FoodLookup): { whole: Totals; perServing: Totals } | null {
   const made = parseServings(servings);
-  const parts = components.flatMap((component): Part[] => {
+  const readable = components.flatMap((component) => {
     const grams = componentGrams(component);
-    return grams.ok ? [partOf(component.food, grams.value, component.fluidShare)] : [];
+    return grams.ok ? [componentParts(component.food, { ...component, grams: grams.value }, lookup)] : [];
   });
-  if (!made.ok || parts.length < components.length) return null;
+  if (!made.ok || readable.length < components.length) return null;
+  const parts = readable.flatMap((makeup) => makeup.parts);
   return { whole: partsTotals(parts), perServing: partsTotals(scaleParts(parts, 1 / made.value)) };
 }
+
+/** By food id, whether it is made without salt, for the foods where saving `meal` decided that anew. */
+export function saltChoicesIn(meal: Meal, origin: Meal | undefined, lookup: FoodLookup): Record<string, boolean> {
+  const wasChosen = ({ foodId, withoutSalt }: MealComponent): boolean =>
+    origin?.components.some((was) => was.foodId === foodId && !was.withoutSalt === !withoutSalt) ?? false;
+  const choices = meal.components.filter((component) => {
+    const food = lookup.food(component.foodId);
+    return food && food.id !== SALT_ID && componentSalt(food, component, lookup) && !wasChosen(component);
+  });
+  return Object.fromEntries(choices.map(({ foodId, withoutSalt = false }) => [foodId, withoutSalt]));
+}
+
+const isLeftOut = ({ foodId, withoutSalt }: MealComponent): boolean => foodId === SALT_ID && withoutSalt === true;
 
 const componentField = z
   .custom<ComponentDraft>()
@@ -89,6 +108,8 @@ const componentField = z
     foodId: component.food.id,
     grams: valueOrIssue(componentGrams(component), context, ["quantity"]),
     fluidShare: component.fluidShare,
+    ...(component.withoutSalt && { withoutSalt: true }),
+    ...(component.dishId && { dishId: component.dishId }),
     ...(!isEqual(component.quantity.unit, GRAM) && { unit: component.quantity.unit }),
   }));
 
@@ -101,8 +122,8 @@ export const mealFormSchema = (id: string, origin?: Meal): z.ZodType<Meal, MealD
       isDrink: z.boolean(),
       components: z
         .array(componentField)
-        .min(1, "A meal needs at least 1 food.")
-        .max(MOST_COMPONENTS, `A meal can have at most ${MOST_COMPONENTS} foods.`),
+        .max(MOST_COMPONENTS, `A meal can have at most ${MOST_COMPONENTS} foods.`)
+        .refine((all) => !all.every(isLeftOut), "A meal needs at least 1 food."),
     })
     .transform((meal): Meal => ({
       ...meal,
