@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
+import { distinctNames } from "@/domain/names/distinctNames";
 import { type Filter, FILTERS } from "@/domain/search/filters";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
 import { ResultCard } from "@/presentation/components/search/ResultCard";
@@ -32,6 +33,8 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
   const [filter, setFilter] = useState<Filter>("All");
   const { query, results, recents } = useFoodSearch(typed, filter);
   const showsRecents = recents.length > 0;
+  const rows = showsRecents ? recents : results.map((item) => ({ item, quantity: item.serving }));
+  const names = distinctNames(rows.map(({ item }) => item));
 
   return (
     <ListScreen
@@ -42,11 +45,11 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
         />
       }
 
-      data={showsRecents ? recents : results.map((item) => ({ item, quantity: item.serving }))}
+      data={rows}
       keyExtractor={({ item }) => item.id}
-      renderItem={({ item: foodAmount }) => (
+      renderItem={({ item: foodAmount, index }) => (
         <View style={layout.listRow}>
-          <ResultCard {...foodAmount} isRecent={showsRecents} />
+          <ResultCard {...foodAmount} name={names[index]} isRecent={showsRecents} />
         </View>
       )}
       ListFooterComponent={

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { findLoggables, inNameOrder, type Loggable } from "@/domain/foods/loggable";
+import { distinctNames } from "@/domain/names/distinctNames";
 import { SlotChoices } from "@/presentation/components/diary/SlotChoices";
 import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
@@ -32,6 +33,7 @@ export function FavoritesScreen(): ReactNode {
   const [today, { date, mealSlot }] = [useToday(), usePlacement()];
   const [lookup, starred] = [useFoodLookup(), useStarredIds()];
   const items = useMemo(() => inNameOrder(findLoggables(lookup, [...starred])), [lookup, starred]);
+  const names = distinctNames(items);
 
   return (
     <ListScreen
@@ -42,10 +44,11 @@ export function FavoritesScreen(): ReactNode {
         />
       }
       data={items}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={layout.listRow}>
           <FoodCard
             item={item}
+            name={names[index]}
             quantity={item.serving}
             onOpen={() => navigation.navigate("FoodDetail", { id: item.id })}
             onLog={() => logFood({ item, quantity: item.serving })}

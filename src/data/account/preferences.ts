@@ -4,6 +4,8 @@ import { z } from "zod";
 export const preferencesSchema = z.object({
   mineralUnit: z.enum(["mg", "g"]).default("mg"),
   notifies: z.boolean().default(true),
+  /** By food id; a food that is absent counts the salt in USDA's recipe. */
+  madeWithoutSalt: z.record(z.string(), z.boolean()).default({}),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

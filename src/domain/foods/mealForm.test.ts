@@ -2,7 +2,14 @@ import { GRAM } from "@/domain/units/quantity";
 import { SALT_ID } from "@shared/foodShapes";
 import { foodWith, mealOf, lookupOf } from "@testing/builders";
 import { findLoggable } from "./loggable";
-import { BLANK_MEAL, mealDraftOf, mealFormSchema, newComponent, runningTotals, saltChoicesIn } from "./mealForm";
+import {
+  BLANK_MEAL,
+  mealDraftOf,
+  mealFormSchema,
+  newComponent,
+  runningTotals,
+  saltChoicesIn,
+} from "./mealForm";
 import { partsTotals } from "./part";
 
 const solid = foodWith({ potassiumMg: 400, waterMl: 70 });
@@ -45,9 +52,9 @@ it("totals the whole meal and one serving", () => {
 });
 
 it("counts the water of solids in a soup", () => {
-  expect(
-    totalsOf(draftWith({ components: [typed(solid, "100", true)] })).whole.waterMl.known,
-  ).toBe(70);
+  expect(totalsOf(draftWith({ components: [typed(solid, "100", true)] })).whole.waterMl.known).toBe(
+    70,
+  );
 });
 
 it("shows no total while a quantity cannot be read", () => {
@@ -62,9 +69,7 @@ it("copies a ready-made meal with its fluid shares, its pinches and its cooked w
     { foodId: drink.id, grams: 300, fluidShare: 0.8 },
   ];
   const soup = mealOf([], { isPreset: true, isDrink: true, servingG: 245, components });
-  expect(
-    mealFormSchema("copy", soup).parse(mealDraftOf(soup, lookup)),
-  ).toMatchObject({
+  expect(mealFormSchema("copy", soup).parse(mealDraftOf(soup, lookup))).toMatchObject({
     isPreset: false,
     components,
     servingG: expect.closeTo(245),
@@ -74,22 +79,37 @@ it("copies a ready-made meal with its fluid shares, its pinches and its cooked w
 describe("a food whose recipe holds salt", () => {
   const salt = foodWith({ sodiumMg: 40000 }, { id: SALT_ID, source: "usda" });
   const grain = foodWith({ sodiumMg: 10 }, { source: "usda" });
-  const recipe = [{ foodId: grain.id, grams: 100 }, { foodId: SALT_ID, grams: 1 }];
+  const recipe = [
+    { foodId: grain.id, grams: 100 },
+    { foodId: SALT_ID, grams: 1 },
+  ];
   const named = { id: "fndds-1", name: "Porridge, NFS", servingG: 100 };
   const dish = foodWith({ sodiumMg: 451 }, { ...named, source: "usda", recipe });
-  const readyMade = mealOf([[grain, 100], [salt, 1]], { ...named, isPreset: true });
+  const readyMade = mealOf(
+    [
+      [grain, 100],
+      [salt, 1],
+    ],
+    { ...named, isPreset: true },
+  );
   const asListed = lookupOf([salt, grain, dish, solid], [readyMade]);
   const unsalted = { ...asListed, isMadeWithoutSalt: (id) => id === dish.id };
-  const mealWith = (component) => mealFormSchema("own").parse(draftWith({ components: [component, typed(solid, "1")] }));
+  const mealWith = (component) =>
+    mealFormSchema("own").parse(draftWith({ components: [component, typed(solid, "1")] }));
 
   function expectSodium(draft, mg) {
     const saved = lookupOf([salt, grain, dish], [mealFormSchema("own").parse(draft)]);
     expect(runningTotals(draft, asListed).whole.sodiumMg.known).toBeCloseTo(mg);
     expect(partsTotals(findLoggable(saved, "own").parts).sodiumMg.known).toBeCloseTo(mg);
-    expect(runningTotals(mealDraftOf(saved.meal("own"), saved), saved).whole.sodiumMg.known).toBeCloseTo(mg);
+    expect(
+      runningTotals(mealDraftOf(saved.meal("own"), saved), saved).whole.sodiumMg.known,
+    ).toBeCloseTo(mg);
   }
 
-  it.each([["USDA's figure", asListed, 451], ["the remembered choice", unsalted, 11]])("starts with %s, added or copied, and keeps it when saved", (_, foods, mg) => {
+  it.each([
+    ["USDA's figure", asListed, 451],
+    ["the remembered choice", unsalted, 11],
+  ])("starts with %s, added or copied, and keeps it when saved", (_, foods, mg) => {
     expectSodium(draftWith({ components: [newComponent(dish, false, foods)] }), mg);
     expectSodium(mealDraftOf(readyMade, foods), mg);
   });
@@ -100,13 +120,19 @@ describe("a food whose recipe holds salt", () => {
 
   it("makes no meal of the salt that was left out of it", () => {
     const components = mealDraftOf(readyMade, unsalted).components.slice(1);
-    expect(mealFormSchema("own").safeParse(draftWith({ components })).error.issues[0].message).toContain("at least 1 food");
+    expect(
+      mealFormSchema("own").safeParse(draftWith({ components })).error.issues[0].message,
+    ).toContain("at least 1 food");
   });
 
   it("has its choice remembered only where the form changed it", () => {
-    const [salted, without] = [asListed, unsalted].map((foods) => mealWith(newComponent(dish, false, foods)));
-    expect(saltChoicesIn(without, undefined, asListed)).toEqual({ [dish.id]: true });
-    expect(saltChoicesIn(salted, without, asListed)).toEqual({ [dish.id]: false });
-    expect(saltChoicesIn(salted, salted, unsalted)).toEqual({});
+    const [salted, without] = [asListed, unsalted].map((foods) =>
+      mealWith(newComponent(dish, false, foods)),
+    );
+    expect(saltChoicesIn(without, BLANK_MEAL, asListed)).toEqual({ [dish.id]: true });
+    expect(saltChoicesIn(salted, mealDraftOf(without, asListed), asListed)).toEqual({
+      [dish.id]: false,
+    });
+    expect(saltChoicesIn(salted, mealDraftOf(salted, unsalted), unsalted)).toEqual({});
   });
 });

@@ -8,7 +8,14 @@ import type { Totals } from "@/domain/nutrients/tally";
 import { draftOf, GRAM, gramsOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantity";
 import { SALT_ID } from "@shared/foodShapes";
 import type { Food, Meal, MealComponent } from "./food";
-import { componentParts, componentSalt, defaultFluidShare, loggableFood, type FoodLookup, rawServingG } from "./loggable";
+import {
+  componentParts,
+  componentSalt,
+  defaultFluidShare,
+  loggableFood,
+  type FoodLookup,
+  rawServingG,
+} from "./loggable";
 import { partsTotals, scaleParts } from "./part";
 
 const MOST_COMPONENTS = 100;
@@ -52,7 +59,11 @@ export function mealDraftOf(meal: Meal, lookup: FoodLookup): MealDraft | null {
 export const fluidShareIn = (isDrinkMeal: boolean, food: Food): number =>
   isDrinkMeal ? 1 : defaultFluidShare(food);
 
-export const newComponent = (food: Food, isDrinkMeal: boolean, lookup: FoodLookup): ComponentDraft => ({
+export const newComponent = (
+  food: Food,
+  isDrinkMeal: boolean,
+  lookup: FoodLookup,
+): ComponentDraft => ({
   food,
   quantity: draftOf(loggableFood(food).serving),
   fluidShare: fluidShareIn(isDrinkMeal, food),
@@ -75,32 +86,44 @@ function parseServings(text: string): Result<number> {
 }
 
 /** Null while any amount is unreadable, since a total without it would be wrong. */
-export function runningTotals({
-  components,
-  servings,
-}: MealDraft, lookup: FoodLookup): { whole: Totals; perServing: Totals } | null {
+export function runningTotals(
+  { components, servings }: MealDraft,
+  lookup: FoodLookup,
+): { whole: Totals; perServing: Totals } | null {
   const made = parseServings(servings);
   const readable = components.flatMap((component) => {
     const grams = componentGrams(component);
-    return grams.ok ? [componentParts(component.food, { ...component, grams: grams.value }, lookup)] : [];
+    return grams.ok
+      ? [componentParts(component.food, { ...component, grams: grams.value }, lookup)]
+      : [];
   });
   if (!made.ok || readable.length < components.length) return null;
   const parts = readable.flatMap((makeup) => makeup.parts);
   return { whole: partsTotals(parts), perServing: partsTotals(scaleParts(parts, 1 / made.value)) };
 }
 
-/** By food id, whether it is made without salt, for the foods where saving `meal` decided that anew. */
-export function saltChoicesIn(meal: Meal, origin: Meal | undefined, lookup: FoodLookup): Record<string, boolean> {
-  const wasChosen = ({ foodId, withoutSalt }: MealComponent): boolean =>
-    origin?.components.some((was) => was.foodId === foodId && !was.withoutSalt === !withoutSalt) ?? false;
-  const choices = meal.components.filter((component) => {
-    const food = lookup.food(component.foodId);
-    return food && food.id !== SALT_ID && componentSalt(food, component, lookup) && !wasChosen(component);
+/** By food id, whether it is made without salt, where the form now says something that it did not when `opened`. */
+export function saltChoicesIn(
+  meal: Meal,
+  opened: MealDraft,
+  lookup: FoodLookup,
+): Record<string, boolean> {
+  const choices = meal.components.flatMap((component): [string, boolean][] => {
+    const { foodId, dishId, withoutSalt = false } = component;
+    const food = lookup.food(foodId);
+    const isNew = !opened.components.some(
+      (was) => was.food.id === foodId && was.withoutSalt === withoutSalt,
+    );
+    // In a copied dish the salt is a component of its own, and the choice is the dish's.
+    return food && isNew && componentSalt(food, component, lookup)
+      ? [[dishId ?? foodId, withoutSalt]]
+      : [];
   });
-  return Object.fromEntries(choices.map(({ foodId, withoutSalt = false }) => [foodId, withoutSalt]));
+  return Object.fromEntries(choices);
 }
 
-const isLeftOut = ({ foodId, withoutSalt }: MealComponent): boolean => foodId === SALT_ID && withoutSalt === true;
+const isLeftOut = ({ foodId, withoutSalt }: MealComponent): boolean =>
+  foodId === SALT_ID && withoutSalt === true;
 
 const componentField = z
   .custom<ComponentDraft>()

@@ -13,5 +13,5 @@ export const saltNote = (salt: RecipeSalt, sodium: Nutrient): string =>
 /** Beside the switch. */
 export const saltExplanation = (salt: RecipeSalt, sodium: Nutrient): string =>
   salt.isLeftOut
-    ? `Not counted: the ${saltAmountText(salt, sodium)} in USDA's recipe.`
+    ? `Not counted: the ${saltAmountText(salt, sodium)} in USDA's recipe. This is remembered for next time.`
     : `USDA's recipe includes ${saltAmountText(salt, sodium)} in this amount.`;

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { mapValues, sumBy } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { now } from "@/core/clock";
 import type { DiaryChange, Revision } from "@/data/diary/diaryRepository";
@@ -9,11 +9,13 @@ import {
   type Placement,
   quantityOf,
 } from "@/domain/diary/entry";
+import { type EntryEdits, withEdits } from "@/domain/diary/entryEdits";
 import { type MealSlot, SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
 import type { FoodAmount } from "@/domain/diary/recents";
 import { quantityText, withinLimits } from "@/domain/units/quantity";
 import { placementNow } from "./calendar";
 import { trySaving } from "./errors";
+import { rememberSaltChoices } from "./foodActions";
 import { type Message, type MessageAction, showMessage, useMessage } from "./message";
 import { currentAccount } from "./session";
 
@@ -23,15 +25,16 @@ const fresh = (placement: Placement): Placement & Pick<LogEntry, "id" | "created
   createdAt: now().toISOString(),
 });
 
-async function undo(change: DiaryChange): Promise<void> {
+async function undo(change: DiaryChange, onUndone?: () => unknown): Promise<void> {
   const undone = await trySaving(() => currentAccount().diary.undo(change));
-  if (undone.ok && !undone.value)
-    showMessage({ text: "Not undone: it has been changed again since.", isError: true });
+  if (!undone.ok) return;
+  if (undone.value) await onUndone?.();
+  else showMessage({ text: "Not undone: it has been changed again since.", isError: true });
 }
 
-const undoAction = (change: DiaryChange): MessageAction => ({
+const undoAction = (change: DiaryChange, onUndone?: () => unknown): MessageAction => ({
   label: "Undo",
-  onPress: () => undo(change),
+  onPress: () => undo(change, onUndone),
 });
 
 /** Logs to the day in force at the tap, and to its meal unless one is given. */
@@ -79,9 +82,33 @@ export async function logQuickFluid(onChangeAmount: (entry: LogEntry) => void): 
 }
 
 /** Changes entries in one write with one Undo, and says `text` if that changed anything. */
-export async function reviseEntries(revisions: Revision[], text: string): Promise<boolean> {
+export async function reviseEntries(
+  revisions: Revision[],
+  text: string,
+  onUndone?: () => unknown,
+): Promise<boolean> {
   const revised = await trySaving(() => currentAccount().diary.revise(revisions));
   if (revised.ok && revised.value.length > 0)
-    showMessage({ text, actions: [undoAction(revised.value)] });
+    showMessage({ text, actions: [undoAction(revised.value, onUndone)] });
   return revised.ok;
 }
+
+/** A salt choice is remembered for the food too, and Undo takes both back. */
+export async function editEntry(
+  { id, date, refId }: LogEntry,
+  edits: EntryEdits,
+): Promise<boolean> {
+  const { madeWithoutSalt: earlier } = currentAccount().account.preferences;
+  const { isWithoutSalt } = edits;
+  const choice = refId === null || isWithoutSalt === undefined ? {} : { [refId]: isWithoutSalt };
+  const isSaved = await reviseEntries(
+    [{ id, date, change: (newest) => withEdits(newest, edits) }],
+    "Entry changed.",
+    () => rememberSaltChoices(mapValues(choice, (_, foodId) => earlier[foodId] === true)),
+  );
+  if (isSaved) await rememberSaltChoices(choice);
+  return isSaved;
+}
+
+export const deleteEntry = ({ id, date }: LogEntry): Promise<boolean> =>
+  reviseEntries([{ id, date, change: () => null }], "Entry deleted.");

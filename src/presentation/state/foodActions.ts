@@ -1,5 +1,7 @@
+import { isEqual } from "es-toolkit";
 import type { OwnItem, SaveOutcome } from "@/data/foods/ownFoodsRepository";
 import type { Loggable } from "@/domain/foods/loggable";
+import { changePreferences } from "./accountActions";
 import { trySaving } from "./errors";
 import { showMessage } from "./message";
 import { currentAccount } from "./session";
@@ -24,3 +26,12 @@ export async function saveOwnItem(
 
 export const deleteOwnItem = async (item: OwnItem): Promise<boolean> =>
   (await trySaving(() => currentAccount().ownFoods.remove(item))).ok;
+
+/** Remembers, by food id, which foods the user makes without salt. */
+export async function rememberSaltChoices(choices: Record<string, boolean>): Promise<void> {
+  const remembered = currentAccount().account.preferences.madeWithoutSalt;
+  const madeWithoutSalt = Object.fromEntries(
+    Object.entries({ ...remembered, ...choices }).filter(([, isWithout]) => isWithout),
+  );
+  if (!isEqual(madeWithoutSalt, remembered)) await changePreferences({ madeWithoutSalt });
+}

@@ -1,81 +1,117 @@
-import { type ReactNode, useState } from "react";
-import type { DiaryEntry, Revision } from "@/data/diary/diaryRepository";
-import { entryTotals, type LogEntry, quantityOf, withQuantity } from "@/domain/diary/entry";
+import { type ReactNode, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
+import type { DiaryEntry } from "@/data/diary/diaryRepository";
+import { entryTotals, quantityOf } from "@/domain/diary/entry";
 import { unitsOfEntry } from "@/domain/diary/entryAmount";
-import type { MealSlot } from "@/domain/diary/mealSlots";
+import { type EntryEdits, hasEdits, realEdits, withEdits } from "@/domain/diary/entryEdits";
+import { entrySalt } from "@/domain/diary/entrySalt";
+import { shownName } from "@/domain/names/shownName";
 import { draftOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantity";
+import { SaltSwitch } from "@/presentation/components/foods/SaltSwitch";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
 import { SyncBadge } from "@/presentation/components/sync/SyncBadge";
 import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
+import { Dialog } from "@/presentation/components/ui/Dialog";
 import { DiscardQuestion } from "@/presentation/components/ui/DiscardQuestion";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { useDraftGuard } from "@/presentation/hooks/ui/useDraftGuard";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { reviseEntries } from "@/presentation/state/diaryActions";
+import { deleteEntry, editEntry } from "@/presentation/state/diaryActions";
 import { QuantityField } from "./QuantityField";
 import { SlotChoices } from "./SlotChoices";
+
+/** A field is absent until the user touches it, so that it follows the stored entry. */
+type Touched = Omit<EntryEdits, "quantity"> & { draft?: QuantityDraft };
 
 export function EntryForm({ entry, header }: { entry: DiaryEntry; header: ReactNode }): ReactNode {
   const navigation = useRoutes();
   const guard = useDraftGuard();
-  // Undefined until the user touches it, so that it follows the stored entry.
-  const [typed, setTyped] = useState<QuantityDraft>();
-  const [pickedSlot, setPickedSlot] = useState<MealSlot>();
-  const draft = typed ?? draftOf(quantityOf(entry));
-  const mealSlot = pickedSlot ?? entry.mealSlot;
+  const scrollRef = useRef<ScrollView>(null);
+  const [touched, setTouched] = useState<Touched>({});
+  const [asksToSave, setAsksToSave] = useState(false);
+
+  const draft = touched.draft ?? draftOf(quantityOf(entry));
   const reading = parseQuantity(draft);
+  const isUnreadable = touched.draft !== undefined && !reading.ok;
+  const quantity = touched.draft && reading.ok ? reading.value : undefined;
+  const edits = realEdits(entry, { ...touched, quantity });
+  const edited = withEdits(entry, edits);
 
-  const withEdits = (stored: LogEntry): LogEntry => ({
-    ...(typed && reading.ok ? withQuantity(stored, reading.value) : stored),
-    mealSlot: pickedSlot ?? stored.mealSlot,
-  });
-  const edited = reading.ok ? withEdits(entry) : null;
+  const touch = (fields: Touched): void => setTouched({ ...touched, ...fields });
+  const showQuantity = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
 
-  async function finish(change: Revision["change"], text: string): Promise<void> {
-    if (await reviseEntries([{ id: entry.id, date: entry.date, change }], text))
-      guard.leave(navigation.goBack);
+  async function leaveAfter(saving: Promise<boolean>): Promise<void> {
+    if (await saving) guard.leave(navigation.goBack);
+  }
+
+  function openBreakdown(): void {
+    // The breakdown may change the entry, and the form must then show that.
+    setTouched({});
+    navigation.navigate("Breakdown", {
+      date: entry.date,
+      scope: { kind: "dish", entryId: entry.id },
+    });
+  }
+
+  /** The breakdown explains the stored entry, so it opens only once that is what the form shows. */
+  function askForBreakdown(): void {
+    if (isUnreadable) showQuantity();
+    else if (hasEdits(edits)) setAsksToSave(true);
+    else openBreakdown();
+  }
+
+  async function saveAndOpenBreakdown(): Promise<void> {
+    setAsksToSave(false);
+    if (await editEntry(entry, edits)) openBreakdown();
   }
 
   return (
     <Screen
       header={header}
-      footer={<Button label="Save" onPress={() => edited && finish(withEdits, "Entry changed.")} />}
+      scrollRef={scrollRef}
+      footer={
+        <Button
+          label="Save"
+          onPress={isUnreadable ? showQuantity : () => leaveAfter(editEntry(entry, edits))}
+        />
+      }
     >
-      <Card title={entry.name}>
+      <Card title={shownName(entry)}>
         <SyncBadge mark={entry} />
         <QuantityField
           draft={draft}
           reading={reading}
           units={unitsOfEntry(entry)}
-          onChange={setTyped}
+          onChange={(typed) => touch({ draft: typed })}
         />
-        {edited && <NutrientGrid totals={entryTotals(edited)} />}
+        <SaltSwitch
+          salt={entrySalt(edited)}
+          showsAmount={!isUnreadable}
+          onChange={(isWithoutSalt) => touch({ isWithoutSalt })}
+        />
+        {!isUnreadable && <NutrientGrid totals={entryTotals(edited)} />}
       </Card>
       <Card title="Meal">
-        <SlotChoices value={mealSlot} onChange={setPickedSlot} />
+        <SlotChoices value={edited.mealSlot} onChange={(mealSlot) => touch({ mealSlot })} />
       </Card>
-      <Button
-        kind="outlined"
-        icon="chart-donut"
-        label="See breakdown"
-        onPress={() =>
-          navigation.navigate("Breakdown", {
-            date: entry.date,
-            scope: { kind: "dish", entryId: entry.id },
-          })
-        }
-      />
+      <Button kind="outlined" icon="chart-donut" label="See breakdown" onPress={askForBreakdown} />
       <Button
         kind="danger"
         icon="trash-can-outline"
         label="Delete"
-        onPress={() => finish(() => null, "Entry deleted.")}
+        onPress={() => leaveAfter(deleteEntry(entry))}
       />
-      <DiscardQuestion
-        hasChanges={draft.exact !== entry.amount || mealSlot !== entry.mealSlot}
-        guard={guard}
-      />
+      {asksToSave && (
+        <Dialog
+          title="Save your changes first?"
+          text="The breakdown explains the entry as it is saved."
+          confirm={{ label: "Save and see breakdown", onPress: saveAndOpenBreakdown }}
+          cancelLabel="Keep editing"
+          onCancel={() => setAsksToSave(false)}
+        />
+      )}
+      <DiscardQuestion hasChanges={isUnreadable || hasEdits(edits)} guard={guard} />
     </Screen>
   );
 }

@@ -1,13 +1,17 @@
 import { isEqual, unionWith } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { componentName, loggableFood } from "@/domain/foods/loggable";
+import { componentName } from "@/domain/foods/food";
+import { componentSalt, loggableFood } from "@/domain/foods/loggable";
 import { type ComponentDraft, componentGrams } from "@/domain/foods/mealForm";
+import { shownName } from "@/domain/names/shownName";
 import { QuantityField } from "@/presentation/components/diary/QuantityField";
+import { SaltSwitch } from "@/presentation/components/foods/SaltSwitch";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { IconButton } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
 import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import { layout } from "@/presentation/theme/layout";
 
 interface Props {
@@ -19,18 +23,22 @@ interface Props {
 
 export function ComponentCard({ component, isDrinkMeal, onChange }: Props): ReactNode {
   const { food, quantity, fluidShare } = component;
+  const name = shownName(food);
+  const reading = componentGrams(component);
+  const grams = reading.ok ? reading.value : food.servingG;
+  const salt = componentSalt(food, { ...component, grams }, useFoodLookup());
   return (
     <Card testID="component">
       <View style={layout.row}>
         <AppText type="label" style={layout.fill}>
-          {componentName(food)}
+          {shownName({ ...food, name: componentName(food) })}
         </AppText>
-        <IconButton label={`Remove ${food.name}`} icon="close" onPress={() => onChange(null)} />
+        <IconButton label={`Remove ${name}`} icon="close" onPress={() => onChange(null)} />
       </View>
       <QuantityField
-        foodName={food.name}
+        foodName={name}
         draft={quantity}
-        reading={componentGrams(component)}
+        reading={reading}
         units={unionWith(loggableFood(food).units, [quantity.unit], isEqual)}
         onChange={(changed) => onChange({ ...component, quantity: changed })}
       />
@@ -41,6 +49,11 @@ export function ComponentCard({ component, isDrinkMeal, onChange }: Props): Reac
           onChange={(isOn) => onChange({ ...component, fluidShare: Number(isOn) })}
         />
       )}
+      <SaltSwitch
+        salt={salt}
+        showsAmount={reading.ok}
+        onChange={(withoutSalt) => onChange({ ...component, withoutSalt })}
+      />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import type { Food } from "@/domain/foods/food";
-import { loggableFood } from "@/domain/foods/loggable";
+import { distinctNames } from "@/domain/names/distinctNames";
 import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { SearchField } from "@/presentation/components/search/SearchField";
 import { Caption } from "@/presentation/components/ui/AppText";
@@ -13,7 +13,13 @@ export function ComponentSearch({ onPick }: { onPick(food: Food): void }): React
   const [typed, setTyped] = useState("");
   const { query, results, lookup } = useFoodSearch(typed, "All");
   // A component is always a food, so a ready-made dish goes in as USDA's food of the same id.
-  const foods = results.flatMap(({ id }) => lookup.food(id) ?? []).slice(0, MOST_SHOWN);
+  const found = results
+    .flatMap((item) => {
+      const food = lookup.food(item.id);
+      return food ? [{ item, food }] : [];
+    })
+    .slice(0, MOST_SHOWN);
+  const names = distinctNames(found.map(({ item }) => item));
 
   function pick(food: Food): void {
     setTyped("");
@@ -23,14 +29,17 @@ export function ComponentSearch({ onPick }: { onPick(food: Food): void }): React
   return (
     <Card title="Add a food">
       <SearchField value={typed} onChangeText={setTyped} />
-      {query !== "" && foods.length === 0 && <Caption>No foods match. Try fewer words.</Caption>}
+      {query !== "" && found.length === 0 && <Caption>No foods match. Try fewer words.</Caption>}
       {typed !== "" &&
-        foods.map((food) => {
-          const item = loggableFood(food);
-          return (
-            <FoodCard key={food.id} item={item} quantity={item.serving} onOpen={() => pick(food)} />
-          );
-        })}
+        found.map(({ item, food }, index) => (
+          <FoodCard
+            key={item.id}
+            item={item}
+            name={names[index]}
+            quantity={item.serving}
+            onOpen={() => pick(food)}
+          />
+        ))}
     </Card>
   );
 }

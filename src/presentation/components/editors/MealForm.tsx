@@ -7,12 +7,15 @@ import {
   type MealDraft,
   mealFormSchema,
   newComponent,
+  saltChoicesIn,
 } from "@/domain/foods/mealForm";
 import { Card } from "@/presentation/components/ui/Card";
 import { FormField } from "@/presentation/components/ui/Field";
 import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import { useOwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
 import { useFollowStored } from "@/presentation/hooks/ui/useFollowStored";
+import { rememberSaltChoices } from "@/presentation/state/foodActions";
 import { ComponentCard } from "./ComponentCard";
 import { ComponentSearch } from "./ComponentSearch";
 import { EditorScreen } from "./EditorScreen";
@@ -28,6 +31,7 @@ export function MealForm({
   thenLog?: boolean;
 }): ReactNode {
   const saved = origin?.isPreset ? undefined : origin;
+  const lookup = useFoodLookup();
   const editor = useOwnItemEditor(saved, thenLog);
   const form = useForm<MealDraft, unknown, Meal>({
     resolver: zodResolver(mealFormSchema(editor.id, origin)),
@@ -51,13 +55,17 @@ export function MealForm({
     );
   }
 
+  async function save(meal: Meal): Promise<void> {
+    if (await editor.save(meal)) await rememberSaltChoices(saltChoicesIn(meal, initial, lookup));
+  }
+
   return (
     <EditorScreen
       noun="meal"
       editor={editor}
       saved={saved}
       hasChanges={formState.isDirty}
-      onSave={handleSubmit(editor.save)}
+      onSave={handleSubmit(save)}
       problem={error && (error.message ?? "Correct the quantity marked above.")}
     >
       <Card>
@@ -78,7 +86,7 @@ export function MealForm({
         />
       ))}
       <ComponentSearch
-        onPick={(food) => setComponents([...components, newComponent(food, isDrink)])}
+        onPick={(food) => setComponents([...components, newComponent(food, isDrink, lookup)])}
       />
       {components.length > 0 && <RunningTotals draft={{ ...initial, servings, components }} />}
     </EditorScreen>

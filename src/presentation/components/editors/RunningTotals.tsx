@@ -4,10 +4,11 @@ import { type MealDraft, runningTotals } from "@/domain/foods/mealForm";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card, useSurfaces } from "@/presentation/components/ui/Card";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 
 export function RunningTotals({ draft }: { draft: MealDraft }): ReactNode {
   const surfaces = useSurfaces();
-  const totals = runningTotals(draft);
+  const totals = runningTotals(draft, useFoodLookup());
   if (!totals)
     return (
       <Caption>The totals show again once the servings and every quantity can be read.</Caption>

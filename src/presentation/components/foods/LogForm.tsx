@@ -1,18 +1,22 @@
 import { type ReactNode, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { partsFor } from "@/domain/diary/entry";
-import { kindText, type Loggable } from "@/domain/foods/loggable";
-import { partsTotals } from "@/domain/foods/part";
-import { abbreviationNote } from "@/domain/search/words";
+import type { Loggable } from "@/domain/foods/loggable";
+import { hasIngredients, partsTotals } from "@/domain/foods/part";
+import { recipeSaltOf } from "@/domain/foods/recipeSalt";
+import { shownName } from "@/domain/names/shownName";
 import { draftOf, parseQuantity, portionText } from "@/domain/units/quantity";
 import { QuantityField } from "@/presentation/components/diary/QuantityField";
-import { Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { useShownDay } from "@/presentation/state/calendar";
+import { rememberSaltChoices } from "@/presentation/state/foodActions";
 import { ImpactCard } from "./ImpactCard";
 import { IngredientsCard } from "./IngredientsCard";
 import { LogButton } from "./LogButton";
+import { SaltSwitch } from "./SaltSwitch";
+import { SourceNote } from "./SourceNote";
+import { StarFruitCaution } from "./StarFruitCaution";
 
 interface Props {
   header: ReactNode;
@@ -26,7 +30,6 @@ export function LogForm({ header, item, children }: Props): ReactNode {
   const [draft, setDraft] = useState(draftOf(item.serving));
   const date = useShownDay();
   const reading = parseQuantity(draft);
-  const parts = reading.ok ? partsFor(item, reading.value) : [];
 
   return (
     <Screen
@@ -40,26 +43,26 @@ export function LogForm({ header, item, children }: Props): ReactNode {
         />
       }
     >
-      <Card title={item.name}>
-        <Caption>
-          {[
-            abbreviationNote(item.name),
-            kindText(item),
-            item.fdcId && `FoodData Central ${item.fdcId}`,
-          ]
-            .filter(Boolean)
-            .join(" · ")}
-        </Caption>
+      <Card title={shownName(item)}>
+        <SourceNote item={item} />
+        <StarFruitCaution foods={[item]} />
         <QuantityField draft={draft} reading={reading} units={item.units} onChange={setDraft} />
+        <SaltSwitch
+          salt={recipeSaltOf(item, reading.ok ? reading.value : item.serving)}
+          showsAmount={reading.ok}
+          onChange={(isWithoutSalt) => rememberSaltChoices({ [item.id]: isWithoutSalt })}
+        />
       </Card>
       {reading.ok && (
         <ImpactCard
           title={`In ${portionText(reading.value)}`}
-          amounts={partsTotals(parts)}
+          amounts={partsTotals(partsFor(item, reading.value))}
           date={date}
         />
       )}
-      {reading.ok && item.refType === "meal" && <IngredientsCard parts={parts} />}
+      {reading.ok && hasIngredients(item) && (
+        <IngredientsCard item={item} quantity={reading.value} />
+      )}
       {children}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import type { DiaryEntry } from "@/data/diary/diaryRepository";
 import { entryTotals } from "@/domain/diary/entry";
 import { entryPortionText } from "@/domain/diary/entryAmount";
+import { shownName } from "@/domain/names/shownName";
 import { NutrientLine } from "@/presentation/components/nutrients/NutrientLine";
 import { SyncBadge } from "@/presentation/components/sync/SyncBadge";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
@@ -21,7 +22,7 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactNode {
       style={[useSurfaces().ruled, styles.row]}
       onPress={() => navigation.navigate("EditEntry", { date: entry.date, id: entry.id })}
     >
-      <AppText type="label">{entry.name}</AppText>
+      <AppText type="label">{shownName(entry)}</AppText>
       <Caption>{entryPortionText(entry)}</Caption>
       {entry.refType !== "fluid" && <NutrientLine totals={entryTotals(entry)} />}
       <SyncBadge mark={entry} />

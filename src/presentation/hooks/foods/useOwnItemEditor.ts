@@ -10,7 +10,8 @@ export interface OwnItemEditor {
   guard: DraftGuard;
   isOverLimit: boolean;
   dismissLimit(): void;
-  save(item: Food | Meal): Promise<void>;
+  /** Whether it was saved. */
+  save(item: Food | Meal): Promise<boolean>;
   remove(item: Food | Meal): Promise<void>;
 }
 
@@ -33,6 +34,7 @@ export function useOwnItemEditor(saved: Food | Meal | undefined, thenLog = false
         guard.leave(() =>
           thenLog ? navigation.replace("FoodDetail", { id }) : navigation.goBack(),
         );
+      return outcome === "saved";
     },
     async remove(item) {
       // Food Detail has nothing left to show.
