@@ -9,6 +9,7 @@ export const GROUPS = {
     grain: ["grain", "pasta"],
     pasta: ["pasta", "grain"],
     potato: ["grain", "pasta", "potato"],
+    friedPotato: ["potato", "grain", "pasta"],
   }),
   bread: group({
     bread: ["bread", "bagel", "flatbread"],
@@ -51,13 +52,14 @@ export const GROUPS = {
   }),
   cheese: group({
     cheese: ["cheese", "softCheese"],
+    gratingCheese: ["cheese"],
     softCheese: ["softCheese", "curdCheese"],
     curdCheese: ["curdCheese"],
   }),
   milk: group({
     milk: ["milk", "plantMilk"],
     plantMilk: ["plantMilk"],
-    cream: ["milk", "plantMilk"],
+    cream: ["cream", "milk", "plantMilk"],
     yogurt: ["yogurt", "plantYogurt"],
     plantYogurt: ["plantYogurt"],
   }),
@@ -76,6 +78,7 @@ export const GROUPS = {
   snack: group({
     saltySnack: ["saltySnack", "cracker"],
     cracker: ["cracker", "saltySnack"],
+    snackBar: ["saltySnack", "cracker"],
     nuts: ["nuts", "saltySnack"],
     nutButter: ["nutButter"],
   }),
@@ -111,8 +114,10 @@ export const NEAR_KINDS_IN_COOKING: Partial<Record<Kind, Kind[]>> = {
   ...GROUPS.meatFishOrEgg,
   ...GROUPS.cheese,
   ...GROUPS.milk,
+  cheese: ["cheese", "curdCheese"],
   coldCut: ["pork", "chicken", "groundMeat"],
   bacon: ["pork", "groundMeat"],
+  chicken: ["chicken", "turkey", "tofu"],
   turkey: ["turkey", "chicken", "tofu"],
   grain: ["grain"],
   pasta: ["pasta"],
@@ -122,9 +127,12 @@ export const NEAR_KINDS_IN_COOKING: Partial<Record<Kind, Kind[]>> = {
   cookedVegetable: ["cookedVegetable"],
   cookedGreens: ["cookedGreens"],
   peasOrCorn: ["peasOrCorn"],
-  beans: ["beans", "peasOrCorn"],
+  beans: ["beans"],
   nuts: ["nuts"],
   butter: ["butter"],
   soySauce: ["soySauce"],
   tomatoSauce: ["tomatoSauce"],
 };
+
+/** These are as hard to replace in a cold dish: no bread around a burrito, no pretzels in a salad. */
+export const BOUND_TO_THEIR_DISH: Kind[] = ["flatbread", "nuts", "saltySnack", "friedPotato"];
