@@ -1,17 +1,24 @@
 import { range } from "es-toolkit";
 import { z } from "zod";
 import type { JsonFolder } from "@/core/storage/jsonFolder";
-import type { ChunkFormat } from "./chunkFormat";
+import { type ChunkFormat, EDITION } from "./chunkFormat";
 
 /** Small enough to decode and index between two taps. */
 export const CHUNK_SIZE = 125;
 
-const markSchema = z.object({ rev: z.number(), chunks: z.number() });
+const markSchema = z.object({
+  rev: z.number(),
+  chunks: z.number(),
+  edition: z.number().default(1),
+  unread: z.array(z.string()).default([]),
+});
 
 /** One catalog table on the phone. An item keeps its chunk, so an update rewrites only the chunks it touches. */
 export class CachedTable<Item extends { id: string }> {
   /** Every row up to this rev is stored. */
   rev = 0;
+  /** Ids of rows that were passed over, because this release could not read them. */
+  unread = new Set<string>();
   private chunks: Map<string, Item>[] = [];
   private readonly chunkIndexOf = new Map<string, number>();
 
@@ -35,7 +42,8 @@ export class CachedTable<Item extends { id: string }> {
   }
 
   async load(onChunk: (items: Item[]) => Promise<void>): Promise<void> {
-    const mark = (await this.folder.read(this.name, markSchema)) ?? { rev: 0, chunks: 0 };
+    const mark =
+      (await this.folder.read(this.name, markSchema)) ?? markSchema.parse({ rev: 0, chunks: 0 });
     let isWhole = true;
     for (const index of range(mark.chunks)) {
       const items = await this.folder.read(`${this.name}/${index}`, this.format.schema);
@@ -44,8 +52,9 @@ export class CachedTable<Item extends { id: string }> {
       for (const item of items ?? []) this.place(item, index);
       await onChunk(items ?? []);
     }
-    // With a chunk lost, the rest stays usable while everything is fetched again.
-    this.rev = isWhole ? mark.rev : 0;
+    // With a chunk lost or fields missing, what there is stays usable while everything is fetched again.
+    this.rev = isWhole && mark.edition === EDITION ? mark.rev : 0;
+    this.unread = new Set(mark.unread);
   }
 
   async store(items: Item[], rev: number): Promise<void> {
@@ -67,11 +76,13 @@ export class CachedTable<Item extends { id: string }> {
     await this.folder.remove(await this.folder.names(this.name));
     this.chunks = [];
     this.chunkIndexOf.clear();
+    this.unread.clear();
     this.rev = 0;
   }
 
   private writeMark(rev: number): Promise<void> {
-    return this.folder.write({ [this.name]: { rev, chunks: this.chunks.length } });
+    const mark = { rev, chunks: this.chunks.length, edition: EDITION, unread: [...this.unread] };
+    return this.folder.write({ [this.name]: mark });
   }
 
   private chunkWithRoom(): number {

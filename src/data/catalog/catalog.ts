@@ -2,8 +2,9 @@ import type { SupabaseClient } from "@supabase/supabase-js";
 import { chunk, delay, once } from "es-toolkit";
 import type { z } from "zod";
 import { serialQueue } from "@/core/serialQueue";
-import { JsonFolder } from "@/core/storage/jsonFolder";
+import { JsonFolder, StorageWriteError } from "@/core/storage/jsonFolder";
 import type { KeyValueStorage } from "@/core/storage/keyValue";
+import { isNetworkFault } from "@/data/supabase/networkFault";
 import { catalogExtentSchema, type CatalogHead } from "@/data/sync/accountServer";
 import { type Food, foodSchema, type Meal, mealSchema } from "@/domain/foods/food";
 import { FoodIndex } from "@/domain/search/foodIndex";
@@ -12,7 +13,8 @@ import { CachedTable, CHUNK_SIZE } from "./cachedTable";
 import { FOOD_CHUNKS, MEAL_CHUNKS } from "./chunkFormat";
 
 export interface CatalogStatus {
-  activity: "opening" | "downloading" | "interrupted" | "ready";
+  /** "interrupted" is the network's doing, "noSpace" the disk's, and "failed" a bug's. */
+  activity: "opening" | "downloading" | "ready" | "interrupted" | "noSpace" | "failed";
   /** How much of USDA's catalog the server holds; null until it has said. */
   extent: CatalogHead["extent"] | null;
   foodCount: number;
@@ -23,6 +25,8 @@ export const UNOPENED_CATALOG: CatalogStatus = { activity: "opening", extent: nu
 const ROWS_PER_PAGE = 500;
 const EXTENT = "extent";
 
+type Row = Record<string, unknown>;
+
 /** USDA's foods and the ready-made meals, cached whole and searched on the phone. */
 export class Catalog {
   readonly index = new FoodIndex();
@@ -31,10 +35,12 @@ export class Catalog {
   status = UNOPENED_CATALOG;
   private readonly folder: JsonFolder;
   private readonly inTurn = serialQueue();
+  private hasRetriedUnread = false;
 
   constructor(
     storage: KeyValueStorage,
     private readonly onChange: (status: CatalogStatus) => void,
+    private readonly onError: (during: string, error: unknown) => void = console.error,
   ) {
     this.folder = new JsonFolder(storage, "catalog");
     this.foods = new CachedTable(this.folder, "foods", FOOD_CHUNKS);
@@ -60,6 +66,7 @@ export class Catalog {
       }
       await this.download(client, this.foods, foodSchema, head.foods);
       await this.download(client, this.meals, mealSchema, head.meals);
+      this.hasRetriedUnread = true;
     });
   }
 
@@ -67,10 +74,17 @@ export class Catalog {
     return this.inTurn(async () => {
       const activity = await task().then(
         () => "ready" as const,
-        () => "interrupted" as const,
+        (error: unknown) => this.stoppedBy(error),
       );
       if (activity !== this.status.activity) this.report({ activity });
     });
+  }
+
+  private stoppedBy(error: unknown): CatalogStatus["activity"] {
+    if (isNetworkFault(error)) return "interrupted";
+    if (error instanceof StorageWriteError) return "noSpace";
+    this.onError("loading the catalog", error);
+    return "failed";
   }
 
   private async download<Item extends Food | Meal>(
@@ -79,34 +93,58 @@ export class Catalog {
     schema: z.ZodType<Item>,
     headRev: number,
   ): Promise<void> {
-    const rowsAfter = async (rev: number, count: number): Promise<Record<string, unknown>[]> =>
+    const rowsWhere = async (filter: [string, string, unknown], count: number): Promise<Row[]> =>
       (
         await client
           .from(table.name)
           .select()
           .is("owner_id", null)
-          .gt("rev", rev)
+          .filter(...filter)
           .order("rev")
           .limit(count)
           .retry(false)
           .throwOnError()
       ).data;
+    const rowsAfter = (rev: number, count: number): Promise<Row[]> =>
+      rowsWhere(["rev", "gt", rev], count);
 
     if (headRev < table.rev && (await rowsAfter(table.rev - 1, 1)).length === 0) {
       // The server's database was replaced, so our rev means nothing there.
       if (table.name === "foods") table.ids().forEach((id) => this.index.remove(id));
       await table.clear();
     }
+    // Once a launch, as this may be a release that can read them.
+    for (const ids of this.hasRetriedUnread ? [] : chunk([...table.unread], CHUNK_SIZE)) {
+      const rows = await rowsWhere(["id", "in", `(${ids.join(",")})`], CHUNK_SIZE);
+      await this.keep(table, schema, rows, table.rev);
+    }
     while (table.rev < headRev) {
       this.report({ activity: "downloading" });
       const page = await rowsAfter(table.rev, ROWS_PER_PAGE);
       if (page.length === 0) return;
-      for (const rows of chunk(page, CHUNK_SIZE)) {
-        const items = rows.map((row) => schema.parse(fromColumns(row)));
-        await table.store(items, Number(rows.at(-1)?.rev));
-        await this.absorb(items);
-      }
+      for (const rows of chunk(page, CHUNK_SIZE))
+        await this.keep(table, schema, rows, Number(rows.at(-1)?.rev));
     }
+  }
+
+  /** A row that cannot be read never holds up the rest. */
+  private async keep<Item extends Food | Meal>(
+    table: CachedTable<Item>,
+    schema: z.ZodType<Item>,
+    rows: Row[],
+    rev: number,
+  ): Promise<void> {
+    let fault: unknown;
+    const items = rows.flatMap((row) => {
+      const { data, error } = schema.safeParse(fromColumns(row));
+      fault ??= error;
+      if (error) table.unread.add(String(row.id));
+      else table.unread.delete(String(row.id));
+      return data ? [data] : [];
+    });
+    if (fault) this.onError("reading a catalog row", fault);
+    await table.store(items, rev);
+    await this.absorb(items);
   }
 
   /** A ready-made meal is found through the food that shares its id. */

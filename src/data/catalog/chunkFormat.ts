@@ -9,6 +9,9 @@ export interface ChunkFormat<Item> {
   schema: z.ZodType<Item[]>;
 }
 
+/** Raise this when rows gain a field, which goes last and is optional. Phones then fetch every row again. */
+export const EDITION = 2;
+
 type Served = Pick<
   Food,
   | "id"

@@ -1,6 +1,6 @@
 import { pick, sortBy, sumBy } from "es-toolkit";
 import { shownName } from "@/domain/names/shownName";
-import { type Portion, type Recipe, SALT_ID } from "@shared/foodShapes";
+import { type Portion, type Recipe } from "@shared/foodShapes";
 import type { Food, Meal, MealComponent } from "./food";
 import { type Measures, measuresOf } from "./measures";
 import { type Makeup, MOST_PARTS, type Part, partOf, scaleMakeup, scaleParts } from "./part";
@@ -96,19 +96,18 @@ export function componentParts(
   if (inDish) {
     // A soup's recipe has already allowed for the water that boils off.
     const share = dish.isDrink ? Math.ceil(fluidShare) : fluidShare;
-    return { parts: [{ ...inDish, grams, fluidShare: share }], leftOut: [] };
+    const makeup = { parts: [{ ...inDish, grams, fluidShare: share }], leftOut: [] };
+    return withoutSalt && isSalt(inDish) ? { parts: [], leftOut: makeup.parts } : makeup;
   }
   const salt = scaleParts(openedFood(food, lookup).parts, grams / RECIPE_G).find(isSalt);
   return closedDish(partOf(food, grams, fluidShare), salt, withoutSalt);
 }
 
-/** The salt inside a component's food; null too where the component is itself a recipe's salt. */
 export const componentSalt = (
   food: Food,
   component: ComponentUse,
   lookup: FoodLookup,
-): RecipeSalt | null =>
-  food.id === SALT_ID ? null : saltIn(componentParts(food, component, lookup), food.id);
+): RecipeSalt | null => saltIn(componentParts(food, component, lookup), food.id);
 
 /** `grams` of an item as it goes into another dish. */
 export function ingredientParts(item: Loggable, grams: number): Part[] {
@@ -142,6 +141,7 @@ function ownMeal(meal: Meal, lookup: FoodLookup): Loggable | undefined {
       : found.flatMap((each) =>
           each.parts.length > 1 ? partOf(each.food, each.grams, each.fluidShare) : each.parts,
         );
+  if (parts.length === 0) return undefined;
   const servingG = meal.servingG ?? rawServingG(meal);
   return {
     ...served(meal, { label: meal.servingLabel ?? "1 serving", grams: servingG }),

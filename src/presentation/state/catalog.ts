@@ -3,6 +3,7 @@ import { create } from "zustand";
 import { deviceStorage } from "@/core/storage/deviceStorage";
 import { Catalog, type CatalogStatus, UNOPENED_CATALOG } from "@/data/catalog/catalog";
 import { OwnFoodsRepository } from "@/data/foods/ownFoodsRepository";
+import { logError } from "./errors";
 
 const REDRAW_EVERY_MS = 300;
 
@@ -13,10 +14,14 @@ const publish = throttle(
   REDRAW_EVERY_MS,
 );
 
-export const catalog = new Catalog(deviceStorage, (status) => {
-  publish(status);
-  if (status.activity === "ready") publish.flush();
-});
+export const catalog = new Catalog(
+  deviceStorage,
+  (status) => {
+    publish(status);
+    if (status.activity === "ready") publish.flush();
+  },
+  logError,
+);
 
 let indexed: unknown[] = [];
 

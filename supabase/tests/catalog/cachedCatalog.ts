@@ -3,8 +3,8 @@ import { findLoggable } from "@/domain/foods/loggable";
 import { storageOver } from "@testing/memoryDisk";
 
 /** The catalog as a phone holds it after a launch and a sync. */
-export async function catalogOn(phone, beforeWrite) {
-  const catalog = new Catalog(storageOver(phone.disk, beforeWrite), () => undefined);
+export async function catalogOn(phone, beforeWrite, onError) {
+  const catalog = new Catalog(storageOver(phone.disk, beforeWrite), () => undefined, onError);
   await phone.sync();
   await catalog.update(phone.session.client, phone.catalogHead);
   return catalog;

@@ -1,9 +1,12 @@
+import { readFileSync } from "node:fs";
 import { range } from "es-toolkit";
-import { catalogRows, newUser } from "@testing/backend";
+import { FoodIndex } from "@/domain/search/foodIndex";
+import { catalogRows, newUser, sql } from "@testing/backend";
 import { entryOf, mealOf } from "@testing/builders";
-import { Phone } from "@testing/phone";
+import { OFFLINE, ONLINE, Phone } from "@testing/phone";
 import { refreshFromRelease } from "@testing/usdaStandIn";
-import { startTestEmulator } from "../../../scripts/lib/testEmulator";
+import { updateStarterList } from "../../../scripts/lib/starterSeed";
+import { startTestEmulator, testEmulator } from "../../../scripts/lib/testEmulator";
 import { catalogOn, itemIn, namesFor } from "./cachedCatalog";
 
 const BEANS = { code: 1, name: "Beans", dataType: "SR Legacy" };
@@ -25,7 +28,7 @@ describe("the cache on a phone", () => {
     const killed = await catalogOn(phone, () => {
       if (left-- <= 0) throw new Error("The app was killed.");
     });
-    expect(killed.status.activity).toBe("interrupted");
+    expect(killed.status.activity).toBe("noSpace");
     const { status, meals } = await catalogOn(phone);
     expect(status).toEqual({
       activity: "ready",
@@ -40,6 +43,86 @@ describe("the cache on a phone", () => {
     const { foods } = await catalogOn(phone);
     phone.disk.set("v1/catalog/foods/0", "{");
     expect((await catalogOn(phone)).foods.ids().sort()).toEqual(foods.ids().sort());
+  });
+
+  it("stays searchable offline from format 1, and then gets the recipes", async () => {
+    const phone = await Phone.of(await newUser());
+    await phone.sync();
+    const stored = JSON.parse(readFileSync("supabase/tests/fixtures/device-store-v1.json", "utf8"));
+    for (const key of Object.keys(stored).filter((name) => name.startsWith("v1/catalog/")))
+      phone.disk.set(key, stored[key]);
+    // The earlier release had already fetched every row, and dropped the fields it did not know.
+    const mark = { ...JSON.parse(stored["v1/catalog/foods"]), rev: phone.catalogHead.foods };
+    phone.disk.set("v1/catalog/foods", JSON.stringify(mark));
+
+    phone.network = OFFLINE;
+    const offline = await catalogOn(phone);
+    const dish = offline.foods.get(offline.meals.ids()[0]);
+    expect(dish).toMatchObject({ recipe: null, category: "" });
+    expect(namesFor(offline, dish.name)).toContain(dish.name);
+    const { parts, snapshot } = entryOf(itemIn(offline, dish.id), 100);
+    expect(parts.length).toBeGreaterThan(1);
+    expect(snapshot.sodiumMg).toBeCloseTo(dish.per100.sodiumMg, 9);
+
+    phone.network = ONLINE;
+    await catalogOn(phone);
+    phone.network = OFFLINE;
+    const upgraded = await catalogOn(phone);
+    expect(upgraded.status.activity).toBe("ready");
+    expect(upgraded.foods.get(dish.id).recipe.length).toBeGreaterThan(1);
+  });
+
+  it("passes over a row that it cannot read, and asks for it again at the next launch", async () => {
+    const [phone, onError] = [await Phone.of(await newUser()), jest.fn()];
+    const [{ id, portions }] = await catalogRows("foods");
+    const setPortions = (value) =>
+      sql(`set session_replication_role = replica;
+        update public.foods set portions = $$${JSON.stringify(value)}$$ where id = '${id}'`);
+    await setPortions([{}]);
+    const { status } = await catalogOn(phone, undefined, onError);
+    await setPortions(portions);
+    expect(status).toMatchObject({ activity: "ready", foodCount: (await shownFoods()).length - 1 });
+    expect(onError).toHaveBeenCalledTimes(1);
+    expect((await catalogOn(phone)).foods.get(id)).toMatchObject({ portions });
+  });
+
+  it("logs a bug, and does not blame the network for it", async () => {
+    const [phone, onError, bug] = [
+      await Phone.of(await newUser()),
+      jest.fn(),
+      new TypeError("bug"),
+    ];
+    const put = jest.spyOn(FoodIndex.prototype, "put").mockImplementation(() => {
+      throw bug;
+    });
+    const { status } = await catalogOn(phone, undefined, onError);
+    put.mockRestore();
+    expect(status.activity).toBe("failed");
+    expect(onError.mock.calls).toEqual([["loading the catalog", bug]]);
+  });
+});
+
+describe("the starter list", () => {
+  const update = () => updateStarterList(testEmulator().databaseUrl);
+  const recipes = async () => (await catalogRows("foods")).map(({ id, recipe }) => [id, recipe]);
+
+  it("replaces an earlier release's, once", async () => {
+    const wanted = await recipes();
+    await sql(
+      "delete from public.foods where id like 'sr-%'; update public.foods set recipe = null",
+    );
+    await update();
+    expect(await recipes()).toEqual(wanted);
+    const rows = await catalogRows("foods");
+    await update();
+    expect(await catalogRows("foods")).toEqual(rows);
+  });
+
+  it("leaves a refreshed catalog alone", async () => {
+    await refreshFromRelease(RELEASE);
+    const before = [await catalogRows("foods"), await catalogRows("meals")];
+    await update();
+    expect([await catalogRows("foods"), await catalogRows("meals")]).toEqual(before);
   });
 });
 

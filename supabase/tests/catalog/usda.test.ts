@@ -5,6 +5,7 @@ import { entryOf } from "@testing/builders";
 import { OFFLINE, ONLINE, Phone } from "@testing/phone";
 import { missedQueries } from "@testing/relevance";
 import { SEARCH_CASES } from "@testing/searchCases";
+import { usdaFoods, usdaLookup } from "@testing/usdaCatalog";
 import {
   hasUsdaData,
   readSharedJson,
@@ -86,13 +87,23 @@ const wholeCatalog = async () => [...(await catalogRows("foods")), ...(await cat
     }
   });
 
-  it("gives well over 500 meals, each within 5% of USDA's figures for the dish", () => {
-    const meals = [...items.values()].filter(({ refType }) => refType === "meal");
+  it("has the recipes and meals that the importer's rules give", async () => {
+    expect(foodSchema.array().parse(usdaFoods().map(({ fdcId }) => foods[fdcId]))).toEqual(
+      usdaFoods(),
+    );
+    const meals = mealSchema.array().parse(await catalogRows("meals"));
     expect(meals.length).toBeGreaterThan(1000);
-    for (const meal of meals) {
-      expect(meal.parts.length).toBeGreaterThanOrEqual(2);
-      for (const [key, amount] of Object.entries(omit(entryOf(meal, 100).snapshot, ["waterMl"]))) {
-        const official = foods[meal.fdcId].per100[key];
+    expect(meals).toEqual(meals.map(({ id }) => usdaLookup().meal(id)));
+  });
+
+  it("gives meals whose components come within 5% of USDA's figures even unscaled", async () => {
+    for (const { fdcId, components, servingG } of await catalogRows("meals")) {
+      expect(components.length).toBeGreaterThanOrEqual(2);
+      for (const [key, official] of Object.entries(omit(foods[fdcId].per100, ["waterMl"]))) {
+        const amount =
+          sum(
+            components.map(({ foodId, grams }) => usdaLookup().food(foodId).per100[key] * grams),
+          ) / servingG;
         expect(Math.abs(amount - official)).toBeLessThanOrEqual(official * 0.05 + 1e-9);
       }
     }

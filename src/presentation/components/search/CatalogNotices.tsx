@@ -9,6 +9,10 @@ function statusText({ activity, extent, foodCount }: CatalogStatus): string | nu
   const soFar = `${countOf(foodCount, "food")} so far`;
   if (activity === "opening") return `Opening the food list: ${soFar}.`;
   if (activity === "downloading") return `Downloading the food list: ${soFar}.`;
+  if (activity === "noSpace")
+    return `This phone has no room for the whole food list: ${soFar}. Free some space to load the rest.`;
+  if (activity === "failed")
+    return `A fault in the app stopped the food list from loading: ${soFar}.`;
   if (activity === "interrupted" || !extent)
     return `The food list is not complete: ${soFar}. The rest loads when you are connected.`;
   if (extent === "starter")
