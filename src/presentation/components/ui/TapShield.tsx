@@ -42,13 +42,13 @@ const isNear = (one: Touch, other: Touch): boolean =>
 export function countsAsTap(tap: LastTap): boolean {
   const { last, isRaised } = useShield.getState();
   const isSameControl = tap.control === last?.control;
-  // A busy phone can deliver the second tap before the shield is drawn, or after it has gone.
-  const isSameTouch =
-    tap.touch &&
-    last?.touch &&
-    isNear(tap.touch, last.touch) &&
-    Math.abs(tap.touch.timeStamp - last.touch.timeStamp) < DOUBLE_TAP_MS;
-  if (((isSameControl && isRaised) || isSameTouch) && !(isSameControl && tap.repeat)) return false;
+  // By the touches' own times: a busy phone can deliver one before the shield is drawn, or after it has gone.
+  const isSecond =
+    tap.touch && last?.touch
+      ? isNear(tap.touch, last.touch) &&
+        Math.abs(tap.touch.timeStamp - last.touch.timeStamp) < DOUBLE_TAP_MS
+      : isSameControl && isRaised;
+  if (isSecond && !(isSameControl && tap.repeat)) return false;
   useShield.setState({ last: tap, isRaised: true });
   lowerSoon();
   return true;
