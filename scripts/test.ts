@@ -1,3 +1,4 @@
+import { difference } from "es-toolkit";
 import { hasUsdaData } from "@testing/usdaData";
 import { installChromium } from "./lib/chromium";
 import { main, run } from "./lib/commands";
@@ -34,11 +35,7 @@ const STAGES: Record<string, () => Promise<void>> = {
     await serveWeb();
     await run("playwright", ["test"]);
   },
-  async catalog() {
-    if (!hasUsdaData)
-      console.warn("SKIPPED: the tests on the full USDA data, because ../shared/usda is not here.");
-    await jest("catalog", "--runInBand");
-  },
+  catalog: () => jest("catalog", "--runInBand"),
   bundles: () =>
     run(
       "expo",
@@ -61,4 +58,9 @@ main(async () => {
     await stage();
   }
   console.log(`\nStages: ${names.length} passed, 0 failed`);
+  const skipped = [
+    ...difference(Object.keys(STAGES), names).map((name) => `the ${name} stage`),
+    ...(hasUsdaData ? [] : ["the tests on the full USDA data, because ../shared/usda is not here"]),
+  ];
+  console.log(`Skipped: ${skipped.join("; ") || "nothing"}.`);
 });
