@@ -1,4 +1,5 @@
-import { test as base, expect, type Page } from "@playwright/test";
+import { expect, type Page, test as base } from "@playwright/test";
+import { delay } from "es-toolkit";
 import { dayOf, shiftDay } from "@/domain/diary/days";
 import { datedGoals, DEFAULT_GOALS } from "@/domain/goals/goals";
 import { catalogItems, newUser, seed, type TestUser } from "@testing/backend";
@@ -54,6 +55,25 @@ class App {
 
   tap(name, role = "button") {
     return this.role(role, name).click();
+  }
+
+  /** Two touches at one spot, whatever comes to be there. Their own time stamps keep a slow machine from parting them. */
+  async doubleTap(locator, gapMs) {
+    await locator.click({ trial: true });
+    const { x, y, width, height } = await locator.boundingBox();
+    const devtools = await this.page.context().newCDPSession(this.page);
+    const touch = (time) =>
+      Promise.all(
+        [
+          ["touchStart", [{ x: x + width / 2, y: y + height / 2 }]],
+          ["touchEnd", []],
+        ].map(([type, touchPoints]) =>
+          devtools.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp: time / 1000 }),
+        ),
+      );
+    const start = Date.now();
+    await Promise.all([touch(start), delay(gapMs).then(() => touch(start + gapMs))]);
+    await this.page.waitForTimeout(500);
   }
 
   setOffline(isOffline) {

@@ -1,20 +1,12 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
-import { AccessibilityInfo, AppState, Linking, Platform } from "react-native";
+import { AccessibilityInfo, Linking, Platform } from "react-native";
 import { dayOf } from "@/domain/diary/days";
-import { datedGoals, DEFAULT_GOALS } from "@/domain/goals/goals";
-import { session } from "@/presentation/state/session";
-import { newUser, rowsOf, seed } from "@testing/backend";
+import { rowsOf, seed } from "@testing/backend";
 import { entryOf, foodWith } from "@testing/builders";
-import { RootLayout } from "../../app/_layout";
+import { setAppState, signIn, signOut, tap, type } from "./user";
 
-const tap = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const resume = () =>
-  act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")),
-  );
+const resume = () => setAppState("active");
 
 function answerPermissionWith(granted) {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
@@ -25,29 +17,18 @@ function answerPermissionWith(granted) {
     );
 }
 
-async function signIn(goals) {
-  const user = await newUser();
-  if (goals) await seed(user, "goals", [datedGoals("2020-01-01", { ...DEFAULT_GOALS, ...goals })]);
-  render(<RootLayout />);
-  await type("Email", user.email);
-  await type("Password", user.password);
-  await tap("Sign in");
-  return user;
-}
-
 beforeEach(() => {
-  AppState.addEventListener.mockClear();
   Notifications.scheduleNotificationAsync.mockClear();
   answerPermissionWith(true);
 });
 
-afterEach(() => act(() => session().signOut()));
+afterEach(signOut);
 
 it("takes a new user from goals to a notification, asking permission at the first alert", async () => {
   const user = await signIn();
   await tap("Save");
   await tap("Add to Dinner");
-  await type("Search foods", "mustard greens");
+  await type("Search foods", "mustard greens fat added");
   fireEvent.press(await screen.findByText(/^Mustard greens/));
   await tap("g", "radio");
   await type("Quantity", "525");
