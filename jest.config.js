@@ -15,8 +15,8 @@ const project = (displayName, patterns, options) => ({
   ...options,
 });
 
-const phone = (platform) =>
-  project(platform, ["e2e/phone/*.test.tsx"], {
+const phone = (platform, name = platform, pattern = "e2e/phone/*.test.tsx") =>
+  project(name, [pattern], {
     preset: `jest-expo/${platform}`,
     // The sheet's source, as Metro picks it: in the CommonJS build its worklets capture whole modules.
     moduleNameMapper: { ...moduleNameMapper, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
@@ -38,5 +38,6 @@ module.exports = {
     project("catalog", ["supabase/tests/catalog/*.test.ts"]),
     phone("ios"),
     phone("android"),
+    phone("ios", "renders", "bench/renders.test.tsx"),
   ],
 };
