@@ -1,76 +1,130 @@
-import { type ReactNode, useMemo, useState } from "react";
-import { View } from "react-native";
-import { buildBreakdown } from "@/domain/breakdown/breakdown";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { Change } from "@/domain/breakdown/changes";
+import { heldInPlace, topLines } from "@/domain/breakdown/lines";
+import type { Source } from "@/domain/breakdown/sources";
 import { AnswerCard } from "@/presentation/components/breakdown/AnswerCard";
-import { BreakdownHeader } from "@/presentation/components/breakdown/BreakdownHeader";
-import { FactCards } from "@/presentation/components/breakdown/FactCards";
-import { FullTable } from "@/presentation/components/breakdown/FullTable";
-import { scopeName, ScopeTabs } from "@/presentation/components/breakdown/ScopeTabs";
-import { SixNutrientsCard } from "@/presentation/components/breakdown/SixNutrientsCard";
-import { SourceList } from "@/presentation/components/breakdown/SourceList";
+import { BreakdownHeader, ScopeBar } from "@/presentation/components/breakdown/BreakdownHeader";
+import { WorkbenchContext } from "@/presentation/components/breakdown/explained";
+import { FoodPicker } from "@/presentation/components/breakdown/FoodPicker";
+import { NutrientTiles } from "@/presentation/components/breakdown/NutrientTiles";
+import { factRows, sourceRows } from "@/presentation/components/breakdown/pageRows";
+import { PreviewCard } from "@/presentation/components/breakdown/PreviewCard";
+import { scopeName } from "@/presentation/components/breakdown/ScopeTabs";
+import { SourcesHeading } from "@/presentation/components/breakdown/SourcesHeading";
+import { TrialActions } from "@/presentation/components/breakdown/TrialActions";
+import { WayBackOffer } from "@/presentation/components/breakdown/WayBackOffer";
+import { StarFruitCaution } from "@/presentation/components/foods/StarFruitCaution";
 import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
-import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
-import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
-import { Screen } from "@/presentation/components/ui/Screen";
+import { ListScreen } from "@/presentation/components/ui/Screen";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
-import { useNutrientSelection } from "@/presentation/hooks/breakdown/useNutrientSelection";
+import { useInquiry } from "@/presentation/hooks/breakdown/useInquiry";
+import { useOpenLines } from "@/presentation/hooks/breakdown/useOpenLines";
+import { useTrial } from "@/presentation/hooks/breakdown/useTrial";
 import { useAddFood } from "@/presentation/hooks/diary/useAddFood";
-import { useDay } from "@/presentation/hooks/diary/useDiary";
 import type { ScreenProps } from "@/presentation/navigation/routes";
-import { layout } from "@/presentation/theme/layout";
+import { useTextScale } from "@/presentation/theme/typography";
+
+/** In a lower window, at the usual text size, a footer would crowd out the page, so the actions follow the preview. */
+const ROOM_FOR_FOOTER = 560;
+
+const styles = StyleSheet.create({ answer: { gap: 8 } });
 
 export function BreakdownScreen({ route: { params } }: ScreenProps<"Breakdown">): ReactNode {
   const { date } = params;
   const [scope, setScope] = useState(params.scope);
-  const { entries, goals, isLoaded, hasArrived } = useDay(date);
-  const breakdown = useMemo(() => buildBreakdown(entries, goals, scope), [entries, goals, scope]);
-  const foodCount = breakdown.sources.length;
-  const { key, select, scrollRef, aboveSourcesRef } = useNutrientSelection(
-    params.nutrient ?? breakdown.leading,
-    `${scopeName(scope)} ${foodCount > 0}`,
+  const [view, setView] = useState<Source["kind"]>("food");
+  const [isTableOpen, setIsTableOpen] = useState(false);
+  const [replacing, pickFoodFor] = useState<Source | null>(null);
+  const { inquiry, isLoaded, hasArrived, selectNutrient } = useInquiry(
+    date,
+    scope,
+    params.nutrient,
   );
+  const { breakdown, key } = inquiry;
   const explained = { breakdown, nutrient: useNutrients()[key] };
+  const trial = useTrial(breakdown.dayEntries);
+  const { path, open, reveal, track, ...scrolling } = useOpenLines<ReactElement>(
+    `${scopeName(scope)} ${view} ${key}`,
+  );
+  const ranked = useMemo(() => topLines(breakdown, view, key), [breakdown, view, key]);
+  const list = { ...heldInPlace(ranked, path[0]), path, changes: trial.changes, onOpen: open };
+  const isLineOpen = list.held !== undefined && !list.held.isLeftOut;
+  const hasFoods = breakdown.entries.length > 0;
+
   const addFoodTo = useAddFood();
-  const addFood = (): void =>
-    addFoodTo({ date, mealSlot: scope.kind === "meal" ? scope.slot : undefined });
+  const mealSlot =
+    scope.kind === "meal"
+      ? scope.slot
+      : scope.kind === "dish"
+        ? breakdown.entries[0]?.mealSlot
+        : undefined;
+  const addFood = (): void => addFoodTo({ date, mealSlot });
+
+  function previewWayBack(changes: Change[]): void {
+    trial.replaceAll(changes);
+    open([]);
+  }
+
+  const hasFooter = useWindowDimensions().height / useTextScale() >= ROOM_FOR_FOOTER;
+  const actions = trial.preview?.ok && <TrialActions {...explained} onApplied={reveal} />;
+  const preview = (
+    <PreviewCard breakdown={breakdown} trial={trial} isInset={isLineOpen}>
+      {!hasFooter && actions}
+    </PreviewCard>
+  );
 
   return (
-    <Screen
-      header={
-        <BreakdownHeader date={date} scope={scope} foodCount={foodCount} onAddFood={addFood} />
-      }
-      scrollRef={scrollRef}
-    >
-      <View ref={aboveSourcesRef} collapsable={false} style={layout.stack}>
-        <ScopeTabs value={scope} onChange={setScope} />
-        {!hasArrived && <NotArrivedNotice />}
-        {foodCount > 0 && <AnswerCard {...explained} />}
-        {foodCount > 0 && <SixNutrientsCard {...explained} onSelect={select} />}
-      </View>
-      {foodCount === 0 && isLoaded && hasArrived && (
-        <EmptyCard
-          icon="silverware-fork-knife"
-          title="Nothing logged here"
-          hint="Add a food to see what it brings to the day."
-        >
-          <Button icon="plus" label="Add" onPress={addFood} />
-        </EmptyCard>
-      )}
-      {foodCount > 0 && (
-        <>
-          <Card title={`Where the ${explained.nutrient.noun} came from`}>
-            <SourceList {...explained} sources={breakdown.sources} />
-          </Card>
-          <FactCards breakdown={breakdown} />
-          <FullTable breakdown={breakdown} />
-          <Caption>
-            Values are from USDA FoodData Central or your own foods, as logged. Lines are rounded,
-            so they may not add up exactly.
-          </Caption>
-        </>
-      )}
-    </Screen>
+    <WorkbenchContext value={{ inquiry, trial, preview, track, pickFoodFor }}>
+      <ListScreen
+        {...scrolling}
+        header={<BreakdownHeader date={date} breakdown={breakdown} onAddFood={addFood} />}
+        footer={hasFooter && actions}
+        data={
+          hasFoods
+            ? [
+                ...sourceRows(explained, list),
+                ...factRows(explained, isTableOpen, () => setIsTableOpen(!isTableOpen)),
+              ]
+            : []
+        }
+        renderItem={({ item }) => item}
+        initialNumToRender={4}
+        windowSize={7}
+      >
+        <View style={styles.answer}>
+          <ScopeBar breakdown={breakdown} onChange={setScope} />
+          {!hasArrived && <NotArrivedNotice />}
+          <StarFruitCaution foods={breakdown.entries} />
+          {hasFoods && (
+            <AnswerCard {...explained}>
+              <WayBackOffer
+                {...explained}
+                onPreview={previewWayBack}
+                onSeeDay={() => {
+                  selectNutrient(key);
+                  setScope({ kind: "day" });
+                }}
+              />
+            </AnswerCard>
+          )}
+          {!isLineOpen && preview}
+          {hasFoods && <NutrientTiles {...explained} onSelect={selectNutrient} />}
+          {hasFoods && <SourcesHeading breakdown={breakdown} view={view} onView={setView} />}
+          {!hasFoods && isLoaded && hasArrived && (
+            <EmptyCard
+              icon="silverware-fork-knife"
+              title="Nothing logged here"
+              hint="Add a food to see what it brings to the day."
+            >
+              <Button icon="plus" label="Add" onPress={addFood} />
+            </EmptyCard>
+          )}
+        </View>
+      </ListScreen>
+      {replacing && <FoodPicker source={replacing} onClose={() => pickFoodFor(null)} />}
+    </WorkbenchContext>
   );
 }

@@ -52,7 +52,7 @@ test("a sheet taller than the screen scrolls under its title, at 200% text", asy
 });
 
 for (const reducedMotion of ["reduce", "no-preference"]) {
-  test(`with a motion setting of ${reducedMotion}, scrolling to the sources follows it`, async ({
+  test(`with a motion setting of ${reducedMotion}, scrolling to an opened line follows it`, async ({
     app,
     user,
   }) => {
@@ -63,7 +63,7 @@ for (const reducedMotion of ["reduce", "no-preference"]) {
     await app.page.evaluate(() => {
       Element.prototype.scroll = ({ behavior }) => (window.scrolledBy = behavior);
     });
-    await app.tap(/^Sodium/, "radio");
+    await app.id("source-row").first().click();
     await expect
       .poll(() => app.page.evaluate(() => window.scrolledBy))
       .toBe(reducedMotion === "reduce" ? "auto" : "smooth");

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { pick } from "es-toolkit";
-import type { Sentence } from "@/domain/breakdown/sentences";
 import { type LogEntry, newEntry } from "@/domain/diary/entry";
 import type { Food, Meal } from "@/domain/foods/food";
 import {
@@ -85,9 +84,6 @@ export function dishOf(components: [Food, number][], fields: Partial<Meal> = {})
   );
   return findLoggable(lookupOf([...foods, dish], [meal]), meal.id) as Loggable;
 }
-
-export const plainText = (sentence: Sentence): string =>
-  sentence.map((piece) => (typeof piece === "string" ? piece : piece.strong)).join("");
 
 let entriesMade = 0;
 

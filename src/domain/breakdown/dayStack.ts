@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit";
+import { entryTotals } from "@/domain/diary/entry";
 import { MEAL_SLOTS, type MealSlot } from "@/domain/diary/mealSlots";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
@@ -18,15 +19,15 @@ interface DayStack {
 }
 
 export function dayStack(
-  { sources, mealTotals, dayTotals, goals }: Breakdown,
+  { entries, mealTotals, dayTotals, goals }: Breakdown,
   key: NutrientKey,
 ): DayStack {
   const span = Math.max(goals[key], dayTotals[key].known);
   const segments: Segment[] = [];
   let start = 0;
   for (const slot of MEAL_SLOTS) {
-    const inScope = sumBy(sources, ({ entry, totals }) =>
-      entry.mealSlot === slot ? totals[key].known : 0,
+    const inScope = sumBy(entries, (entry) =>
+      entry.mealSlot === slot ? entryTotals(entry)[key].known : 0,
     );
     for (const isInScope of [true, false]) {
       const length = (isInScope ? inScope : mealTotals[slot][key].known - inScope) / span;

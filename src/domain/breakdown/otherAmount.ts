@@ -1,80 +1,60 @@
-import { failure, type Result, success } from "@/core/result";
-import { type LogEntry, totalsOf, withPartGrams, withQuantity } from "@/domain/diary/entry";
+import { type Result, success } from "@/core/result";
+import { type Goals, isToReach } from "@/domain/goals/goals";
+import { parseNumber } from "@/domain/numbers/numberText";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
-import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { isComplete, type Totals } from "@/domain/nutrients/tally";
-import {
-  GRAM,
-  gramsOf,
-  gramsText,
-  MOST_AMOUNT,
-  type Quantity,
-  withinLimits,
-} from "@/domain/units/quantity";
-import type { Breakdown, Source } from "./breakdown";
+import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
+import { isComplete } from "@/domain/nutrients/tally";
+import type { Quantity } from "@/domain/units/quantity";
+import { type Breakdown, isOverLimit } from "./breakdown";
+import { type AmountChange, previewOf } from "./changes";
+import { entriesOf, type Source, sourceQuantity } from "./sources";
 
-/** What the diary would hold with another amount of one source. */
-export interface Preview {
-  quantity: Quantity;
-  /** What applying saves; null removes the entry. */
-  entry: LogEntry | null;
-  mealTotals: Totals;
-  dayTotals: Totals;
+/** Less than this of a food is a bite, not a helping. */
+const LEAST_SHARE_WORTH_NAMING = 0.25;
+/** What one smaller portion may cost of a goal to reach. */
+const SPARE_SHARE_OF_GOAL = 0.05;
+
+/** Refused where the result could not be logged. */
+export function amountChange(source: Source, share: number): Result<AmountChange> {
+  const change: AmountChange = { kind: "amount", source, share };
+  const preview = previewOf(entriesOf(source), [change]);
+  return preview.ok ? success(change) : preview;
 }
 
-export type Allowance =
-  | { kind: "upTo"; quantity: Quantity }
-  | { kind: "onlyWithout" }
-  | { kind: "notAlone" }
-  | { kind: "unknown" };
-
-export function previewAmount(
-  { dayEntries }: Breakdown,
-  source: Source,
-  quantity: Quantity,
-): Result<Preview> {
-  const grams = gramsOf(quantity);
-  let entry: LogEntry | null = null;
-  if (source.partIndex !== null) {
-    if (grams > MOST_AMOUNT)
-      return failure(`The amount must be ${gramsText(MOST_AMOUNT)} or less.`);
-    entry = withPartGrams(source.entry, source.partIndex, grams);
-  } else if (grams > 0) {
-    const allowed = withinLimits(quantity);
-    if (!allowed.ok) return allowed;
-    entry = withQuantity(source.entry, quantity);
-  }
-  const day = dayEntries.flatMap((each) => (each.id === source.entry.id ? (entry ?? []) : each));
-  const meal = day.filter(({ mealSlot }) => mealSlot === source.entry.mealSlot);
-  return success({ quantity, entry, mealTotals: totalsOf(meal), dayTotals: totalsOf(day) });
+/** The text is an amount in the line's own unit. */
+export function typedAmountChange(source: Source, text: string): Result<AmountChange> {
+  const amount = parseNumber(text);
+  return amount.ok ? amountChange(source, amount.value / sourceQuantity(source).amount) : amount;
 }
 
-/** In grams, or in mL for what was logged in mL. */
-export const measuredQuantity = (quantity: Quantity): Quantity =>
-  quantity.unit.kind === "mL" ? quantity : { amount: gramsOf(quantity), unit: GRAM };
+/** Somebody who has to reach a protein goal is never offered a smaller patty. */
+export const maySuggestShare = ({ totals }: Source, share: number, goals: Goals): boolean =>
+  NUTRIENT_KEYS.every(
+    (key) =>
+      !isToReach(goals, key) || totals[key].known * (1 - share) <= goals[key] * SPARE_SHARE_OF_GOAL,
+  );
 
-/** The most of a source that keeps the day within its goal; null when the day is not over. */
+/** The most of a line that keeps the day within its goal; null where no real helping of it would. */
 export function allowanceFor(
   { dayTotals, goals }: Breakdown,
   source: Source,
   key: NutrientKey,
-): Allowance | null {
+): Quantity | null {
   const [day, goal, own] = [dayTotals[key], goals[key], source.totals[key].known];
-  const isOver = (total: number): boolean => goalStatus(total, goal) === "over";
-  if (!isOver(day.known)) return null;
-  const rest = day.known - own;
-  if (isOver(rest)) return { kind: "notAlone" };
-  if (!isComplete(day)) return { kind: "unknown" };
+  if (!isOverLimit(dayTotals, goals, key) || !isComplete(day) || own === 0) return null;
 
-  const logged = measuredQuantity(source.quantity);
+  const rest = day.known - own;
+  const logged = sourceQuantity(source);
   const exact = (logged.amount * (goal - rest)) / own;
-  const steps = exact >= 10 ? 1 : exact >= 1 ? 10 : 100;
+  const steps = exact >= 10 ? 1 : 10;
   // Down to a step, unless float error alone keeps it from the next one.
   const roundedUp = Math.ceil(exact * steps) / steps;
-  const amount = isOver(rest + (own * roundedUp) / logged.amount)
-    ? Math.floor(exact * steps) / steps
-    : roundedUp;
-  const quantity = { amount, unit: logged.unit };
-  const canBeLogged = source.partIndex === null ? withinLimits(quantity).ok : amount > 0;
-  return canBeLogged ? { kind: "upTo", quantity } : { kind: "onlyWithout" };
+  const isTooMuch = goalStatus(rest + (own * roundedUp) / logged.amount, goal) === "over";
+  const amount = isTooMuch ? Math.floor(exact * steps) / steps : roundedUp;
+  const share = amount / logged.amount;
+  const isRealHelping =
+    share >= LEAST_SHARE_WORTH_NAMING &&
+    maySuggestShare(source, share, goals) &&
+    amountChange(source, share).ok;
+  return isRealHelping ? { amount, unit: logged.unit } : null;
 }

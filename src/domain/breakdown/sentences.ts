@@ -1,160 +1,121 @@
-import { partition, sumBy, uniq } from "es-toolkit";
-import { entryPortionText } from "@/domain/diary/entryAmount";
-import { SLOT_NAMES } from "@/domain/diary/mealSlots";
+import { groupBy, uniq, upperFirst } from "es-toolkit";
+import { shownName } from "@/domain/names/shownName";
 import { TOLERANCE } from "@/domain/numbers/fields";
-import { goalStatus } from "@/domain/nutrients/goalStatus";
-import { type Nutrient, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
+import { countOf } from "@/domain/numbers/numberText";
 import {
-  amountText,
-  atLeast,
-  gapText,
-  goalPercentText,
-  shareText,
-  tallyText,
-} from "@/domain/nutrients/nutrientText";
+  type Nutrient,
+  NUTRIENT_KEYS,
+  type NutrientKey,
+  NUTRIENTS,
+} from "@/domain/nutrients/nutrientTable";
+import { shareText } from "@/domain/nutrients/nutrientText";
 import { isComplete } from "@/domain/nutrients/tally";
-import { quantityText } from "@/domain/units/quantity";
+import { type Breakdown, sourcesBy } from "./breakdown";
 import {
-  type Breakdown,
-  type Drink,
-  ingredientsOf,
+  entriesOf,
+  ingredientSources,
+  isAssumedSalt,
+  isNearlyTheDish,
+  sourcesInside,
   rankSources,
-  type Scope,
   type Source,
-} from "./breakdown";
-import { everydayDishName, everydayName } from "./everydayName";
-import type { Allowance, Preview } from "./otherAmount";
+} from "./sources";
+import { foodCountOf, listText, sourceWords } from "./sourceText";
 
-/** Text with the figures that deserve emphasis marked. */
+/** Text with the words that deserve emphasis marked. */
 export type Sentence = (string | { strong: string })[];
 
-const subjectOf = (scope: Scope): string =>
-  scope.kind === "meal" ? SLOT_NAMES[scope.slot] : `This ${scope.kind}`;
+export const plainText = (sentence: Sentence): string =>
+  sentence.map((piece) => (typeof piece === "string" ? piece : piece.strong)).join("");
 
-const sourcePhrase = ({ name, entry, quantity }: Source): string =>
-  entry.refType === "fluid" ? `${quantityText(quantity)} of plain fluid` : name;
+/** Lines further down are too small to be mistaken for the largest. */
+const RIVALS = 6;
+const LONGEST_ASIDE = 36;
 
-const spokenName = ({ name, part }: Source): string =>
-  part?.source === "usda" ? everydayName(name) : name;
-
-function ingredientPhrase(ingredient: Source, others: Source[]): string {
-  const name = spokenName(ingredient);
-  // "The ham" would claim the share of every ham in the dish.
-  if (others.some((other) => spokenName(other) === name)) return `In that dish, ${ingredient.name}`;
-  const dish = everydayDishName(ingredient.entry.name);
-  return `The ${name} in ${dish && !name.includes(dish) ? `the ${dish}` : "that dish"}`;
+/** The largest food, or the ingredient that adds up to more across dishes. None where nothing is known to bring any. */
+export function causeOf(breakdown: Breakdown, key: NutrientKey): Source | undefined {
+  const [food] = rankSources(sourcesBy(breakdown, "food"), key);
+  const [ingredient] = rankSources(sourcesBy(breakdown, "ingredient"), key);
+  if (!food || !ingredient || food.totals[key].known === 0) return undefined;
+  return ingredient.totals[key].known > food.totals[key].known + TOLERANCE ? ingredient : food;
 }
 
-export function summarySentence(
-  { scope, sources, totals, goals }: Breakdown,
-  { key, noun }: Nutrient,
-): Sentence {
-  const total = totals[key];
-  const [largest] = rankSources(sources, key).ranked;
+const assumed = (salt: Source): string =>
+  foodCountOf(salt) > 1 ? " that USDA's recipes assume" : " that USDA's recipe assumes";
 
-  if (!largest) return [`No food here lists its ${noun}, so the amount is not known.`];
-
-  const used = [
-    `${subjectOf(scope)} used ${atLeast(total)}`,
-    { strong: goalPercentText(total.known, goals[key]) },
-    ` of your ${noun} goal.`,
-  ];
-  if (total.known === 0) return used;
-
-  const shareOf = (source: Source): { strong: string } => ({
-    strong: shareText(source.totals[key].known, total.known),
-  });
-  const known = isComplete(total) ? "" : "known ";
-  const [ingredient, ...others] = rankSources(ingredientsOf(largest), key).ranked;
+function subjectOf(cause: Source, rivals: Source[]): Sentence {
+  if (isAssumedSalt(cause)) return ["The ", { strong: "salt" }, assumed(cause)];
+  const [article, name] = sourceWords(cause, rivals);
+  const [foods, times] = [foodCountOf(cause), cause.helpings.length];
+  const repeats = times > 1 ? `, ${times === 2 ? "twice" : countOf(times, "time")},` : "";
   return [
-    ...used,
-    ` The largest ${known}source, at `,
-    shareOf(largest),
-    `, was ${sourcePhrase(largest)}.`,
-    ...(ingredient && others.length > 0
-      ? [
-          ` ${ingredientPhrase(ingredient, others)} made up `,
-          shareOf(ingredient),
-          ` of the ${scope.kind}'s ${known}${noun}.`,
-        ]
-      : []),
+    upperFirst(article),
+    { strong: name },
+    foods > 1 ? ` in ${countOf(foods, "food")}` : repeats,
   ];
 }
 
-/** Names every food and ingredient that lacks the nutrient. */
-export function unknownsSentence(sources: Source[], { key, label }: Nutrient): string | null {
-  const lacksIt = (source: Source): boolean => !isComplete(source.totals[key]);
-  const names = sources.filter(lacksIt).flatMap((source) =>
-    source.part
-      ? source.name
-      : ingredientsOf(source)
-          .filter(lacksIt)
-          .map(({ name }) => `${name} (in ${source.name})`),
+/** The ingredient behind most of a dish's amount, unless that only repeats the dish's name. */
+function mostlyFrom(cause: Source, key: NutrientKey): Sentence {
+  if (cause.kind !== "food") return [];
+  const ingredients = ingredientSources(entriesOf(cause));
+  const [largest] = rankSources(ingredients, key);
+  if (!largest || ingredients.length < 2) return [];
+  if (largest.totals[key].known <= cause.totals[key].known / 2) return [];
+  if (isAssumedSalt(largest)) return [", mostly from ", { strong: "salt" }, assumed(largest)];
+  const [article, name] = sourceWords(largest, ingredients);
+  const stem =
+    name
+      .toLowerCase()
+      .match(/\p{L}+/gu)
+      ?.at(-1)
+      ?.replace(/e?s$/, "") ?? "";
+  const isNews =
+    !cause.helpings[0].entry.name.toLowerCase().includes(stem) &&
+    !isNearlyTheDish(largest.helpings[0]);
+  return isNews && name.length <= LONGEST_ASIDE
+    ? [`, mostly from ${article}`, { strong: name }]
+    : [];
+}
+
+/** Follows the nutrient's name and amount, which "it" stands for. */
+export function causeSentence(breakdown: Breakdown, { key, noun }: Nutrient): Sentence {
+  const total = breakdown.totals[key];
+  const cause = causeOf(breakdown, key);
+  if (total.coverage === "none") return [`No food here lists its ${noun}.`];
+  if (!cause)
+    return [`Nothing here ${isComplete(total) ? "brought" : "is known to bring"} any ${noun}.`];
+  const rivals = rankSources(sourcesBy(breakdown, cause.kind), key).slice(0, RIVALS);
+  const own = cause.totals[key].known;
+  const share = own >= total.known - TOLERANCE ? "all" : shareText(own, total.known);
+  const whole = isComplete(total) ? (key === "kcal" ? "them" : "it") : "what is known";
+  return [
+    ...subjectOf(cause, rivals),
+    ` brought ${share} of ${whole}`,
+    ...mostlyFrom(cause, key),
+    ".",
+  ];
+}
+
+/** Names every food and ingredient that lacks any of the six, whichever is being explained. */
+export function unknownsSentence(breakdown: Breakdown): string | null {
+  const lacking = NUTRIENT_KEYS.filter((key) => !isComplete(breakdown.totals[key]));
+  if (lacking.length === 0) return null;
+  const namesLacking = (key: NutrientKey): string =>
+    uniq(
+      sourcesBy(breakdown, "ingredient")
+        .filter(({ totals }) => !isComplete(totals[key]))
+        .flatMap((source) => (source.helpings.length > 1 ? sourcesInside(source) : source))
+        .filter(({ totals }) => !isComplete(totals[key]))
+        .map(({ helpings: [{ entry, part }] }) =>
+          part ? `${shownName(part)} (in ${shownName(entry)})` : shownName(entry),
+        ),
+    ).join("; ");
+  const gaps = Object.entries(groupBy(lacking, (key) => `for ${namesLacking(key)}.`)).map(
+    ([foods, keys]) => {
+      const nouns = upperFirst(listText(keys.map((key) => NUTRIENTS[key].noun)));
+      return `${nouns} ${keys.length > 1 || keys[0] === "kcal" ? "are" : "is"} not listed ${foods}`;
+    },
   );
-  return names.length > 0
-    ? `${label} is not listed for ${uniq(names).join("; ")}. The real total may be higher.`
-    : null;
-}
-
-/** What was drunk beside the water that counted. Plain fluid is one line, however many glasses. */
-export function drinkTexts(drinks: Drink[]): string[] {
-  const { waterMl } = NUTRIENTS;
-  const [plain, others] = partition(drinks, ({ entry }) => entry.refType === "fluid");
-  const lines = others.map(({ entry, volumeMl, counted }) => {
-    const drunk =
-      volumeMl === null ? entryPortionText(entry) : `${amountText(waterMl, volumeMl)} drunk`;
-    return `${entry.name}: ${drunk}, ${atLeast(counted)}${amountText(waterMl, counted.known)} of water counted.`;
-  });
-  const plainMl = sumBy(plain, ({ counted }) => counted.known);
-  return plain.length > 0
-    ? [`Plain fluid: ${amountText(waterMl, plainMl)} drunk, all counted.`, ...lines]
-    : lines;
-}
-
-export function previewSentence(
-  { dayTotals, goals }: Breakdown,
-  source: Source,
-  preview: Preview,
-  nutrient: Nutrient,
-): Sentence {
-  const { key, noun } = nutrient;
-  const [day, goal] = [preview.dayTotals[key], goals[key]];
-  const change = day.known - dayTotals[key].known;
-  const known = isComplete(source.totals[key]) ? "" : " known";
-  const difference =
-    Math.abs(change) <= TOLERANCE
-      ? `No${known} change in ${noun}`
-      : `${gapText(nutrient, change)} ${change < 0 ? "less" : "more"}`;
-  const gap = gapText(nutrient, goal - day.known);
-  const under = isComplete(day)
-    ? `, ${gap} under your goal.`
-    : ". Some values are not listed, so it could be over your goal.";
-  const verdict =
-    goalStatus(day.known, goal) === "over" ? `, ${atLeast(day)}${gap} over your goal.` : under;
-  return [
-    `${difference}. The day would be ${isComplete(day) ? "at " : ""}`,
-    { strong: tallyText(nutrient, day) },
-    verdict,
-  ];
-}
-
-export function allowanceSentence(allowance: Allowance, { noun }: Nutrient): Sentence {
-  switch (allowance.kind) {
-    case "upTo":
-      return [
-        "Up to ",
-        { strong: quantityText(allowance.quantity) },
-        ` would have kept the day within your ${noun} goal.`,
-      ];
-    case "onlyWithout":
-      return [`Only leaving this out would have kept the day within your ${noun} goal.`];
-    case "notAlone":
-      return [
-        `This food alone cannot bring the day back to your ${noun} goal: it is over even without it.`,
-      ];
-    case "unknown":
-      return [
-        `Some ${noun} values are not listed, so the amount that would meet your goal is not known.`,
-      ];
-  }
+  return `${gaps.join(" ")} The real ${lacking.length > 1 ? "totals" : "total"} may be higher.`;
 }

@@ -1,13 +1,12 @@
 import { assert, property } from "fast-check";
-import { withPartGrams } from "@/domain/diary/entry";
-import { DEFAULT_GOALS } from "@/domain/goals/goals";
+import { changeParts } from "@/domain/diary/ingredients";
 import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import { anyDay, SEEDED } from "@testing/arbitraries";
+import { wholeDay, withAllInside } from "@testing/breakdowns";
 import { dishOf, entryOf, foodWith } from "@testing/builders";
-import { buildBreakdown, ingredientsOf } from "./breakdown";
 import { workingText } from "./working";
 
-const sourcesOf = (entries) => buildBreakdown(entries, DEFAULT_GOALS, { kind: "day" }).sources;
+const sourcesOf = (entries) => wholeDay(entries).foods;
 const workingOf = (entry, key = "potassiumMg") =>
   workingText(sourcesOf([entry])[0], NUTRIENTS[key]);
 const potOf = (first, second, fields) =>
@@ -20,8 +19,13 @@ const potOf = (first, second, fields) =>
   );
 
 it("shows the working of a food", () => {
-  const potato = foodWith({ potassiumMg: 535 }, { source: "usda", fdcId: 170093 });
-  expect(workingOf(entryOf(potato, 173))).toBe("535 mg per 100 g × 173 g · USDA 170093");
+  const potato = foodWith(
+    { potassiumMg: 535 },
+    { source: "usda", fdcId: 170093, name: "Potatoes, baked, NFS" },
+  );
+  expect(workingOf(entryOf(potato, 173))).toBe(
+    "535 mg per 100 g × 173 g · USDA 170093: Potatoes, baked, NFS",
+  );
 });
 
 it("works a ready-made dish out by its cooked weight, and names USDA's code for it", () => {
@@ -29,11 +33,11 @@ it("works a ready-made dish out by its cooked weight, and names USDA's code for 
     potOf(400, 200, { id: "fndds-58403040", isPreset: true, servingG: 200 }),
     150,
   );
-  const origin = "Sum of 2 ingredients · USDA food code 58403040";
+  const origin = "Sum of 2 ingredients · USDA food code 58403040: Test meal";
   expect(workingOf(entry)).toBe(`450 mg per 100 g × 150 g · ${origin}`);
   expect(workingOf(entry, "waterMl")).toBe(`Water in solid food is not counted · ${origin}`);
-  expect(workingOf(withPartGrams(entry, 1, 0))).toBe(
-    "400 mg per 100 g × 150 g · Sum of 1 ingredient, adjusted · USDA food code 58403040",
+  expect(workingOf(changeParts(entry, [{ index: 1, grams: 0 }]).value)).toBe(
+    "500 mg per 100 g × 120 g · Sum of 1 ingredient, adjusted · USDA food code 58403040: Test meal",
   );
 });
 
@@ -49,7 +53,7 @@ it.each([
 it("multiplies out to the figure of any food, dish or ingredient", () => {
   assert(
     property(anyDay, (entries) => {
-      for (const source of sourcesOf(entries).flatMap((each) => [each, ...ingredientsOf(each)])) {
+      for (const source of withAllInside(sourcesOf(entries))) {
         for (const nutrient of Object.values(NUTRIENTS)) {
           const [, per100 = 0, grams = 0, percent = 100] =
             /([\d.]+) \w+ per 100 g × ([\d.]+) g(?: × ([\d.]+)%)?/.exec(

@@ -1,48 +1,58 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { summarySentence, unknownsSentence } from "@/domain/breakdown/sentences";
-import { goalStatus } from "@/domain/nutrients/goalStatus";
-import { atLeast, balanceText, goalPercentText } from "@/domain/nutrients/nutrientText";
+import { causeSentence, unknownsSentence } from "@/domain/breakdown/sentences";
+import { goalProgress } from "@/domain/goals/goalProgress";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { STATUS_LOOK, StatusLine } from "@/presentation/components/nutrients/StatusLine";
-import { AppText } from "@/presentation/components/ui/AppText";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
-import { Notice } from "@/presentation/components/ui/Notice";
+import { Icon } from "@/presentation/components/ui/Icon";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
 import { GoalRing } from "./GoalRing";
 import { SentenceText } from "./SentenceText";
 
-const styles = StyleSheet.create({ figures: { columnGap: 16 } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: 10, gap: 6 },
+  figures: { columnGap: 14 },
+});
 
-export function AnswerCard({ breakdown, nutrient }: Explained): ReactNode {
-  const { scope, sources } = breakdown;
-  const [total, day, goal] = [
-    breakdown.totals[nutrient.key],
-    breakdown.dayTotals[nutrient.key],
-    breakdown.goals[nutrient.key],
-  ];
-  const percent = goalPercentText(total.known, goal);
-  const dayStatus = goalStatus(day.known, goal);
-  const slot = scope.kind === "day" ? undefined : sources[0]?.entry.mealSlot;
-  const unknowns = unknownsSentence(sources, nutrient);
+/** `children` follow the cause: what would have worked instead. */
+export function AnswerCard({
+  breakdown,
+  nutrient,
+  children,
+}: Explained & { children: ReactNode }): ReactNode {
+  const { scope, entries, totals, dayTotals, goals } = breakdown;
+  const total = totals[nutrient.key];
+  const day = goalProgress(nutrient, dayTotals[nutrient.key], goals);
+  const slot = scope.kind === "day" ? undefined : entries[0]?.mealSlot;
+  const unknowns = unknownsSentence(breakdown);
   return (
-    <Card testID="breakdown-summary">
+    <Card testID="breakdown-summary" style={styles.card}>
       <View style={[layout.wrap, styles.figures]}>
         <GoalRing
-          share={total.known / goal}
-          text={percent}
-          spoken={`${atLeast(total)}${percent} of your ${nutrient.noun} goal`}
-          color={slot ?? STATUS_LOOK[dayStatus].fill}
+          nutrient={nutrient}
+          tally={total}
+          goals={goals}
+          color={slot ?? STATUS_LOOK[day.status].fill}
         />
         <View style={layout.shrink}>
           <AppText color="softInk">{nutrient.label}</AppText>
-          <Amount nutrient={nutrient} tally={total} type="figure" />
-          <StatusLine status={dayStatus} text={`Day: ${balanceText(nutrient, day, goal)}`} />
+          <Amount nutrient={nutrient} tally={total} type="title" />
+          <StatusLine status={day.status} text={`Day: ${day.balanceText}`} />
         </View>
       </View>
-      <SentenceText aria-live="polite" sentence={summarySentence(breakdown, nutrient)} />
-      {unknowns ? <Notice icon="help-circle-outline" text={unknowns} /> : null}
+      <SentenceText aria-live="polite" sentence={causeSentence(breakdown, nutrient)} />
+      {children}
+      {unknowns ? (
+        <View style={layout.row}>
+          <Icon name="help-circle-outline" color="amber" size={20} />
+          <Caption color="ink" style={layout.fill}>
+            {unknowns}
+          </Caption>
+        </View>
+      ) : null}
     </Card>
   );
 }

@@ -1,20 +1,28 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { AppText } from "@/presentation/components/ui/AppText";
+import { goalProgress } from "@/domain/goals/goalProgress";
+import type { Goals } from "@/domain/goals/goals";
+import type { Nutrient } from "@/domain/nutrients/nutrientTable";
+import { atLeast, goalPercentText, NOT_LISTED } from "@/domain/nutrients/nutrientText";
+import { isComplete, type Tally } from "@/domain/nutrients/tally";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
+import { Icon } from "@/presentation/components/ui/Icon";
 import type { ColorName } from "@/presentation/theme/colors";
 import { useColors } from "@/presentation/theme/theme";
 import { useTextScale } from "@/presentation/theme/typography";
 
 interface Props {
-  share: number;
-  text: string;
-  spoken: string;
+  nutrient: Nutrient;
+  tally: Tally;
+  goals: Goals;
   color: ColorName;
 }
 
-const SIZE = 92;
-const STROKE = 12;
+const SIZE = 78;
+/** With room for "at least". */
+const HEDGED_SIZE = 90;
+const STROKE = 9;
 const RING = {
   cx: SIZE / 2,
   cy: SIZE / 2,
@@ -26,14 +34,17 @@ const AROUND = 2 * Math.PI * RING.r;
 
 const styles = StyleSheet.create({ ring: { alignItems: "center", justifyContent: "center" } });
 
-export function GoalRing({ share, text, spoken, color }: Props): ReactNode {
+export function GoalRing({ nutrient, tally, goals, color }: Props): ReactNode {
   const colors = useColors();
-  const size = SIZE * Math.min(useTextScale(), 2.5);
+  const { share, percentText } = goalProgress(nutrient, tally, goals);
+  const isKnown = percentText !== NOT_LISTED;
+  const isHedged = isKnown && !isComplete(tally);
+  const size = (isHedged ? HEDGED_SIZE : SIZE) * Math.min(useTextScale(), 2.5);
   return (
     <View
       accessible
       role="img"
-      aria-label={spoken}
+      aria-label={`${isKnown ? percentText : "An unknown share"} of your ${nutrient.noun} goal`}
       style={[styles.ring, { width: size, height: size }]}
     >
       <Svg
@@ -53,7 +64,12 @@ export function GoalRing({ share, text, spoken, color }: Props): ReactNode {
           />
         )}
       </Svg>
-      <AppText type="heading">{text}</AppText>
+      {isHedged && <Caption>{atLeast(tally).trim()}</Caption>}
+      {isKnown ? (
+        <AppText type="label">{goalPercentText(tally.known, goals[nutrient.key])}</AppText>
+      ) : (
+        <Icon name="help" color="softInk" />
+      )}
     </View>
   );
 }

@@ -1,32 +1,26 @@
 import { type ReactNode, useState } from "react";
-import { success } from "@/core/result";
-import type { Source } from "@/domain/breakdown/breakdown";
-import {
-  allowanceFor,
-  measuredQuantity,
-  type Preview,
-  previewAmount,
-} from "@/domain/breakdown/otherAmount";
-import { allowanceSentence, previewSentence } from "@/domain/breakdown/sentences";
-import { parseNumber } from "@/domain/numbers/numberText";
-import { quantityText } from "@/domain/units/quantity";
+import type { Result } from "@/core/result";
+import { unitText } from "@/domain/breakdown/amountWords";
+import { type AmountChange, changeOn } from "@/domain/breakdown/changes";
+import { allowanceSentence } from "@/domain/breakdown/changeText";
+import { allowanceFor, amountChange, typedAmountChange } from "@/domain/breakdown/otherAmount";
+import { type Source, sourceQuantity } from "@/domain/breakdown/sources";
+import { draftOf } from "@/domain/units/quantity";
 import { AppText } from "@/presentation/components/ui/AppText";
-import { Button } from "@/presentation/components/ui/Button";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Field, InlineError } from "@/presentation/components/ui/Field";
-import { reviseEntries } from "@/presentation/state/diaryActions";
-import type { Explained } from "./explained";
-import { PreviewTable } from "./PreviewTable";
+import { type Explained, useWorkbench } from "./explained";
 import { SentenceText } from "./SentenceText";
 
-const FRACTIONS = { None: 0, "¼": 0.25, "½": 0.5, "¾": 0.75 };
-const CHOICES = ["None", "¼", "½", "¾", "Other"] as const;
+const SHARES = { None: 0, "¼": 0.25, "½": 0.5, "¾": 0.75, Other: null };
+type Choice = keyof typeof SHARES;
+const CHOICES = Object.keys(SHARES) as Choice[];
 
-function applyLabel({ partIndex }: Source, { quantity }: Preview): string {
-  const subject = partIndex === null ? "entry" : "ingredient";
-  return quantity.amount === 0
-    ? `Remove this ${subject}`
-    : `Change ${subject} to ${quantityText(measuredQuantity(quantity))}`;
+/** What was typed or tapped, and the share that it put on trial, if it was taken. */
+interface Attempt {
+  text?: string;
+  share?: number;
+  refusal?: string;
 }
 
 export function OtherAmount({
@@ -34,55 +28,49 @@ export function OtherAmount({
   nutrient,
   source,
 }: Explained & { source: Source }): ReactNode {
-  const [choice, setChoice] = useState<(typeof CHOICES)[number] | null>(null);
-  const [typed, setTyped] = useState("");
-  const apply = ({ entry }: Preview): Promise<boolean> =>
-    reviseEntries(
-      [{ id: source.entry.id, date: source.entry.date, change: () => entry }],
-      entry ? "Entry changed." : "Entry deleted.",
-    );
+  const { trial } = useWorkbench();
+  const share = changeOn(trial.changes, source.helpings, "amount")?.share;
+  const [lastAttempt, setAttempt] = useState<Attempt>({});
+  // Once the trial has moved on, by being cleared or applied, the attempt is history.
+  const { text, refusal }: Attempt = lastAttempt.share === share ? lastAttempt : {};
+  const named = text === undefined ? CHOICES.find((choice) => SHARES[choice] === share) : undefined;
+  const chosen = named ?? (share === undefined && text === undefined ? null : "Other");
 
-  // A fraction keeps the unit that was logged; a typed amount is in grams or mL, like the allowance.
-  const { unit } = choice === "Other" ? measuredQuantity(source.quantity) : source.quantity;
-  const typedAmount = typed.trim() ? parseNumber(typed) : null;
-  const amount =
-    choice === "Other"
-      ? typedAmount
-      : choice && success(source.quantity.amount * FRACTIONS[choice]);
-  const preview = amount?.ok
-    ? previewAmount(breakdown, source, { amount: amount.value, unit })
-    : amount;
+  function attempt(change: Result<AmountChange> | null, typed?: string): void {
+    if (change?.ok) trial.add(change.value);
+    else trial.drop({ kind: "amount", source });
+    setAttempt({
+      text: typed,
+      ...(change?.ok ? { share: change.value.share } : { refusal: change?.message }),
+    });
+  }
+
+  function choose(choice: Choice): void {
+    if (choice === chosen) attempt(null);
+    else if (choice === "Other") attempt(null, "");
+    else attempt(amountChange(source, SHARES[choice]));
+  }
+
+  const { amount, unit } = sourceQuantity(source);
   const allowance = allowanceFor(breakdown, source, nutrient.key);
-
   return (
     <>
-      {allowance && <SentenceText sentence={allowanceSentence(allowance, nutrient)} />}
       <AppText type="label">Try another amount</AppText>
-      <Choices label="Try another amount" options={CHOICES} value={choice} onChange={setChoice} />
-      {choice === "Other" && (
+      {allowance && <SentenceText sentence={allowanceSentence(allowance, nutrient)} />}
+      <Choices label="Try another amount" options={CHOICES} value={chosen} onChange={choose} />
+      {chosen === "Other" && (
         <Field
           isNumber
-          autoFocus
-          label={`Amount in ${unit.label}`}
-          value={typed}
-          onChangeText={setTyped}
+          autoFocus={text === ""}
+          label={`Amount in ${unitText(unit)}`}
+          value={text ?? draftOf({ amount: amount * (share ?? 1), unit }).text}
+          error={refusal}
+          onChangeText={(typed) =>
+            attempt(typed.trim() ? typedAmountChange(source, typed) : null, typed)
+          }
         />
       )}
-      {preview?.ok === false && <InlineError message={preview.message} />}
-      {preview?.ok && (
-        <>
-          <SentenceText
-            aria-live="polite"
-            sentence={previewSentence(breakdown, source, preview.value, nutrient)}
-          />
-          <Button label={applyLabel(source, preview.value)} onPress={() => apply(preview.value)} />
-          <PreviewTable
-            preview={preview.value}
-            goals={breakdown.goals}
-            slot={source.entry.mealSlot}
-          />
-        </>
-      )}
+      {refusal && chosen !== "Other" ? <InlineError message={refusal} /> : null}
     </>
   );
 }

@@ -5,19 +5,22 @@ import { AppText } from "@/presentation/components/ui/AppText";
 
 export function SentenceText({
   sentence,
+  isSmall,
+  children,
   ...props
-}: TextProps & { sentence: Sentence }): ReactNode {
+}: TextProps & { sentence: Sentence; isSmall?: boolean }): ReactNode {
   return (
-    <AppText {...props}>
+    <AppText type={isSmall ? "caption" : "body"} {...props}>
       {sentence.map((piece, index) =>
         typeof piece === "string" ? (
           piece
         ) : (
-          <AppText key={index} type="strong">
+          <AppText key={index} type={isSmall ? "label" : "strong"}>
             {piece.strong}
           </AppText>
         ),
       )}
+      {children}
     </AppText>
   );
 }

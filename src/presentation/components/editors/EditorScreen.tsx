@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import type { Food, Meal } from "@/domain/foods/food";
-import { FREE_CUSTOM_ITEMS } from "@/domain/premium/plan";
 import { Button } from "@/presentation/components/ui/Button";
 import { DeletedScreen } from "@/presentation/components/ui/DeletedScreen";
 import { Dialog } from "@/presentation/components/ui/Dialog";
@@ -12,6 +11,7 @@ import { BackBar } from "@/presentation/components/ui/TitleBar";
 import { useRefusalOf } from "@/presentation/hooks/foods/useOwnFoods";
 import type { OwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
 import { useRoutes } from "@/presentation/navigation/routes";
+import { FreeLimitDialog } from "./FreeLimitDialog";
 
 interface Props {
   noun: "food" | "meal";
@@ -37,11 +37,6 @@ export function EditorScreen({
   const navigation = useRoutes();
   const [isDeleting, setIsDeleting] = useState(false);
   const refusal = useRefusalOf(editor.id);
-
-  function upgrade(): void {
-    editor.dismissLimit();
-    navigation.navigate("Upgrade");
-  }
 
   function remove(item: Food | Meal): void {
     setIsDeleting(false);
@@ -81,13 +76,7 @@ export function EditorScreen({
         />
       )}
       {editor.isOverLimit && (
-        <Dialog
-          title="Free limit reached"
-          text={`A free account holds ${FREE_CUSTOM_ITEMS} custom foods and meals. Upgrade to Premium to save this one. What you typed is kept.`}
-          confirm={{ label: "Upgrade", onPress: upgrade }}
-          cancelLabel="Not now"
-          onCancel={editor.dismissLimit}
-        />
+        <FreeLimitDialog kept="What you typed is kept." onClose={editor.dismissLimit} />
       )}
       <DiscardQuestion hasChanges={hasChanges} guard={editor.guard} />
     </Screen>

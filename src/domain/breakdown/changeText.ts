@@ -1,0 +1,147 @@
+import { SLOT_NAMES } from "@/domain/diary/mealSlots";
+import { definiteName } from "@/domain/names/spokenName";
+import { TOLERANCE } from "@/domain/numbers/fields";
+import { countOf } from "@/domain/numbers/numberText";
+import { goalStatus } from "@/domain/nutrients/goalStatus";
+import { type Nutrient, type NutrientKey, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
+import { amountText, gapText, NOT_LISTED, progressText } from "@/domain/nutrients/nutrientText";
+import type { Swap } from "@/domain/swaps/swaps";
+import type { Quantity } from "@/domain/units/quantity";
+import { amountWords } from "./amountWords";
+import type { Breakdown } from "./breakdown";
+import { type AmountChange, type Change, changeOn, type FoodChange, covers } from "./changes";
+import { causeOf, type Sentence } from "./sentences";
+import { entriesOf, type Source, sourceQuantity } from "./sources";
+import { foodCountOf, listText, sourceWords } from "./sourceText";
+import type { WayBack } from "./wayBack";
+
+const SHARE_WORDS: Record<number, string> = { 0.25: "¼ of", 0.5: "half of", 0.75: "¾ of" };
+const MOST_NAMED = 3;
+const LEAST_PROTEIN_SHOWN_G = 0.05;
+
+function placeText(source: Source): string {
+  const [{ entry, part }] = source.helpings;
+  if (foodCountOf(source) > 1) return ` in ${countOf(foodCountOf(source), "food")}`;
+  return part ? ` in ${definiteName(entry)}` : "";
+}
+
+/** An entry logged before recipes opened loses its salt by being logged afresh. */
+const isSameFoodUnsalted = (change: Change): boolean =>
+  change.kind === "food" && change.item.id === change.source.id && change.item.leftOut.length > 0;
+
+function replacedText({ source, words }: FoodChange): string {
+  return sourceWords(source, [], words).join("") + placeText(source);
+}
+
+function amountChangeText({ source, share }: AmountChange, all: readonly Change[]): string {
+  const [article, name] = sourceWords(source);
+  if (share === 0) return `no ${name}${placeText(source)}`;
+  const { amount, unit } = sourceQuantity(source);
+  const part = SHARE_WORDS[share] ?? `${amountWords({ amount: amount * share, unit })} of`;
+  const swap = changeOn(all, source.helpings, "food");
+  const food = swap ? `the ${swap.words}` : article + name + placeText(source);
+  return `${part} ${food}`.replace(/^half of the/, "half the");
+}
+
+/** Each reads after "with" or "has". One food in place of two is said once. */
+export const changeTexts = (changes: readonly Change[]): string[] =>
+  changes.flatMap((change) => {
+    if (change.kind === "amount") return amountChangeText(change, changes);
+    if (isSameFoodUnsalted(change))
+      return `no added salt in ${sourceWords(change.source).join("")}`;
+    const alike = changes.filter(
+      (other): other is FoodChange => other.kind === "food" && other.words === change.words,
+    );
+    const both = alike.length === 2 ? "both " : "";
+    return change === alike[0]
+      ? `${change.words} instead of ${both}${listText(alike.map(replacedText))}`
+      : [];
+  });
+
+/** Marks a line that holds a change, in whichever view it was made. */
+export function tryingText(changes: readonly Change[], { helpings }: Source): string | undefined {
+  const own = changes.filter(({ source }) =>
+    source.helpings.some((changed) => helpings.some((helping) => covers(helping, changed))),
+  );
+  return own.length > 0 ? `Trying ${changesText(own)}` : undefined;
+}
+
+export const allowanceSentence = (allowance: Quantity, { noun }: Nutrient): Sentence => [
+  "Up to ",
+  { strong: amountWords(allowance) },
+  ` would have kept the day within your ${noun} goal.`,
+];
+
+function changesText(changes: readonly Change[]): string {
+  const texts = changeTexts(changes);
+  const named = texts.slice(0, MOST_NAMED - 1);
+  return listText(
+    texts.length > MOST_NAMED
+      ? [...named, countOf(texts.length - named.length, "other change")]
+      : texts,
+  );
+}
+
+/** For the message after the diary is rewritten. */
+export function appliedText(changes: readonly Change[]): string {
+  const slots = new Set(
+    changes.flatMap(({ source }) => entriesOf(source).map(({ mealSlot }) => mealSlot)),
+  );
+  const [slot] = slots;
+  return `${slot && slots.size === 1 ? SLOT_NAMES[slot] : "The day"} now has ${changesText(changes)}.`;
+}
+
+/** The sentence before has just named the cause, so a change to it alone need not name it again. */
+function openingOf(changes: Change[], cause: Source | undefined): string {
+  const [only, ...others] = changes;
+  const isOfCause =
+    only &&
+    others.length === 0 &&
+    only.source.id === cause?.id &&
+    only.source.helpings.length === cause.helpings.length;
+  if (isOfCause && only.kind === "food" && !isSameFoodUnsalted(only))
+    return `With ${only.words} instead`;
+  return isOfCause && only.kind === "amount" && only.share === 0
+    ? "Without it"
+    : `With ${changesText(changes)}`;
+}
+
+export const wayBackSentence = (
+  { changes, dayTotals, isEnough }: WayBack,
+  breakdown: Breakdown,
+  nutrient: Nutrient,
+): Sentence => [
+  `${openingOf(changes, causeOf(breakdown, nutrient.key))}, the day would ${isEnough ? "be" : "still be over:"} `,
+  { strong: progressText(nutrient, dayTotals[nutrient.key], breakdown.goals[nutrient.key]) },
+  ".",
+];
+
+/** For a meal or a dish in which no way back was found. */
+export const notAloneText = (
+  { scope, totals, dayTotals, goals }: Breakdown,
+  key: NutrientKey,
+): string =>
+  goalStatus(dayTotals[key].known - totals[key].known, goals[key]) === "over"
+    ? `Changing this ${scope.kind} alone cannot bring the day within its goal.`
+    : `Three swaps or half portions in this ${scope.kind} alone are not enough.`;
+
+export function differenceText(nutrient: Nutrient, difference: number | null): string {
+  if (difference === null) return NOT_LISTED;
+  if (Math.abs(difference) <= TOLERANCE) return "No change";
+  return `${gapText(nutrient, difference)} ${difference < 0 ? "less" : "more"}`;
+}
+
+function proteinText(change: number | null): string {
+  if (change === null) return "Protein not listed";
+  if (Math.abs(change) < LEAST_PROTEIN_SHOWN_G) return "Same protein";
+  return `Protein ${change < 0 ? "−" : "+"}${amountText(NUTRIENTS.proteinG, Math.abs(change))}`;
+}
+
+/** How a swap was compared, and what it does to protein. */
+export function swapNote(swap: Swap): string {
+  const basis =
+    swap.kind === "withoutSalt"
+      ? "Same food"
+      : `Same ${swap.basis}${swap.isWithoutSalt ? ", without salt" : ""}`;
+  return `${basis} · ${proteinText(swap.proteinChange)}`;
+}
