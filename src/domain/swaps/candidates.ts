@@ -8,8 +8,8 @@ import { holdsStarFruit } from "@/domain/names/starFruit";
 import { type PerNutrient, perNutrient } from "@/domain/nutrients/nutrientTable";
 import { STAND_INS } from "./everydayFoods";
 import { kindOf } from "./foodKind";
-import { isSaltOptional } from "./homeCooked";
-import { BOUND_TO_THEIR_DISH, type Kind, NEAR_KINDS, NEAR_KINDS_IN_COOKING } from "./kinds";
+import { isPackaged, isSaltOptional } from "./homeCooked";
+import { BOUND_TO_THEIR_DISH, GROUPS, type Kind, NEAR_KINDS, NEAR_KINDS_IN_COOKING } from "./kinds";
 
 /** An everyday food as it would be eaten: without its recipe's salt, if it is cooked at home. */
 export interface Candidate {
@@ -21,15 +21,20 @@ export interface Candidate {
 
 const REDUCED_SODIUM = /(reduced|low|lower|less)[ -]sodium|no[ -]salt[ -]added/i;
 /** Dishes whose ingredients are put together as they are. */
-const ASSEMBLED = /sandwich|burger|taco|burrito|nachos|salad|smoothie|parfait/i;
+const ASSEMBLED = /sandwich|burger|taco|burrito|fillet biscuit|salad|smoothie|parfait/i;
 const COOKED_TOGETHER =
   /soup|stew\b|chil+i|curry|casserole|sauce|stir.?fry|omelet|\b(bake|pie|pot)\b/i;
 
 function isServedAsItIs(kind: Kind, dish: Food | Meal): boolean {
-  if (ASSEMBLED.test(dish.name) || ("category" in dish && ASSEMBLED.test(dish.category)))
-    return !BOUND_TO_THEIR_DISH.includes(kind);
+  if (dish.isDrink && kind in GROUPS.vegetable) return false;
+  if (ASSEMBLED.test(dish.name)) return !BOUND_TO_THEIR_DISH.includes(kind);
   // An own meal is as often a plate of separate foods as a pot.
   return "components" in dish && !dish.isDrink && !COOKED_TOGETHER.test(dish.name);
+}
+
+function nearKindsIn(dish: Food | Meal, kind: Kind): Kind[] | undefined {
+  if ("category" in dish && isPackaged(dish)) return undefined;
+  return (isServedAsItIs(kind, dish) ? NEAR_KINDS : NEAR_KINDS_IN_COOKING)[kind];
 }
 
 /** The first of each kind, then the second of each, so that three swaps are three different ideas. */
@@ -71,8 +76,7 @@ export function candidatesFor(
 ): Candidate[] {
   const kind = kindOf(food);
   if (!kind) return [];
-  const isAsItIs = !dish || dish.id === food.id || isServedAsItIs(kind, dish);
-  const kinds = (isAsItIs ? NEAR_KINDS : NEAR_KINDS_IN_COOKING)[kind];
+  const kinds = dish && dish.id !== food.id ? nearKindsIn(dish, kind) : NEAR_KINDS[kind];
   return (kinds ? standInsOf(kinds) : []).flatMap(([id, name]) => {
     const standIn = lookup.food(id);
     return (standIn && (prepared.get(standIn) ?? prepare(standIn, name, lookup))) ?? [];

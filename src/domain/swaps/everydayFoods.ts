@@ -3,7 +3,8 @@ import type { Kind } from "./kinds";
 /** By lasting id, with the name people say. Within a kind the likeliest choice is first. */
 export const STAND_INS: Partial<Record<Kind, Record<string, string>>> = {
   grain: { "fndds-56205008": "White rice", "fndds-56207160": "Couscous" },
-  pasta: { "fndds-56130000": "Pasta", "fndds-56117090": "Rice noodles" },
+  pasta: { "fndds-56130000": "Pasta" },
+  riceNoodles: { "fndds-56117090": "Rice noodles" },
   potato: { "fndds-71103010": "Peeled boiled potato" },
 
   bread: { "fndds-51101000": "White bread" },

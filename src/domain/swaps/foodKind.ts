@@ -36,7 +36,12 @@ const RULES_BY_CATEGORY: [category: RegExp, rules: NameRules][] = [
   [/^(Legumes|Nut and Seed|Soy and meat)/, LEGUMES_AND_NUTS],
   [
     /^(Rice|Pasta, noodles)/,
-    [[/congee/, "hotCereal"], [/pasta|noodle/, "pasta"], otherwise("grain")],
+    [
+      [/congee/, "hotCereal"],
+      [/rice noodles/, "riceNoodles"],
+      [/pasta|noodle/, "pasta"],
+      otherwise("grain"),
+    ],
   ],
   [/^Cereal Grains/, GRAINS],
   [/^Ready-to-eat cereal/, [otherwise("coldCereal")]],
@@ -84,7 +89,7 @@ const RULES_BY_CATEGORY: [category: RegExp, rules: NameRules][] = [
 const UNREADY =
   /^(?!.*dried).*uncooked|\b(unprepared|unbaked|undiluted|unpopped|not reconstituted|as purchased)\b/;
 const DRY_OR_CONCENTRATED =
-  /powder(?!ed sugar)|dehydrated|\bdry mix|, mix\b|muffin mix|(?<!from )concentrate|\b(coffee|tea)\b.*instant/;
+  /powder(?!ed sugar)|dehydrated|\bdry mix|, mix\b|(cocoa|muffin) mix|(?<!from )concentrate|\b(coffee|tea)\b.*instant/;
 const MADE_UP = /\b(prepared|reconstituted|diluted|made with|from dry mix|stewed)\b/;
 
 const isReadyToEat = (name: string): boolean =>

@@ -5,14 +5,25 @@ import { isRecipeSalt } from "@/domain/foods/recipeSalt";
 
 const MADE_AT_HOME =
   /home recipe(?! or purchased)|homemade|air-popped|popped in oil|pico de gallo/i;
-const BOUGHT_NAME =
-  /fast food|restaurant|school|canned|frozen(?!, (cooked|no added fat|fat added))|pre-?cooked|ready-to|packaged|from (dry |boxed )?mix|instant|rotisserie|pickled|smoked|rinds|chicken roll|ramen|hot pocket/i;
-const BOUGHT_CATEGORY =
-  /^(Cheese$|Cottage|Cream|Yogurt|Plant-based|Cold cuts|Sausages|Nuts|Soy and|Pizza|Yeast|Rolls|Tortilla|Ready-to-eat|Potato chips|Popcorn|Pretzels|Crackers|Saltine|Cereal bars|Cakes|Cookies|Doughnuts|Ice cream|Smoothies|Coffee|Butter|Mustard|Olives|Jams|Peanut butter|Frankfurter|Deli|Baby)/;
+const PACKAGED_NAME =
+  /canned|frozen(?!, (cooked|no added fat|fat added))|pre-?cooked|ready-to|packaged|from (dry |boxed )?mix|instant|pickled|smoked|rinds|chicken roll|ramen|hot pocket/i;
+const PACKAGED_CATEGORY =
+  /^(Cheese$|Cottage|Cream|Yogurt|Plant-based|Cold cuts|Sausages|Nuts|Soy and|Yeast|Rolls|Tortilla|Ready-to-eat|Potato chips|Popcorn|Pretzels|Crackers|Saltine|Cereal bars|Ice cream|Butter|Mustard|Olives|Jams|Baby)/;
+const EATEN_OUT = /fast food|restaurant|school|rotisserie/i;
+/** These are mostly bought, or get their salt from something that was. */
+const SALTED_ELSEWHERE =
+  /^(Pizza|Cakes|Cookies|Doughnuts|Smoothies|Coffee|Peanut butter|Frankfurter|Deli)/;
+
+type Described = Pick<Food, "name" | "category">;
+
+/** USDA's recipe for such a food imitates a factory's, so the eater can change nothing in it. */
+export const isPackaged = ({ name, category }: Described): boolean =>
+  !MADE_AT_HOME.test(name) && (PACKAGED_NAME.test(name) || PACKAGED_CATEGORY.test(category));
 
 /** Whether the eater can leave out the salt in USDA's recipe. Nobody can take it out of what they buy. */
-export const isSaltOptional = ({ name, category }: Pick<Food, "name" | "category">): boolean =>
-  MADE_AT_HOME.test(name) || !(BOUGHT_NAME.test(name) || BOUGHT_CATEGORY.test(category));
+export const isSaltOptional = (food: Described): boolean =>
+  MADE_AT_HOME.test(food.name) ||
+  !(isPackaged(food) || EATEN_OUT.test(food.name) || SALTED_ELSEWHERE.test(food.category));
 
 /** An own meal's one salt part can come from several dishes, and goes only if all are home-cooked. */
 export const canLeaveOutSalt = (parts: Part[], refId: string | null, lookup: FoodLookup): boolean =>

@@ -7,7 +7,8 @@ const group = <Member extends string>(
 export const GROUPS = {
   starchySide: group({
     grain: ["grain", "pasta"],
-    pasta: ["pasta", "grain"],
+    pasta: ["pasta", "grain", "riceNoodles"],
+    riceNoodles: ["riceNoodles"],
     potato: ["grain", "pasta", "potato"],
     friedPotato: ["potato", "grain", "pasta"],
   }),
@@ -116,7 +117,9 @@ export const NEAR_KINDS_IN_COOKING: Partial<Record<Kind, Kind[]>> = {
   ...GROUPS.milk,
   cheese: ["cheese", "curdCheese"],
   coldCut: ["pork", "chicken", "groundMeat"],
-  bacon: ["pork", "groundMeat"],
+  bacon: ["pork"],
+  fish: ["fish", "shellfish"],
+  shellfish: ["shellfish", "fish"],
   chicken: ["chicken", "turkey", "tofu"],
   turkey: ["turkey", "chicken", "tofu"],
   grain: ["grain"],
@@ -124,9 +127,7 @@ export const NEAR_KINDS_IN_COOKING: Partial<Record<Kind, Kind[]>> = {
   bread: ["bread"],
   flatbread: ["flatbread"],
   driedFruit: ["driedFruit"],
-  cookedVegetable: ["cookedVegetable"],
   cookedGreens: ["cookedGreens"],
-  peasOrCorn: ["peasOrCorn"],
   beans: ["beans"],
   nuts: ["nuts"],
   butter: ["butter"],
@@ -135,4 +136,11 @@ export const NEAR_KINDS_IN_COOKING: Partial<Record<Kind, Kind[]>> = {
 };
 
 /** These are as hard to replace in a cold dish: no bread around a burrito, no pretzels in a salad. */
-export const BOUND_TO_THEIR_DISH: Kind[] = ["flatbread", "nuts", "saltySnack", "friedPotato"];
+export const BOUND_TO_THEIR_DISH: Kind[] = [
+  "flatbread",
+  "beans",
+  "peasOrCorn",
+  "nuts",
+  "saltySnack",
+  "friedPotato",
+];

@@ -71,7 +71,7 @@ export const LEGUMES_AND_NUTS: NameRules = [
   [/yogurt/, "plantYogurt"],
   [/^soy sauce/, "soySauce"],
   [
-    /flour|\bmeal\b|paste|protein|coconut|chestnut|sesame|tahini|flax|chia|acorn|ginkgo|lotus|bread(fruit|nut)|noodles|vermicelli|dessert|bits|spread|jelly|liquid from|koyadofu|fermented|chili|franks|yokan|curd cheese|peanuts.*boiled/,
+    /flour|\bmeal\b|paste|protein|coconut|chestnut|sesame|tahini|flax|chia|acorn|ginkgo|lotus|bread(fruit|nut)|noodles|vermicelli|dessert|bits|spread|jelly|liquid from|koyadofu|fermented|chili|franks|yokan|adzuki.*sweetened|curd cheese|peanuts.*boiled/,
     null,
   ],
   [/\bbutter\b/, "nutButter"],

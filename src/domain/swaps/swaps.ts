@@ -164,8 +164,11 @@ function otherFoods(eaten: Eaten, toBeat: number, setting: SwapSetting): Swap[] 
   const swaps: Swap[] = [];
   for (const { item, name, perGram, isReducedSodium } of candidates) {
     const grams = gramsOf(equalQuantity(eaten, item, lookup));
+    // Most are ruled out here, before their parts are built.
     if (!savesEnough(toBeat, perGram[key] * grams, setting)) continue;
     const swap = otherFood(eaten, item, name, setting);
+    // In a soup a solid's water counts too, which its own figures do not show.
+    if (!savesEnough(toBeat, swap.totals[key].known, setting)) continue;
     if (harmsSomethingElse(before, swap.totals, setting)) continue;
     if (isReducedSodium && addsPotassium(before, swap.totals)) continue;
     // The last place is held for a food that brings the day within its goal.

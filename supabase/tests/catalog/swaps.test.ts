@@ -63,6 +63,8 @@ function namesFor(name, key, ingredient) {
       "Roast pork",
     ]);
     expect(namesFor("Soup, split pea", "potassiumMg", /^Peas/)).toEqual([]);
+    expect(namesFor("Soup, pumpkin", "potassiumMg", /^Pumpkin/)).toEqual([]);
+    expect(namesFor("Cereal, bran flakes, flavored", "potassiumMg", /^Raisins/)).toEqual([]);
   });
 
   it("takes nothing dry for a drink, a cooked grain or a hot cereal, going by its water", () => {
