@@ -2,12 +2,14 @@ import { randomUUID } from "node:crypto";
 import type { Account } from "@/data/account/account";
 import { Session } from "@/data/account/session";
 import type { Crossing } from "@/data/alerts/alertTracker";
+import type { DiaryChange } from "@/data/diary/diaryRepository";
 import type { DeviceStore } from "@/data/store/deviceStore";
 import type { LocalRow } from "@/data/store/tables";
 import { SESSION_KEY } from "@/data/supabase/connection";
 import type { CatalogHead } from "@/data/sync/accountServer";
 import type { Credentials } from "@/domain/account/credentials";
-import type { LogEntry } from "@/domain/diary/entry";
+import { type LogEntry, withQuantity } from "@/domain/diary/entry";
+import { GRAM } from "@/domain/units/quantity";
 import { testEmulator } from "../scripts/lib/testEmulator";
 import { REALTIME } from "./backend";
 import { SOME_DAY } from "./builders";
@@ -70,6 +72,24 @@ export class Phone {
 
   sync(): Promise<void> {
     return this.account.sync.run();
+  }
+
+  /** Does something, and lets the sync that follows it find no connection. */
+  async whileOffline(action: () => Promise<unknown>): Promise<void> {
+    const { network } = this;
+    this.network = OFFLINE;
+    await action();
+    await this.sync();
+    this.network = network;
+  }
+
+  /** Saves an entry's editor: a number is its new grams, and null deletes it. */
+  revise({ id, date }: LogEntry, change: number | Partial<LogEntry> | null): Promise<DiaryChange> {
+    const revised = (newest: LogEntry): LogEntry | null =>
+      typeof change === "number"
+        ? withQuantity(newest, { amount: change, unit: GRAM })
+        : change && { ...newest, ...change };
+    return this.account.diary.revise([{ id, date, change: revised }]);
   }
 
   async log(entry: LogEntry): Promise<void> {

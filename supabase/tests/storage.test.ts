@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
-import { seed } from "@testing/backend";
+import { StorageWriteError } from "@/core/storage/jsonFolder";
+import { newUser, seed } from "@testing/backend";
 import { entryOf, foodWith, SOME_DAY } from "@testing/builders";
 import { Phone } from "@testing/phone";
 import { userWithEverything } from "./fullAccount";
@@ -83,3 +84,52 @@ it.each(range(5))(
     expect([(await phone.entries()).length, phone.store.rows("goals").length]).toEqual([1, 1]);
   },
 );
+
+it("keeps preferences for their account across a sign-out, and from any other", async () => {
+  await phone.account.account.changePreferences({ notifies: false });
+  await phone.session.signOut();
+  await phone.signIn(await newUser());
+  expect(phone.account.account.preferences.notifies).toBe(true);
+  await phone.session.signOut();
+  await phone.signIn(user);
+  expect(phone.account.account.preferences.notifies).toBe(false);
+});
+
+describe("what went wrong in a sync", () => {
+  const outcome = () => phone.sync().then(() => phone.account.account.syncStatus().outcome);
+  const answering = (body, status) => async () => new Response(body, { status });
+
+  it.each([
+    ["no answer", () => Promise.reject(new TypeError("Network request failed"))],
+    ["a gateway's page", answering("<html>Busy</html>", 503)],
+    ["a Wi-Fi sign-in page", answering("<html>Welcome</html>", 200)],
+    ["a statement timeout", answering('{"code":"57014","message":"Timeout"}', 500)],
+  ])("is the network, with nothing logged, for %s", async (_, network) => {
+    phone.network = network;
+    expect(await outcome()).toBe("unreachable");
+    await phone.log(anEntry());
+    expect([await outcome(), phone.errors]).toEqual(["unreachable", []]);
+  });
+
+  it("is the disk when it refuses a removal or the session", async () => {
+    phone.isDiskFull = true;
+    await expect(phone.account.alerts.dismiss()).rejects.toThrow(StorageWriteError);
+    await expect(phone.signIn(user)).rejects.toThrow(StorageWriteError);
+    expect([await outcome(), phone.errors]).toEqual(["storageFull", []]);
+  });
+
+  it("is a logged bug when the app throws, and the next sync carries on", async () => {
+    const error = new TypeError("undefined is not a function");
+    await phone.log(anEntry());
+    jest.spyOn(phone.store.confirmed, "merge").mockRejectedValueOnce(error);
+    expect([await outcome(), phone.errors]).toEqual(["bug", [{ during: "sync", error }]]);
+    expect([await outcome(), phone.store.outbox.all()]).toEqual(["synced", []]);
+  });
+
+  it("is a logged bug when the server's answer makes no sense", async () => {
+    phone.network = answering("{}", 200);
+    expect(await outcome()).toBe("bug");
+    expect((await phone.session.deleteAccount()).message).toContain("wrong in the app");
+    expect(phone.errors).toHaveLength(2);
+  });
+});

@@ -1,5 +1,6 @@
 import { attempt } from "es-toolkit";
 import type { z } from "zod";
+import { now } from "@/core/clock";
 import type { KeyValueStorage } from "./keyValue";
 
 /** Starts every key for good: a migration rewrites only the keys whose shape changed. */
@@ -8,8 +9,13 @@ const ROOT = "v1";
 /** The disk refused a write or a removal. */
 export class StorageWriteError extends Error {}
 
-function refused(cause: unknown): never {
+export function throwAsFullDisk(cause: unknown): never {
   throw new StorageWriteError(String(cause));
+}
+
+/** For a write that is tried again later anyway. */
+export function ignoreFullDisk(error: unknown): void {
+  if (!(error instanceof StorageWriteError)) throw error;
 }
 
 /** JSON values under one key prefix. A value that cannot be read is set aside, never overwritten. */
@@ -36,7 +42,7 @@ export class JsonFolder {
     for (const [index, name] of names.entries()) {
       const text = texts[index] ?? null;
       const [error, value] = attempt(() => (text === null ? null : schema.parse(JSON.parse(text))));
-      if (error) await this.setAside(name, String(text));
+      if (error) await this.setAside(name, String(text)).then(() => this.remove([name]));
       values.push(value ?? undefined);
     }
     return values;
@@ -50,13 +56,20 @@ export class JsonFolder {
 
   async remove(names: string[]): Promise<void> {
     if (names.length > 0)
-      await this.storage.remove(names.map((name) => this.prefix + name)).catch(refused);
+      await this.storage.remove(names.map((name) => this.prefix + name)).catch(throwAsFullDisk);
   }
 
   async names(start = ""): Promise<string[]> {
     return (await this.storage.keys(this.prefix + start)).map((key) =>
       key.slice(this.prefix.length),
     );
+  }
+
+  /** Sets aside a value that is damaged in part, and keeps what is left of it. */
+  async salvage(name: string, rest: unknown): Promise<void> {
+    const [text] = await this.storage.read([this.prefix + name]);
+    await this.setAside(name, String(text));
+    await this.write({ [name]: rest });
   }
 
   /** Refuses further writes, so that a late reply cannot refill a folder that was wiped. */
@@ -69,12 +82,11 @@ export class JsonFolder {
     if (pairs.length === 0) return;
     await this.storage
       .write(pairs.map(([name, text]) => [this.prefix + name, text]))
-      .catch(refused);
+      .catch(throwAsFullDisk);
   }
 
   private async setAside(name: string, text: string): Promise<void> {
-    await this.writeTexts([[`unreadable/${name}/${Date.now()}`, text]]);
+    await this.writeTexts([[`unreadable/${name}/${now().getTime()}`, text]]);
     await this.onUnreadable?.(name);
-    await this.remove([name]);
   }
 }

@@ -1,6 +1,5 @@
 import type { SupabaseClient } from "@supabase/supabase-js";
-import { uniq } from "es-toolkit";
-import { StorageWriteError } from "@/core/storage/jsonFolder";
+import { ignoreFullDisk } from "@/core/storage/jsonFolder";
 import type { KeyValueStorage } from "@/core/storage/keyValue";
 import { AlertTracker, type Crossing } from "@/data/alerts/alertTracker";
 import type { Identity } from "@/data/auth/signIn";
@@ -54,27 +53,32 @@ export async function openAccount(
 ): Promise<Account> {
   const today = dayOf(host.now());
   const store = new DeviceStore(host.storage, identity.id, host.now, host.onChange);
-  const alerts = new AlertTracker(store, host);
+  const reviewAlerts = async (days: Day[]): Promise<void> =>
+    void (await Promise.all(days.map((day) => alerts.review(day))));
+  // Behind the screen. A banner is up before it is written, and the next review repeats a failed write.
+  const onWritten = (days: Day[] = []): void =>
+    void reviewAlerts(days)
+      .catch(ignoreFullDisk)
+      .catch((error) => host.onError("alerts", error))
+      .then(host.onEdited);
+
+  const goals = new GoalsRepository(store, host.now, onWritten);
+  const alerts = new AlertTracker(store, goals, host);
   const sync = new Sync(store, new AccountServer(client, identity.id), today, {
     now: host.now,
     onEnded,
     onSettled: host.onChange,
-    async onPulled(catalog) {
+    onError: host.onError,
+    onRedone: reviewAlerts,
+    onPulled(catalog) {
       host.onCatalogHead(catalog);
-      for (const day of uniq(alerts.banner.map(({ date }) => date)))
-        await alerts.review(day, { mayRaise: false });
-      await alerts.review(dayOf(host.now()));
+      return alerts.reviewAfterPull();
     },
   });
-  const account = new AccountRepository(store, sync, host.onChange);
-
-  // Behind the screen. A banner is up before it is written, and the next review repeats a failed write.
-  const onWritten = (days: Day[] = []): void =>
-    void Promise.all(days.map((day) => alerts.review(day)))
-      .catch((error) => error instanceof StorageWriteError || host.onError("alerts", error))
-      .then(host.onEdited);
+  const account = new AccountRepository(store, sync, goals, host.onChange);
 
   await store.open(today);
+  goals.open();
   await Promise.all([alerts.open(), account.open()]);
   return {
     identity,
@@ -83,7 +87,7 @@ export async function openAccount(
     alerts,
     account,
     diary: new DiaryRepository(store, host.newId, onWritten),
-    goals: new GoalsRepository(store, host.now, onWritten),
+    goals,
     ownFoods: new OwnFoodsRepository(store, host.now, onWritten),
     favorites: new FavoritesRepository(store, onWritten),
   };

@@ -1,8 +1,10 @@
 import { delay } from "es-toolkit";
 import { oncePerObject } from "@/core/oncePerObject";
 import { serialQueue } from "@/core/serialQueue";
+import type { GoalsRepository } from "@/data/goals/goalsRepository";
 import type { DeviceStore } from "@/data/store/deviceStore";
 import type { Change } from "@/data/store/outbox";
+import type { OverruledChange } from "@/data/store/overruledChanges";
 import type { SyncProgress } from "@/data/store/syncProgress";
 import { UNDATED } from "@/data/store/tables";
 import type { Sync } from "@/data/sync/sync";
@@ -48,6 +50,7 @@ export class AccountRepository {
   constructor(
     private readonly store: DeviceStore,
     private readonly sync: Sync,
+    private readonly goals: GoalsRepository,
     private readonly onChange: () => void,
   ) {}
 
@@ -71,8 +74,8 @@ export class AccountRepository {
 
   /** The server has said so since launch, so onboarding cannot overwrite a prescription. */
   isNew(): boolean {
-    const { store, sync } = this;
-    return sync.hasHeardFromServer && store.hasArrived(UNDATED) && store.rows("goals").length === 0;
+    const { store, sync, goals } = this;
+    return sync.hasHeardFromServer && store.hasArrived(UNDATED) && !goals.areSet();
   }
 
   syncNow(): Promise<void> {
@@ -105,6 +108,15 @@ export class AccountRepository {
       .madeByUser()
       .filter(({ failure }) => failure)
       .map(refusedChangeOf);
+  }
+
+  /** Changes made here that gave way to another phone's, until the user has been told. */
+  overruledChanges(): readonly OverruledChange[] {
+    return this.store.overruled.list;
+  }
+
+  acknowledgeOverruled(): Promise<void> {
+    return this.store.overruled.acknowledge();
   }
 
   /** What the user has yet to be told could not be read. */

@@ -1,6 +1,6 @@
 import type { SupabaseClient } from "@supabase/supabase-js";
 import { z } from "zod";
-import { type Result, success } from "@/core/result";
+import { failure, type Result, success } from "@/core/result";
 import { JsonFolder } from "@/core/storage/jsonFolder";
 import { migrated } from "@/core/storage/migrate";
 import {
@@ -65,7 +65,7 @@ export class Session {
       "delete-account",
       {},
       z.object({ deleted: z.literal(true) }),
-    );
+    ).catch((error) => this.reportBug("deleting the account", error));
     if (result.ok) await this.leave("deleted");
     return result;
   }
@@ -76,9 +76,14 @@ export class Session {
       "verify-purchase",
       receipt,
       z.object({ status: purchaseStatusSchema }),
-    );
+    ).catch((error) => this.reportBug("verifying a purchase", error));
     if (result.ok) await this.account?.sync.run();
     return result;
+  }
+
+  private reportBug(during: string, error: unknown): Result<never> {
+    this.host.onError(during, error);
+    return failure("Something went wrong in the app. Please try again.");
   }
 
   private async enter(identity: Identity): Promise<void> {

@@ -1,22 +1,13 @@
-import { isEqual, pickBy } from "es-toolkit";
 import type { DeviceStore, Edit } from "@/data/store/deviceStore";
+import { isSameContent } from "@/data/store/tables";
 import type { Food, Meal } from "@/domain/foods/food";
 import { maySaveCustomItem } from "@/domain/premium/plan";
+import { mergeChanges } from "./mergeChanges";
 
 export type OwnItem = Food | Meal;
-export type SaveOutcome = "saved" | "overLimit" | "deleted";
+export type SaveOutcome = "saved" | "overLimit" | "deleted" | "unreadable";
 
 const tableOf = (item: OwnItem): "foods" | "meals" => ("components" in item ? "meals" : "foods");
-
-const changedFields = <Fields extends object>(before: Fields, after: Fields): Partial<Fields> =>
-  pickBy(after, (value, key) => !isEqual(value, before[key as keyof Fields]));
-
-function withChanges(newest: OwnItem, before: OwnItem, after: OwnItem): OwnItem {
-  const item = { ...newest, ...changedFields(before, after) } as OwnItem;
-  return "per100" in newest && "per100" in before && "per100" in after
-    ? { ...item, per100: { ...newest.per100, ...changedFields(before.per100, after.per100) } }
-    : item;
-}
 
 /** The user's custom foods and meals. */
 export class OwnFoodsRepository {
@@ -45,19 +36,26 @@ export class OwnFoodsRepository {
     return (store.rowsById("foods").get(id) ?? store.rowsById("meals").get(id))?.failure ?? null;
   }
 
+  /** Foods and meals that cannot be read, and so are not offered. */
+  unreadableCount(): number {
+    return this.store.unreadable("foods").length + this.store.unreadable("meals").length;
+  }
+
   /** With the item as its form was `opened`, only what differs is saved, onto the newest version. */
   async save(item: OwnItem, opened?: OwnItem): Promise<SaveOutcome> {
     const { store } = this;
     const table = tableOf(item);
+    const before = opened ?? store.rowsById(table).get(item.id);
     let outcome: SaveOutcome = "saved";
-    await store.edit(() => {
+    const plan = (): Edit[] | null => {
+      outcome = this.outcomeOfSaving(item);
+      if (outcome !== "saved") return null;
       const newest = store.rowsById(table).get(item.id);
-      if (newest?.deletedAt) outcome = "deleted";
-      else if (!maySaveCustomItem(item.id, this.all(), store.progress.plan, this.now()))
-        outcome = "overLimit";
-      const content = newest ? withChanges(newest, opened ?? newest, item) : item;
-      return outcome === "saved" && !isEqual(content, newest) ? [{ table, content }] : [];
-    });
+      if (!newest) return [{ table, content: item }];
+      const content = mergeChanges<OwnItem>(newest, before ?? newest, item);
+      return isSameContent(table, content, newest) ? [] : [{ table, content }];
+    };
+    await (store.rowsById(table).has(item.id) ? store.edit(plan) : store.put(plan));
     this.onWritten();
     return outcome;
   }
@@ -70,5 +68,14 @@ export class OwnFoodsRepository {
       }),
     );
     this.onWritten();
+  }
+
+  private outcomeOfSaving(item: OwnItem): SaveOutcome {
+    const { store } = this;
+    if (store.unreadable(tableOf(item)).some(({ id }) => id === item.id)) return "unreadable";
+    if (store.rowsById(tableOf(item)).get(item.id)?.deletedAt) return "deleted";
+    return maySaveCustomItem(item.id, this.all(), store.progress.plan, this.now())
+      ? "saved"
+      : "overLimit";
   }
 }

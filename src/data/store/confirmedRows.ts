@@ -1,14 +1,34 @@
-import { groupBy } from "es-toolkit";
+import { attempt, groupBy } from "es-toolkit";
 import { z } from "zod";
 import { serialQueue } from "@/core/serialQueue";
-import type { JsonFolder } from "@/core/storage/jsonFolder";
-import { periodOf, perTable, type Row, ROW_SCHEMAS, rowsKey, type Table } from "./tables";
+import { ignoreFullDisk, type JsonFolder } from "@/core/storage/jsonFolder";
+import { isUnreadable, periodOfStored, readRow, type StoredRow } from "./storedRows";
+import { type Content, periodOf, rowsKey, type Table } from "./tables";
 
-const LIST_SCHEMAS = perTable((table) => z.array(ROW_SCHEMAS[table]));
+const listSchema = z.array(z.unknown());
+
+/** A row that was kept aside gets another try. One that was readable when stored has been damaged. */
+function readList(table: Table, items: unknown[]): { rows: StoredRow[]; isDamaged: boolean } {
+  let isDamaged = false;
+  const rows = items.flatMap((item) => {
+    const { unreadable } = Object(item) as { unreadable?: unknown };
+    const [, row] = attempt(() => readRow(table, unreadable ?? item));
+    isDamaged ||= !row || (isUnreadable(row) && !unreadable);
+    return row ?? [];
+  });
+  return { rows, isDamaged };
+}
+
+/** On a tie the later one stays, so that the server's copy mends a damaged one. */
+function latestOf(rows: StoredRow[]): StoredRow[] {
+  const latest = new Map<string, StoredRow>();
+  for (const row of rows) if (row.rev >= (latest.get(row.id)?.rev ?? 0)) latest.set(row.id, row);
+  return [...latest.values()];
+}
 
 /** Rows that the server confirmed. Only the keys that a screen asked for are kept in memory. */
 export class ConfirmedRows {
-  private readonly loaded = new Map<string, Row[]>();
+  private readonly loaded = new Map<string, StoredRow[]>();
   private readonly inTurn = serialQueue();
 
   constructor(
@@ -16,8 +36,13 @@ export class ConfirmedRows {
     private readonly onChange: (keys: string[]) => void,
   ) {}
 
-  rows(key: string): Row[] | undefined {
+  rows(key: string): StoredRow[] | undefined {
     return this.loaded.get(key);
+  }
+
+  /** The server's version of a row whose period is loaded. */
+  versionOf(table: Table, row: Content<Table>): StoredRow | undefined {
+    return this.rows(rowsKey(table, periodOf(row)))?.find(({ id }) => id === row.id);
   }
 
   async load(table: Table, periods: string[]): Promise<void> {
@@ -26,26 +51,26 @@ export class ConfirmedRows {
     if (unread().length === 0) return;
     await this.inTurn(async () => {
       const keys = unread();
-      const stored = await this.folder.readMany(keys, LIST_SCHEMAS[table]);
+      const stored = await this.read(table, keys);
       keys.forEach((key, index) => this.loaded.set(key, stored[index] ?? []));
       this.onChange(keys);
     });
   }
 
-  async merge(table: Table, rows: Row[]): Promise<void> {
+  async merge(table: Table, rows: StoredRow[]): Promise<void> {
     if (rows.length === 0) return;
     await this.inTurn(async () => {
-      const arrivals = Object.entries(groupBy(rows, (row) => rowsKey(table, periodOf(row))));
+      const arrivals = Object.entries(groupBy(rows, (row) => rowsKey(table, periodOfStored(row))));
       // Read afresh: another browser tab may have added rows that this one has not seen.
-      const stored = await this.folder.readMany(
+      const stored = await this.read(
+        table,
         arrivals.map(([key]) => key),
-        LIST_SCHEMAS[table],
       );
       const merged = arrivals.map(
         ([key, arrived], index) =>
           [
             key,
-            latestOf([...(this.loaded.get(key) ?? []), ...(stored[index] ?? []), ...arrived]),
+            latestOf([...(stored[index] ?? []), ...(this.loaded.get(key) ?? []), ...arrived]),
           ] as const,
       );
       await this.folder.write(Object.fromEntries(merged));
@@ -54,10 +79,15 @@ export class ConfirmedRows {
       this.onChange(shown.map(([key]) => key));
     });
   }
-}
 
-function latestOf(rows: Row[]): Row[] {
-  const latest = new Map<string, Row>();
-  for (const row of rows) if (row.rev > (latest.get(row.id)?.rev ?? -1)) latest.set(row.id, row);
-  return [...latest.values()];
+  private async read(table: Table, keys: string[]): Promise<StoredRow[][]> {
+    const stored = await this.folder.readMany(keys, listSchema);
+    const lists: StoredRow[][] = [];
+    for (const [index, key] of keys.entries()) {
+      const { rows, isDamaged } = readList(table, stored[index] ?? []);
+      if (isDamaged) await this.folder.salvage(key, rows).catch(ignoreFullDisk);
+      lists.push(rows);
+    }
+    return lists;
+  }
 }

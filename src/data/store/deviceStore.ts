@@ -4,26 +4,32 @@ import { JsonFolder } from "@/core/storage/jsonFolder";
 import type { KeyValueStorage } from "@/core/storage/keyValue";
 import type { Day } from "@/domain/diary/days";
 import { ConfirmedRows } from "./confirmedRows";
+import { FreshEdits, type Replay } from "./freshEdits";
 import { type Change, OUTBOX, Outbox } from "./outbox";
+import { OverruledChanges } from "./overruledChanges";
+import { isReadable, isUnreadable, periodOfStored, type UnreadableRow } from "./storedRows";
 import { PROGRESS_KEY, type SyncProgress, syncProgressSchema, NO_PROGRESS } from "./syncProgress";
 import {
   type Content,
+  contentOf,
   DAILY_TABLES,
   type LocalRow,
   periodOf,
   type Row,
-  ROW_SCHEMAS,
   rowsKey,
   type Table,
   TABLES,
+  timeOf,
   UNDATED,
 } from "./tables";
 
-export interface Edit {
-  table: Table;
+export interface Edit extends Pick<Change, "table" | "isProvisional"> {
   content: Content<Table>;
   isDeletion?: boolean;
 }
+
+/** Reads the store and gives the rows to write, or null when the edit no longer applies. */
+type Plan = () => Edit[] | null;
 
 interface View<Name extends Table> {
   byId: ReadonlyMap<string, LocalRow<Name>>;
@@ -35,7 +41,11 @@ export class DeviceStore {
   readonly folder: JsonFolder;
   readonly outbox: Outbox;
   readonly confirmed: ConfirmedRows;
+  readonly fresh: FreshEdits;
+  readonly overruled: OverruledChanges;
   progress = NO_PROGRESS;
+  /** While a plan runs, the unsent changes that it is to see in place of the outbox. */
+  private unsentForPlan: Change[] | null = null;
   // Unchanged lists and rows keep their identity, so that screens redraw only what changed.
   private readonly views = new Map<string, View<Table>>();
   private readonly localRows = new WeakMap<Row | Change, LocalRow<Table>>();
@@ -52,6 +62,8 @@ export class DeviceStore {
     this.outbox = new Outbox(this.folder, (changes) =>
       this.redraw(changes.map(({ table, row }) => rowsKey(table, periodOf(row)))),
     );
+    this.overruled = new OverruledChanges(this.folder, onChange);
+    this.fresh = new FreshEdits(this.outbox, this.confirmed, this.overruled);
   }
 
   /** Reads the outbox, the undated tables and one day; never the history. */
@@ -59,6 +71,7 @@ export class DeviceStore {
     this.progress = (await this.folder.read(PROGRESS_KEY, syncProgressSchema)) ?? this.progress;
     await Promise.all([
       this.outbox.load(),
+      this.overruled.load(),
       ...TABLES.map((table) =>
         this.confirmed.load(table, [DAILY_TABLES.includes(table) ? day : UNDATED]),
       ),
@@ -85,9 +98,37 @@ export class DeviceStore {
     return this.view(table, period).byId;
   }
 
-  /** Several rows in one write. `plan` runs in turn, so it sees the newest version of every loaded row. */
-  edit(plan: () => Edit[]): Promise<void> {
-    return this.outbox.add(() => plan().map((edit) => this.stamp(edit)));
+  /** Rows that are not deleted, and of which this phone has no later version that it can read. */
+  unreadable(table: Table, period: string = UNDATED): UnreadableRow[] {
+    const confirmed = this.confirmed.rows(rowsKey(table, period)) ?? [];
+    return [...confirmed.filter(isUnreadable), ...this.outbox.unreadable(table)].filter(
+      (row) =>
+        periodOfStored(row) === period &&
+        !row.unreadable.deletedAt &&
+        timeOf(row) >= timeOf(this.rowsById(table, period).get(row.id)),
+    );
+  }
+
+  /**
+   * Changes rows in one write. `plan` sees the newest version of every loaded row, and runs again
+   * when the sync that follows finds that another phone has changed them.
+   */
+  edit(plan: Plan): Promise<void> {
+    return this.fresh.add(this.replayOf(plan, this.now().getTime()));
+  }
+
+  /** Gives a provisional change from an earlier launch its plan back. */
+  resume(change: Change, plan: Plan): void {
+    this.fresh.resume(change, this.replayOf(plan, timeOf(change.row)));
+  }
+
+  /** Writes rows that depend on no stored version, such as new ones. `plan` runs once, in turn. */
+  put(plan: Plan): Promise<void> {
+    return this.outbox.rewrite(() => {
+      const put = (plan() ?? []).map((edit) => this.stamp(edit, this.now().getTime()));
+      if (put.some((change) => this.fresh.hasWritten(change))) this.fresh.giveUp();
+      return { put };
+    });
   }
 
   /** Saved once this resolves; rejects when storage refuses the write. */
@@ -118,34 +159,46 @@ export class DeviceStore {
 
   private async write(table: Table, content: Content<Table>, isDeletion: boolean): Promise<void> {
     await this.confirmed.load(table, [periodOf(content)]);
-    await this.edit(() => [{ table, content, isDeletion }]);
+    await this.put(() => [{ table, content, isDeletion }]);
   }
 
-  private stamp({ table, content, isDeletion }: Edit): Change {
-    const replaced = this.rowsById(table, periodOf(content)).get(content.id);
+  private replayOf(plan: Plan, madeAt: number): Replay {
+    return (unsent) => {
+      this.unsentForPlan = unsent;
+      try {
+        return plan()?.map((edit) => this.stamp(edit, madeAt)) ?? null;
+      } finally {
+        this.unsentForPlan = null;
+      }
+    };
+  }
+
+  private stamp({ table, content, isDeletion, isProvisional }: Edit, madeAt: number): Change {
+    const replaced =
+      this.rowsById(table, periodOf(content)).get(content.id) ??
+      this.confirmed.versionOf(table, content);
     // An edit has to beat the version it replaces, whatever this phone's clock says.
-    const updatedAt = new Date(
-      Math.max(this.now().getTime(), replaced ? Date.parse(replaced.updatedAt) + 1 : 0),
-    ).toISOString();
+    const updatedAt = new Date(Math.max(madeAt, timeOf(replaced) + 1)).toISOString();
     const stamps = { updatedAt, deletedAt: isDeletion ? updatedAt : null, rev: 0 };
-    return { table, row: ROW_SCHEMAS[table].parse({ ...content, ...stamps }), failure: null };
+    const row = { ...contentOf(table, content), ...stamps };
+    return { table, row, failure: null, ...(isProvisional && { isProvisional }) };
   }
 
   private view<Name extends Table>(table: Name, period: string): View<Name> {
+    if (this.unsentForPlan) return this.overlay(table, period, this.unsentForPlan) as View<Name>;
     const key = rowsKey(table, period);
-    let view = this.views.get(key);
-    if (!view) {
-      const changes = this.outbox
-        .all()
-        .filter((change) => change.table === table && periodOf(change.row) === period);
-      const rows = [...(this.confirmed.rows(key) ?? []), ...changes].map((version) =>
-        this.withSyncState(version),
-      );
-      const byId = new Map(rows.map((row) => [row.id, row]));
-      view = { byId, live: [...byId.values()].filter(({ deletedAt }) => deletedAt === null) };
-      this.views.set(key, view);
-    }
+    const view = this.views.get(key) ?? this.overlay(table, period, this.outbox.all());
+    this.views.set(key, view);
     return view as View<Name>;
+  }
+
+  private overlay(table: Table, period: string, unsent: Change[]): View<Table> {
+    const rows = [
+      ...(this.confirmed.rows(rowsKey(table, period)) ?? []).filter(isReadable),
+      ...unsent.filter((change) => change.table === table && periodOf(change.row) === period),
+    ].map((version) => this.withSyncState(version));
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    return { byId, live: [...byId.values()].filter(({ deletedAt }) => deletedAt === null) };
   }
 
   private withSyncState(version: Row | Change): LocalRow<Table> {

@@ -3,6 +3,7 @@ import { alertSentSchema } from "@/domain/alerts/alerts";
 import { entrySchema } from "@/domain/diary/entry";
 import { favoriteSchema, foodSchema, mealSchema } from "@/domain/foods/food";
 import { datedGoalsSchema } from "@/domain/goals/goals";
+import { isSameValue } from "./sameValues";
 
 const CONTENT = {
   goals: datedGoalsSchema,
@@ -19,6 +20,8 @@ const stampsSchema = z.object({
   deletedAt: z.string().nullable(),
   /** Set by the server; 0 until it has the row. */
   rev: z.coerce.number(),
+  /** Set by the server: what a clock that was ahead of it claimed, this version's first. */
+  fastStamps: z.array(z.string().nullable()).nullish(),
 });
 
 export type Table = keyof typeof CONTENT;
@@ -44,6 +47,17 @@ export const ROW_SCHEMAS = perTable(
   (table) =>
     z.object({ ...CONTENT[table].shape, ...stampsSchema.shape }) as unknown as z.ZodType<Row>,
 );
+
+/** Without stamps or anything else that has been added to it. */
+export const contentOf = (table: Table, row: Content<Table>): Content<Table> =>
+  CONTENT[table].parse(row);
+
+export const isSameContent = (table: Table, one: Content<Table>, other: Content<Table>): boolean =>
+  isSameValue(contentOf(table, one), contentOf(table, other));
+
+/** A row that is absent, or has no readable stamp, is older than any. */
+export const timeOf = (row: { updatedAt: string } | undefined): number =>
+  Date.parse(row?.updatedAt ?? "") || 0;
 
 /** One key holds a day's worth for the daily tables, and all together for the rest. */
 export const UNDATED = "all";

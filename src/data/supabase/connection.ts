@@ -4,6 +4,7 @@ import {
   type SupabaseClientOptions,
   type SupportedStorage,
 } from "@supabase/supabase-js";
+import { throwAsFullDisk } from "@/core/storage/jsonFolder";
 import { ServerNotReached } from "./networkFault";
 
 export const SESSION_KEY = "v1/session";
@@ -44,6 +45,12 @@ function guarded(send: typeof fetch): typeof fetch {
   };
 }
 
+const reportingFullDisk = (storage: SupportedStorage): SupportedStorage => ({
+  getItem: (key) => storage.getItem(key),
+  setItem: (key, value) => Promise.resolve(storage.setItem(key, value)).catch(throwAsFullDisk),
+  removeItem: (key) => Promise.resolve(storage.removeItem(key)).catch(throwAsFullDisk),
+});
+
 export const connect = ({
   url,
   key,
@@ -54,7 +61,7 @@ export const connect = ({
   createClient(url, key, {
     // Every sync asks for the session, which refreshes it when due, so no timer has to.
     auth: {
-      storage: sessionStorage,
+      storage: reportingFullDisk(sessionStorage),
       storageKey: SESSION_KEY,
       autoRefreshToken: false,
       detectSessionInUrl: false,

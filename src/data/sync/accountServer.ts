@@ -1,8 +1,10 @@
-import type { SupabaseClient } from "@supabase/supabase-js";
+import type { PostgrestSingleResponse, SupabaseClient } from "@supabase/supabase-js";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
+import { readRow, type StoredRow } from "@/data/store/storedRows";
 import type { Cursors } from "@/data/store/syncProgress";
-import { perTable, type Row, ROW_SCHEMAS, type Table } from "@/data/store/tables";
+import { perTable, type Row, type Table } from "@/data/store/tables";
+import { ServerNotReached } from "@/data/supabase/networkFault";
 import type { Day } from "@/domain/diary/days";
 import { FREE_CUSTOM_ITEMS, planSchema } from "@/domain/premium/plan";
 import { fromColumns, toColumns } from "@shared/columns";
@@ -16,9 +18,7 @@ export class AccountEnded extends Error {
 
 const SERVER_ROWS = perTable((table) =>
   z.array(
-    z
-      .record(z.string(), z.unknown())
-      .transform((columns) => ROW_SCHEMAS[table].parse(fromColumns(columns))),
+    z.record(z.string(), z.unknown()).transform((columns) => readRow(table, fromColumns(columns))),
   ),
 );
 
@@ -45,6 +45,9 @@ const reasonFor = (message: string): string =>
   Object.entries(REASONS).find(([name]) => message.includes(name))?.[1] ??
   `The server refused it: ${message.slice(0, 160)}`;
 
+const ownerColumn = (table: Table): string =>
+  table === "foods" || table === "meals" ? "owner_id" : "user_id";
+
 /** One user's rows on the server. Every method throws when the server cannot be reached. */
 export class AccountServer {
   constructor(
@@ -62,35 +65,61 @@ export class AccountServer {
   }
 
   /** Succeeds with the version of each row that the server now holds; fails with its reason for refusing. */
-  async push(table: Table, rows: Row[]): Promise<Result<Row[]>> {
-    await this.requireSession();
-    const owner = table === "foods" || table === "meals" ? "owner_id" : "user_id";
-    const { data, error, status } = await this.client
-      .from(table)
-      .upsert(rows.map((row) => ({ ...toColumns(row), [owner]: this.userId })))
-      .select();
-    if (error) {
-      if (error.code === FOREIGN_KEY_VIOLATION) await this.requireAccount();
-      if (status < 400 || status >= 500 || PASSING_STATUSES.includes(status)) throw error;
-      return failure(reasonFor(error.message ?? ""));
-    }
+  async push(table: Table, rows: Row[]): Promise<Result<StoredRow[]>> {
+    const columns = rows.map((row) => this.columnsOf(table, row));
+    const result = await this.write(table, this.client.from(table).upsert(columns).select());
+    if (!result.ok) return result;
 
-    const stored = SERVER_ROWS[table].parse(data);
     // A row that lost to a newer version is left out of the reply.
     const losers = rows
-      .filter((row) => !stored.some(({ id }) => id === row.id))
+      .filter((row) => !result.value.some(({ id }) => id === row.id))
       .map(({ id }) => id);
-    if (losers.length === 0) return success(stored);
-    const refetched = await this.client
+    if (losers.length === 0) return result;
+    const winners = await this.fetch(table, losers);
+    if (winners.length < losers.length)
+      throw new ServerNotReached("The server did not confirm every row.");
+    return success([...result.value, ...winners]);
+  }
+
+  /** Writes only over the given rev, or with none only where there is no row. Succeeds with what it wrote. */
+  replace(table: Table, row: Row, rev: number | undefined): Promise<Result<StoredRow[]>> {
+    const [rows, columns] = [this.client.from(table), this.columnsOf(table, row)];
+    const request =
+      rev === undefined
+        ? rows.upsert(columns, { ignoreDuplicates: true })
+        : rows
+            .update({ ...columns, rev })
+            .match({ [ownerColumn(table)]: this.userId, id: row.id, rev });
+    return this.write(table, request.select());
+  }
+
+  async fetch(table: Table, ids: string[]): Promise<StoredRow[]> {
+    const { data } = await this.client
       .from(table)
       .select()
-      .eq(owner, this.userId)
-      .in("id", losers)
+      .eq(ownerColumn(table), this.userId)
+      .in("id", ids)
       .retry(false)
       .throwOnError();
-    if (refetched.data.length < losers.length)
-      throw new Error("The server did not confirm every row.");
-    return success([...stored, ...SERVER_ROWS[table].parse(refetched.data)]);
+    return SERVER_ROWS[table].parse(data);
+  }
+
+  private columnsOf(table: Table, row: Row): Record<string, unknown> {
+    return { ...toColumns(row), [ownerColumn(table)]: this.userId };
+  }
+
+  /** The request goes out only when it is awaited. */
+  private async write(
+    table: Table,
+    request: PromiseLike<PostgrestSingleResponse<unknown>>,
+  ): Promise<Result<StoredRow[]>> {
+    await this.requireSession();
+    const { data, error, status } = await request;
+    if (!error) return success(SERVER_ROWS[table].parse(data));
+    if (error.code === FOREIGN_KEY_VIOLATION) await this.requireAccount();
+    if (status < 400 || status >= 500 || PASSING_STATUSES.includes(status))
+      throw new ServerNotReached(error.message);
+    return failure(reasonFor(error.message ?? ""));
   }
 
   /** Without a session, requests would go out as anonymous and read as "no rows". */

@@ -1,19 +1,24 @@
-import { difference, union } from "es-toolkit";
+import { difference, intersection, union, uniq } from "es-toolkit";
 import { StorageWriteError } from "@/core/storage/jsonFolder";
 import type { DeviceStore } from "@/data/store/deviceStore";
+import type { Change } from "@/data/store/outbox";
 import { type Cursors, NO_PROGRESS } from "@/data/store/syncProgress";
 import { perTable, TABLES, UNDATED } from "@/data/store/tables";
-import type { Day } from "@/domain/diary/days";
+import { isNetworkFault } from "@/data/supabase/networkFault";
+import { type Day, dayOf } from "@/domain/diary/days";
 import { AccountEnded, type AccountServer, type CatalogHead, type Page } from "./accountServer";
-import { pushChanges } from "./push";
+import { pushChanges, pushFreshEdit } from "./push";
 
-type SyncOutcome = "synced" | "unreachable" | "storageFull";
+type SyncOutcome = "synced" | "unreachable" | "storageFull" | "bug";
 
 interface SyncEvents {
   now(): Date;
+  /** Fresh edits now stand on the server's version of these days, and nothing has been sent yet. */
+  onRedone(days: Day[]): Promise<void>;
   /** After a complete pull. */
   onPulled(catalog: CatalogHead): Promise<void>;
   onSettled(): void;
+  onError(during: string, error: unknown): void;
   onEnded(how: AccountEnded["how"]): Promise<void>;
 }
 
@@ -53,30 +58,33 @@ export class Sync {
         await this.exchange();
         this.outcome = "synced";
       } catch (error) {
+        this.store.fresh.giveUp();
         if (error instanceof AccountEnded && !this.isStopped)
-          await this.events.onEnded(error.how).catch(() => undefined);
-        this.outcome = error instanceof StorageWriteError ? "storageFull" : "unreachable";
+          await this.events.onEnded(error.how).catch((cause) => this.diagnose(cause));
+        this.outcome = this.diagnose(error);
       }
       this.events.onSettled();
     }
   }
 
+  private diagnose(error: unknown): SyncOutcome {
+    if (error instanceof StorageWriteError) return "storageFull";
+    if (error instanceof AccountEnded || isNetworkFault(error)) return "unreachable";
+    this.events.onError("sync", error);
+    return "bug";
+  }
+
   private async exchange(): Promise<void> {
     const { store, server } = this;
-    const refusedEarlier = store.outbox.all().filter(({ failure }) => failure !== null);
+    let refusedEarlier = store.outbox.all().filter(({ failure }) => failure !== null);
     for (;;) {
       // Between pages of a long history, new changes and the day on screen go first.
       for (const period of union([this.shownDay], store.progress.damaged)) {
         if (!store.hasArrived(period))
           await this.fetchDay(period === UNDATED ? this.shownDay : period);
       }
-      await pushChanges(
-        store,
-        server,
-        store.outbox.all().filter(({ failure }) => failure === null),
-      );
-      // After the rest, which may have made room for them.
-      await pushChanges(store, server, refusedEarlier.splice(0));
+      await this.push(refusedEarlier);
+      refusedEarlier = [];
 
       const page = await server.pull(store.progress.cursors);
       const cursors = await this.keep(page, store.progress.cursors);
@@ -98,14 +106,37 @@ export class Sync {
     }
   }
 
-  /** One day's rows and the undated tables, leaving the cursors alone. */
+  private async push(refusedEarlier: Change[]): Promise<void> {
+    const { store, server, events } = this;
+    let editsLeft = store.fresh.all().length;
+    const days = uniq(
+      store.fresh.periods().map((period) => (period === UNDATED ? dayOf(events.now()) : period)),
+    );
+    for (const day of days) await this.pullDay(day, store.progress.cursors);
+    await store.fresh.redo();
+    await events.onRedone(days);
+
+    const waiting = (): Change[] =>
+      store.outbox.all().filter((change) => !store.fresh.hasWritten(change));
+    await pushChanges(
+      store,
+      server,
+      waiting().filter(({ failure }) => failure === null),
+    );
+    while (editsLeft > 0 && (await pushFreshEdit(store, server))) editsLeft -= 1;
+    // After the rest, which may have made room for them.
+    await pushChanges(store, server, intersection(waiting(), refusedEarlier));
+  }
+
+  /** One day's rows and the undated tables from these cursors on, leaving the stored cursors alone. */
+  private async pullDay(day: Day, cursors: Cursors): Promise<Page> {
+    const page = await this.server.pull(cursors, day);
+    const next = await this.keep(page, cursors);
+    return page.hasMore ? this.pullDay(day, next) : page;
+  }
+
   private async fetchDay(day: Day): Promise<void> {
-    let cursors = NO_PROGRESS.cursors;
-    let page: Page;
-    do {
-      page = await this.server.pull(cursors, day);
-      cursors = await this.keep(page, cursors);
-    } while (page.hasMore);
+    const page = await this.pullDay(day, NO_PROGRESS.cursors);
     const periods = [day, UNDATED];
     await this.store.updateProgress(({ fetched, damaged }) => ({
       plan: page.plan,
@@ -116,7 +147,10 @@ export class Sync {
 
   /** Stores a page, and only then gives the cursors that follow it. */
   private async keep({ rows }: Page, cursors: Cursors): Promise<Cursors> {
-    for (const table of TABLES) await this.store.confirmed.merge(table, rows[table]);
+    for (const table of TABLES) {
+      await this.store.confirmed.merge(table, rows[table]);
+      await this.store.overruled.checkArrivals(table, rows[table]);
+    }
     return perTable((table) => rows[table].at(-1)?.rev ?? cursors[table]);
   }
 }

@@ -53,16 +53,6 @@ export function goalsOn(history: readonly DatedGoals[], day: Day): Goals {
   return perNutrient((key) => row[NUTRIENTS[key].goalField]);
 }
 
-/** Also replaces rows dated later, which a phone in an earlier time zone can have left. */
-export const rowsForNewGoals = (
-  history: readonly DatedGoals[],
-  today: Day,
-  goals: Goals,
-): DatedGoals[] =>
-  [today, ...history.map(({ effectiveFrom }) => effectiveFrom).filter((day) => day > today)].map(
-    (day) => datedGoals(day, goals),
-  );
-
 function parseGoal(text: string, unit: string): Result<number> {
   const goal = parseNumber(text);
   if (!goal.ok || (goal.value > 0 && goal.value <= HIGHEST_GOAL)) return goal;
