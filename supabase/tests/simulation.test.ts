@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { assert, asyncProperty, check } from "fast-check";
 import { Outbox } from "@/data/store/outbox";
 import { SEEDED } from "@testing/arbitraries";
@@ -6,6 +7,8 @@ import { play } from "./simulation/play";
 import { anySchedule } from "./simulation/schedule";
 
 const SCHEDULES = Number(process.env.SYNC_SCHEDULES ?? 40);
+/** Each schedule has an account of its own, so several can wait for the server at once. */
+const LANES = 4;
 const everyPhoneAgrees = asyncProperty(anySchedule, play);
 
 async function expectDisagreement() {
@@ -15,7 +18,16 @@ async function expectDisagreement() {
 
 it(
   `loses, doubles and revives nothing in ${SCHEDULES} schedules`,
-  () => assert(everyPhoneAgrees, { ...SEEDED, numRuns: SCHEDULES }),
+  () =>
+    Promise.all(
+      range(LANES).map((lane) =>
+        assert(everyPhoneAgrees, {
+          seed: SEEDED.seed + lane,
+          numRuns: Math.ceil(SCHEDULES / LANES),
+          endOnFailure: true,
+        }),
+      ),
+    ),
   SCHEDULES * 10_000,
 );
 

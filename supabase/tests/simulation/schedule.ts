@@ -1,12 +1,25 @@
-import { array, constant, constantFrom, integer, nat, oneof, record } from "fast-check";
+import { array, constant, constantFrom, nat, oneof, record } from "fast-check";
 
 const phone = nat(2);
 
 const change = record({
   kind: constant("change"),
   phone,
-  action: constantFrom("log", "edit", "edit", "delete", "star", "unstar", "goals"),
+  action: constantFrom(
+    "log",
+    "log",
+    "amount",
+    "amount",
+    "name",
+    "delete",
+    "star",
+    "unstar",
+    "potassiumMg",
+    "kcal",
+  ),
   pick: nat(5),
+  /** What the sync that follows it meets. With "later", the schedule's next sync is that one. */
+  link: constantFrom("online", "offline", "later"),
 });
 
 /** The mishap strikes the request, or for a kill the storage write, numbered `at`. */
@@ -31,13 +44,31 @@ const sync = record({
   change,
 });
 
-const other = record({ kind: constantFrom("signal", "relaunch", "lateDelivery"), phone });
+const other = record({
+  kind: constantFrom(
+    "signal",
+    "relaunch",
+    "lateDelivery",
+    "correctClock",
+    "unreadableRow",
+    "damagedRow",
+  ),
+  phone,
+  pick: nat(5),
+});
 
 export const anySchedule = record({
-  clockDaysOff: array(integer({ min: -1, max: 1 }), { minLength: 2, maxLength: 3 }),
-  steps: array(oneof({ arbitrary: change, weight: 5 }, { arbitrary: sync, weight: 5 }, other), {
-    minLength: 10,
-    maxLength: 40,
-    size: "max",
-  }),
+  clockHoursOff: array(constantFrom(0, 0, 0, -24, 2, 5 * 365 * 24), { minLength: 2, maxLength: 3 }),
+  steps: array(
+    oneof(
+      { arbitrary: change, weight: 7 },
+      { arbitrary: sync, weight: 5 },
+      { arbitrary: other, weight: 3 },
+    ),
+    {
+      minLength: 10,
+      maxLength: 40,
+      size: "max",
+    },
+  ),
 });
