@@ -12,7 +12,7 @@ import { isPackaged, isSaltOptional } from "./homeCooked";
 import { BOUND_TO_THEIR_DISH, GROUPS, type Kind, NEAR_KINDS, NEAR_KINDS_IN_COOKING } from "./kinds";
 
 /** An everyday food as it would be eaten: without its recipe's salt, if it is cooked at home. */
-export interface Candidate {
+interface Candidate {
   item: Loggable;
   name: string;
   isReducedSodium: boolean;
