@@ -1,11 +1,12 @@
-import { sumBy } from "es-toolkit";
+import { omit, sumBy } from "es-toolkit";
 import { failure, type Result, success } from "@/core/result";
 import { ingredientParts, type Loggable } from "@/domain/foods/loggable";
-import { type Makeup, MOST_PARTS, type Part } from "@/domain/foods/part";
-import { isRecipeSalt, isUsdaDishId, withOneSalt } from "@/domain/foods/recipeSalt";
+import { type Makeup, MOST_PARTS, type Part, partsTotals } from "@/domain/foods/part";
+import { isRecipeSalt, isUsdaDishId, saltSplitFrom, withOneSalt } from "@/domain/foods/recipeSalt";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import { type Quantity, withinLimits } from "@/domain/units/quantity";
 import { leftOutParts, type LogEntry, measured, quantityOf } from "./entry";
+import { entrySalt } from "./entrySalt";
 
 export interface PartChange {
   /** Its place in the entry's parts before any of the changes. */
@@ -29,28 +30,17 @@ function quantityFor(entry: LogEntry, parts: Part[]): Quantity {
 }
 
 const broughtSodium = (parts: Part[]): number =>
-  sumBy(parts, ({ bringsSalt, listed, per100, grams }) =>
-    bringsSalt ? ((listed?.sodiumMg ?? 0) - (per100.sodiumMg ?? 0)) * grams : 0,
-  );
+  partsTotals(parts.flatMap(saltSplitFrom)).sodiumMg.known;
 
 /** Half the rice in a meal is half the rice's salt too. */
 function withSaltFollowing(entry: LogEntry, makeup: Makeup): Makeup {
   const gained = broughtSodium(makeup.parts) - broughtSodium(entry.parts);
   const salt = [...makeup.parts, ...makeup.leftOut].find((part) => isRecipeSalt(part, entry.refId));
   if (!salt?.per100.sodiumMg || gained === 0) return makeup;
-  const grams = salt.grams + gained / salt.per100.sodiumMg;
+  const grams = salt.grams + (gained * 100) / salt.per100.sodiumMg;
   const resized = (parts: Part[]): Part[] =>
     parts.flatMap((part) => (part !== salt ? part : grams > TOLERANCE ? { ...salt, grams } : []));
   return { parts: resized(makeup.parts), leftOut: resized(makeup.leftOut) };
-}
-
-/** A dish that leaves takes its salt with it, so that it comes back whole. */
-function setAside(part: Part, hasSalt: boolean): Part {
-  const { bringsSalt, listed, dishId, ...plain } = part;
-  if (!bringsSalt || !listed) return part;
-  return hasSalt
-    ? { ...plain, per100: { ...listed, waterMl: part.per100.waterMl } }
-    : { ...plain, listed, dishId };
 }
 
 function remade(
@@ -94,7 +84,7 @@ export function changeParts(entry: LogEntry, changes: PartChange[]): Result<LogE
   entry.parts.forEach((part, index) => {
     const { grams = part.grams, replacement } = changes.find((each) => each.index === index) ?? {};
     if (grams > 0 && !replacement) kept.push({ ...part, grams });
-    else leftOut.push(setAside(part, hasSalt));
+    else leftOut.push(hasSalt ? part : omit(part, ["saltShare"]));
     if (grams > 0 && replacement)
       added.push(...standingIn(entry, part, ingredientParts(replacement, grams)));
     isAdjusted ||= grams === 0 ? !isSalt(part) : grams !== part.grams || Boolean(replacement);
@@ -107,6 +97,8 @@ export function changeParts(entry: LogEntry, changes: PartChange[]): Result<LogE
 /** Puts back one of `leftOutParts(entry)`. */
 export function restorePart(entry: LogEntry, leftOutIndex: number): Result<LogEntry> {
   const leftOut = leftOutParts(entry);
-  const parts = [...entry.parts, ...leftOut.splice(leftOutIndex, 1)];
+  const restored = leftOut.splice(leftOutIndex, 1);
+  const parts = [...entry.parts, ...restored];
+  (entrySalt(entry)?.isLeftOut ? leftOut : parts).push(...restored.flatMap(saltSplitFrom));
   return remade(entry, { parts, leftOut }, false);
 }

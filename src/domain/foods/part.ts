@@ -27,8 +27,8 @@ export const partSchema = z.object({
   dishId: z.string().optional(),
   /** The food's own values, where `per100` may differ from them. */
   listed: nutrientsSchema.optional(),
-  /** Set on a dish whose salt is counted beside it, and so grows and shrinks with it. */
-  bringsSalt: z.boolean().optional(),
+  /** For a dish whose salt is counted beside it, and so comes and goes with it: the salt per gram. */
+  saltShare: z.number().positive().optional(),
 });
 
 export type Part = z.infer<typeof partSchema>;

@@ -11,14 +11,20 @@ export interface RecipeSalt {
   isLeftOut: boolean;
 }
 
-const SALT_FDC_ID = 173468;
+const TABLE_SALT = {
+  name: "Salt, table",
+  foodId: SALT_ID,
+  fdcId: 173468,
+  source: "usda",
+  density: null,
+} as const;
 
 export const isUsdaDishId = (id: string | null): id is string => id?.startsWith("fndds-") ?? false;
 
 /** `refId` is what the part was logged in, which decides for early entries, whose parts have no ids. */
 export const isRecipeSalt = (part: Part, refId: string | null): boolean =>
   part.foodId === undefined
-    ? part.fdcId === SALT_FDC_ID && isUsdaDishId(refId)
+    ? part.fdcId === TABLE_SALT.fdcId && isUsdaDishId(refId)
     : part.foodId === SALT_ID && part.dishId !== undefined;
 
 /** A dish as two parts that sum to it. The first keeps the dish's name and weight. */
@@ -33,9 +39,16 @@ export function splitSalt(dish: Part, salt: Part): [rest: Part, salt: Part] {
     return whole === null ? null : Math.max(0, whole - inSalt[key] * share);
   });
   return [
-    { ...dish, per100, listed: dish.listed ?? dish.per100, dishId: dish.foodId, bringsSalt: true },
+    { ...dish, per100, listed: dish.listed ?? dish.per100, dishId: dish.foodId, saltShare: share },
     { ...salt, per100: inSalt, fluidShare: dish.fluidShare },
   ];
+}
+
+/** The salt that `splitSalt` took from this part, if any, at the part's present weight. */
+export function saltSplitFrom({ saltShare, listed, per100, grams, dishId }: Part): Part[] {
+  if (!saltShare || !listed) return [];
+  const inSalt = perNutrient((key) => ((listed[key] ?? 0) - (per100[key] ?? 0)) / saltShare);
+  return [{ ...TABLE_SALT, dishId, grams: grams * saltShare, per100: inSalt, fluidShare: 0 }];
 }
 
 /** A dish inside something else stays closed, except for its salt. */
@@ -43,7 +56,7 @@ export function closedDish(dish: Part, salt: Part | undefined, isWithoutSalt: bo
   if (!salt) return { parts: [dish], leftOut: [] };
   const [rest, itsSalt] = splitSalt(dish, salt);
   return isWithoutSalt
-    ? { parts: [omit(rest, ["bringsSalt"])], leftOut: [itsSalt] }
+    ? { parts: [omit(rest, ["saltShare"])], leftOut: [itsSalt] }
     : { parts: [rest, itsSalt], leftOut: [] };
 }
 

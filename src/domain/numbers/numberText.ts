@@ -8,6 +8,9 @@ const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
+/** Parts that sum to 1,666.5 can come to a hair under it, and must round as the whole does. */
+const PAST_FLOAT_ERROR = 1 + 1e-11;
+
 interface NumberStyle {
   /** For reading: grouped, with exactly this many decimals. */
   formatFixed(value: number, decimals: number): string;
@@ -70,7 +73,7 @@ export function numberStyle(locale?: string): NumberStyle {
   }
 
   return {
-    formatFixed: (value, decimals) => fixed(decimals).format(value),
+    formatFixed: (value, decimals) => fixed(decimals).format(value * PAST_FLOAT_ERROR),
     formatLoose: (value) => loose(decimalsFor(value)).format(value),
     formatPrecise: (value) => precise.format(value),
     toFieldText: (value) => field.format(value),
