@@ -14,9 +14,6 @@ import {
   withOneSalt,
 } from "./recipeSalt";
 
-export { componentName } from "./food";
-export { partOf };
-
 /** Every food and meal on this phone: the catalog's and the user's own. */
 export interface FoodLookup {
   food(id: string): Food | undefined;

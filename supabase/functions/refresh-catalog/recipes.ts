@@ -1,4 +1,4 @@
-import { sumBy, uniq } from "es-toolkit";
+import { isSubset, sumBy, uniq } from "es-toolkit";
 import {
   type FoodFacts,
   isFullyListed,
@@ -22,7 +22,7 @@ const CHECKED = ["kcal", "proteinG", "sodiumMg", "potassiumMg", "phosphorusMg"] 
 const TOLERANCE = 0.15;
 /** USDA rounds a dish's figures, which is all the difference where they are near zero. */
 const ROUNDING = { kcal: 1, proteinG: 0.1, sodiumMg: 1, potassiumMg: 1, phosphorusMg: 1 };
-const FILING_WORDS = /^(beverages, |alcoholic beverage, |ice cream (?=cone))/;
+const FILING_WORDS = /^(beverages, |alcoholic beverage, |ice cream (?=cone))/i;
 
 export const trimmed = (value: number): number => Number(value.toPrecision(6));
 
@@ -72,19 +72,30 @@ export const addsUp = (
     return Math.abs(summedPer100(ingredients, key) - official) <= allowed(official, key);
   });
 
-/** The words before the first comma, in the singular. */
-const headWords = ({ name }: FoodFacts): string[] =>
-  (name.toLowerCase().replace(FILING_WORDS, "").split(",")[0] ?? "")
-    .split(" ")
-    .map((word) => word.replace(/e?s$|e$/, ""));
+/** In the singular, and with one spelling. */
+const wordsOf = (text: string): string[] =>
+  (text.toLowerCase().replace("catsup", "ketchup").match(/\w+/g) ?? []).map((word) =>
+    word.replace(/e?s$|e$/, ""),
+  );
 
-/** "Apple, raw" is five kinds of apple, and "Vegetable oil, NFS" five oils. */
+const headWords = ({ name }: FoodFacts): string[] =>
+  wordsOf(name.replace(FILING_WORDS, "").split(",")[0] ?? "");
+
+const areAlike = (values: unknown[]): boolean => uniq(values).length === 1;
+
+/** "Apple, raw" is five kinds of apple, "Ketchup" two ketchups and "Fruit, NFS" seven fruits. */
 function onlyAverages(dish: FoodFacts, ingredients: Ingredient[]): boolean {
-  const heads = ingredients.map(({ food }) => headWords(food));
-  const kind = dish.name.endsWith(", NFS") ? headWords(dish).at(-1) : undefined;
+  const [foods, kind] = [ingredients.map(({ food }) => food), headWords(dish)];
+  const allSay = (words: string[]): boolean =>
+    foods.every(({ name }) => isSubset(wordsOf(name), words));
+  if (areAlike(foods.map((food) => headWords(food)[0])) || allSay(kind)) return true;
+  const isOfNoStatedKind = dish.name.endsWith(", NFS");
   return (
-    uniq(heads.map(([first]) => first)).length === 1 ||
-    (kind !== undefined && heads.every((words) => words.includes(kind)))
+    isOfNoStatedKind &&
+    (allSay(kind.slice(-1)) ||
+      allSay(["raw"]) ||
+      areAlike(foods.map(({ category }) => category)) ||
+      foods.every(({ name }) => name.endsWith(", NFS")))
   );
 }
 

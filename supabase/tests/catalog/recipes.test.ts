@@ -45,6 +45,7 @@ withUsdaData("USDA's recipes", () => {
     ["a turkey sandwich", 2706981, true],
     ["a baked potato", 2709383, true],
     ["milk of no stated kind", 2705384, false],
+    ["ketchup", 2709733, false],
     ["an apple", 2709215, false],
   ])("open %s (%d): %p", (_, fdcId, wanted) => expect(opens(usdaItem(fdcId))).toBe(wanted));
 
