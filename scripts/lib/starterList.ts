@@ -30,6 +30,7 @@ const PLAIN_FOODS = [
   "fndds-72201100", // Broccoli, raw
   "fndds-75107000", // Cauliflower, raw
   "fndds-75109000", // Celery, raw
+  "fndds-75111000", // Cucumber, raw
   "fndds-75115000", // Mushrooms, raw
   "fndds-75122200", // Peppers, sweet, red, raw
   "fndds-75202011", // Asparagus, fresh, cooked, no added fat

@@ -7,6 +7,7 @@ import {
   type Part,
   partSchema,
   partsTotals,
+  plainFluid,
   scaleMakeup,
   scaleParts,
 } from "@/domain/foods/part";
@@ -103,17 +104,11 @@ export function newEntry(identity: Identity, item: Loggable, quantity: Quantity)
 }
 
 export function newFluidEntry(identity: Identity): LogEntry {
-  const water = { name: "Fluid", density: 1 };
-  const per100 = perNutrient((key) => (key === "waterMl" ? 100 : 0));
+  const water = plainFluid(QUICK_FLUID_ML);
   return measured(
-    { ...identity, ...water, refType: "fluid", refId: null, adjusted: false },
+    { ...identity, name: water.name, density: 1, refType: "fluid", refId: null, adjusted: false },
     { amount: QUICK_FLUID_ML, unit: millilitre(1) },
-    {
-      parts: [
-        { ...water, grams: QUICK_FLUID_ML, per100, fluidShare: 1, source: "fluid", fdcId: null },
-      ],
-      leftOut: [],
-    },
+    { parts: [water], leftOut: [] },
   );
 }
 

@@ -11,7 +11,7 @@ export const TAP_WATER_ID = "fndds-94000100";
 
 function foodOfPart(part: Part, { refId }: LogEntry, lookup: FoodLookup): Food | undefined {
   if (part.foodId) return lookup.food(part.foodId);
-  if (refId === null) return lookup.food(TAP_WATER_ID);
+  if (part.source === "fluid" || refId === null) return lookup.food(TAP_WATER_ID);
   // An early entry's parts have no ids, and are looked for in what it was logged from.
   return [
     { foodId: refId },
@@ -26,6 +26,7 @@ function componentOf(part: Part, entry: LogEntry, lookup: FoodLookup): MealCompo
   const food = foodOfPart(part, entry, lookup);
   if (!food) return null;
   const plain = { foodId: food.id, grams: part.grams, fluidShare: part.fluidShare };
+  if (part.source === "fluid") return { ...plain, isPlainFluid: true };
   const dishId = !part.foodId && isUsdaDishId(entry.refId) ? entry.refId : part.dishId;
   if (!dishId) return plain;
   if (dishId === food.id) return { ...plain, withoutSalt: true };

@@ -7,9 +7,9 @@ import { GRAM } from "@/domain/units/quantity";
 import { SEEDED } from "@testing/arbitraries";
 import { entryOf, foodWith, lookupOf, mealOf } from "@testing/builders";
 import { SALT, usdaDish } from "@testing/recipes";
-import { entrySchema, leftOutParts, withQuantity } from "./entry";
+import { entrySchema, leftOutParts, newFluidEntry, withQuantity } from "./entry";
 import { entryPortionText } from "./entryAmount";
-import { componentsOf } from "./entryComponents";
+import { componentsOf, TAP_WATER_ID } from "./entryComponents";
 import { entrySalt, entryWithoutSalt } from "./entrySalt";
 import { changeParts, restorePart } from "./ingredients";
 
@@ -49,7 +49,8 @@ const SUPPER = mealOf([
   [SANDWICH, 100],
   [MILK, 100],
 ]);
-const FOODS = [BREAD, HAM, MILK, SALT, SANDWICH, RICE, SOUP, PUDDING];
+const WATER = foodWith({ sodiumMg: 4, waterMl: 99 }, { id: TAP_WATER_ID, ...DRINK });
+const FOODS = [WATER, BREAD, HAM, MILK, SALT, SANDWICH, RICE, SOUP, PUDDING];
 const lookup = lookupOf(FOODS, [SUPPER]);
 
 const itemOf = ({ id }) => findLoggable(lookup, id);
@@ -168,6 +169,11 @@ describe("an entry saved as a meal", () => {
       }),
       SEEDED,
     ));
+
+  it("adds no minerals for plain fluid", () => {
+    const glass = newFluidEntry(logged(MILK));
+    expect(savedFigures(glass)).toEqual(glass.snapshot);
+  });
 
   it("finds the foods of an entry from the first release", () => {
     const entry = changed(early(logged(SANDWICH)), { index: 1, grams: 10 });

@@ -3,7 +3,15 @@ import { shownName } from "@/domain/names/shownName";
 import { type Portion, type Recipe } from "@shared/foodShapes";
 import type { Food, Meal, MealComponent } from "./food";
 import { type Measures, measuresOf } from "./measures";
-import { type Makeup, MOST_PARTS, type Part, partOf, scaleMakeup, scaleParts } from "./part";
+import {
+  type Makeup,
+  MOST_PARTS,
+  type Part,
+  partOf,
+  plainFluid,
+  scaleMakeup,
+  scaleParts,
+} from "./part";
 import { RECIPE_G, recipeParts } from "./recipe";
 import {
   closedDish,
@@ -85,9 +93,10 @@ const isSalt = (part: Part): boolean => isRecipeSalt(part, null);
 /** What one component brings to an own meal. */
 export function componentParts(
   food: Food,
-  { grams, fluidShare, withoutSalt = false, dishId }: ComponentUse,
+  { grams, fluidShare, withoutSalt = false, dishId, isPlainFluid }: ComponentUse,
   lookup: FoodLookup,
 ): Makeup {
+  if (isPlainFluid) return { parts: [plainFluid(grams)], leftOut: [] };
   const dish = dishId === undefined ? undefined : lookup.food(dishId);
   const inDish = dish && openedFood(dish, lookup).parts.find(({ foodId }) => foodId === food.id);
   if (inDish) {

@@ -58,6 +58,16 @@ export function partOf(food: Food, grams: number, fluidShare: number): Part {
     : part;
 }
 
+export const plainFluid = (millilitres: number): Part => ({
+  name: "Fluid",
+  grams: millilitres,
+  per100: perNutrient((key) => (key === "waterMl" ? 100 : 0)),
+  fluidShare: 1,
+  density: 1,
+  source: "fluid",
+  fdcId: null,
+});
+
 function amountIn({ per100, grams, fluidShare }: Part, key: NutrientKey): number | null {
   const share = key === "waterMl" ? fluidShare : 1;
   // Water that does not count is a known zero even where it is not listed.
