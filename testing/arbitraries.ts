@@ -10,7 +10,8 @@ import {
   tuple,
   type Arbitrary,
 } from "fast-check";
-import { type LogEntry, newFluidEntry, withPartGrams, withQuantity } from "@/domain/diary/entry";
+import { type LogEntry, newFluidEntry, withQuantity } from "@/domain/diary/entry";
+import { changeParts } from "@/domain/diary/ingredients";
 import { MEAL_SLOTS } from "@/domain/diary/mealSlots";
 import type { Food } from "@/domain/foods/food";
 import { type Loggable, loggableFood } from "@/domain/foods/loggable";
@@ -58,7 +59,9 @@ const anyEntry: Arbitrary<LogEntry> = record({
   const logged = entryOf(item, quantity, { mealSlot });
   if (kind === "fluid") return newFluidEntry(logged);
   const entry = kind === "resized" ? withQuantity(logged, { amount: grams, unit: GRAM }) : logged;
-  return (isAdjusted && entry.refType === "meal" && withPartGrams(entry, 0, grams)) || entry;
+  if (!isAdjusted || entry.refType !== "meal") return entry;
+  const changed = changeParts(entry, [{ index: 0, grams }]);
+  return (changed.ok && changed.value) || entry;
 });
 
 /** Foods, drinks, dishes and plain fluid in every unit, some edited and some with values not listed. */

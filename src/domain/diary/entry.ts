@@ -119,13 +119,3 @@ export const withQuantity = (entry: LogEntry, quantity: Quantity): LogEntry =>
     quantity,
     scaleMakeup(makeupOf(entry), gramsOf(quantity) / gramsOf(quantityOf(entry))),
   );
-
-/** Zero removes the ingredient; null means that nothing is left of the entry. */
-export function withPartGrams(entry: LogEntry, partIndex: number, grams: number): LogEntry | null {
-  const parts = entry.parts
-    .map((part, index) => (index === partIndex ? { ...part, grams } : part))
-    .filter((part) => part.grams > 0);
-  return parts.length > 0
-    ? measured({ ...entry, adjusted: true }, quantityOf(entry), { ...makeupOf(entry), parts })
-    : null;
-}

@@ -28,7 +28,7 @@ export const isSaltOptional = (food: Described): boolean =>
 /** An own meal's one salt part can come from several dishes, and goes only if all are home-cooked. */
 export const canLeaveOutSalt = (parts: Part[], refId: string | null, lookup: FoodLookup): boolean =>
   parts.every((part) => {
-    const dishId = part.bringsSalt || isRecipeSalt(part, refId) ? (part.dishId ?? refId) : null;
+    const dishId = part.saltShare || isRecipeSalt(part, refId) ? (part.dishId ?? refId) : null;
     const dish = dishId ? lookup.food(dishId) : undefined;
     return !dish || isSaltOptional(dish);
   });
