@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 afterEach(() => expect([...a.errors, ...b.errors]).toEqual([]));
 
-const told = () => a.account.account.overruledChanges();
+const told = (phone = a) => phone.account.account.overruledChanges();
 const onB = (change) => b.revise(entry, change).then(() => b.sync());
 
 async function expectOnBoth(entries, day) {
@@ -166,11 +166,28 @@ describe("a phone that is online, but has not pulled since the other's change", 
   });
 });
 
+it("reports nothing lost of new rows, even when they are sent twice", async () => {
+  const { diary, ownFoods } = a.account;
+  for (const add of [
+    () => diary.add([entryOf(food, 100 / 3)]),
+    () => ownFoods.save(foodWith({})),
+    () => ownFoods.save(mealOf([[food, 10]])),
+  ]) {
+    await add();
+    a.network = (send) => send().then(OFFLINE);
+    await a.sync();
+    a.network = ONLINE;
+    await add();
+    await a.sync();
+  }
+  expect([told(), a.store.outbox.all()]).toEqual([[], []]);
+});
+
 it("lets the newest win between phones that could not see each other, and tells the loser", async () => {
   await a.whileOffline(() => a.revise(entry, { mealSlot: "lunch" }));
   await b.whileOffline(() => b.revise(entry, 600));
   await expectOnBoth([{ amount: 100, mealSlot: "lunch" }]);
-  expect([told(), b.account.account.overruledChanges()]).toMatchObject([[], [{ name: "Stew" }]]);
+  expect([told(), told(b)]).toMatchObject([[], [{ name: "Stew" }]]);
 });
 
 describe("a fast clock", () => {
@@ -209,6 +226,6 @@ describe("a fast clock", () => {
     await b.whileOffline(() => b.revise(entry, 300));
     await b.sync();
     await expectOnBoth([{ amount: 300, mealSlot: "lunch" }]);
-    expect(told()).toEqual([]);
+    expect([told(), told(b)]).toEqual([[], []]);
   });
 });

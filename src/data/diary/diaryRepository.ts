@@ -20,11 +20,8 @@ interface Step extends Pick<LogEntry, "id" | "date"> {
 /** What one action wrote, to undo it by. Empty when it changed nothing. It follows the action when sync redoes it. */
 export type DiaryChange = Step[];
 
-/** The server spells `createdAt` its own way, and nobody edits it. */
 const isSameEntry = (one: LogEntry | null, other: LogEntry | null): boolean =>
-  one && other
-    ? isSameContent("log_entries", one, { ...other, createdAt: one.createdAt })
-    : one === other;
+  one && other ? isSameContent("log_entries", one, other) : one === other;
 
 const isSameFood = (one: LogEntry, other: LogEntry): boolean =>
   isSameEntry(one, { ...other, mealSlot: one.mealSlot });

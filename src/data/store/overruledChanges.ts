@@ -80,6 +80,11 @@ export class OverruledChanges {
     this.watched.set(keyOf({ table, row }), { row, fields });
   }
 
+  /** This phone is replacing its own edits. */
+  unwatch(versions: Version[]): void {
+    for (const version of versions) this.watched.delete(keyOf(version));
+  }
+
   /** Takes pulled rows, and notes the watched edits that they undo. */
   checkArrivals(table: Table, rows: StoredRow[]): Promise<void> {
     const lost = rows.filter(isReadable).flatMap((arrived) => {

@@ -52,8 +52,14 @@ export const ROW_SCHEMAS = perTable(
 export const contentOf = (table: Table, row: Content<Table>): Content<Table> =>
   CONTENT[table].parse(row);
 
+/** The server spells `createdAt` its own way, and nobody edits it. */
+const editableIn = (table: Table, row: Content<Table>): object => ({
+  ...contentOf(table, row),
+  createdAt: null,
+});
+
 export const isSameContent = (table: Table, one: Content<Table>, other: Content<Table>): boolean =>
-  isSameValue(contentOf(table, one), contentOf(table, other));
+  isSameValue(editableIn(table, one), editableIn(table, other));
 
 /** A row that is absent, or has no readable stamp, is older than any. */
 export const timeOf = (row: { updatedAt: string } | undefined): number =>

@@ -64,8 +64,11 @@ export class AccountServer {
     return pageSchema.parse(data);
   }
 
-  /** Succeeds with the version of each row that the server now holds; fails with its reason for refusing. */
-  async push(table: Table, rows: Row[]): Promise<Result<StoredRow[]>> {
+  /** Succeeds with the rows that the server took, and the versions that beat the others; fails with its reason for refusing. */
+  async push(
+    table: Table,
+    rows: Row[],
+  ): Promise<Result<{ taken: StoredRow[]; winners: StoredRow[] }>> {
     const columns = rows.map((row) => this.columnsOf(table, row));
     const result = await this.write(table, this.client.from(table).upsert(columns).select());
     if (!result.ok) return result;
@@ -74,11 +77,10 @@ export class AccountServer {
     const losers = rows
       .filter((row) => !result.value.some(({ id }) => id === row.id))
       .map(({ id }) => id);
-    if (losers.length === 0) return result;
-    const winners = await this.fetch(table, losers);
+    const winners = losers.length > 0 ? await this.fetch(table, losers) : [];
     if (winners.length < losers.length)
       throw new ServerNotReached("The server did not confirm every row.");
-    return success([...result.value, ...winners]);
+    return success({ taken: result.value, winners });
   }
 
   /** Writes only over the given rev, or with none only where there is no row. Succeeds with what it wrote. */

@@ -1,4 +1,4 @@
-import { chunk, sortBy } from "es-toolkit";
+import { chunk, keyBy, sortBy } from "es-toolkit";
 import type { DeviceStore } from "@/data/store/deviceStore";
 import type { Change } from "@/data/store/outbox";
 import { wasOverruledBy } from "@/data/store/overruledChanges";
@@ -15,11 +15,7 @@ async function confirm(
   changes: Change[],
   stored: StoredRow[],
 ): Promise<void> {
-  const winners = new Map(stored.map((row) => [row.id, row]));
   await store.confirmed.merge(table, stored);
-  await store.overruled.add(
-    changes.filter((change) => wasOverruledBy(winners.get(change.row.id), change)),
-  );
   await store.outbox.clear(changes);
 }
 
@@ -29,11 +25,19 @@ async function send(
   table: Table,
   changes: Change[],
 ): Promise<void> {
+  store.overruled.unwatch(changes);
   const result = await server.push(
     table,
     changes.map(({ row }) => row),
   );
-  if (result.ok) return confirm(store, table, changes, result.value);
+  if (result.ok) {
+    const { taken, winners } = result.value;
+    const winnerOf = keyBy(winners, ({ id }) => id);
+    await store.overruled.add(
+      changes.filter((change) => wasOverruledBy(winnerOf[change.row.id], change)),
+    );
+    return confirm(store, table, changes, [...taken, ...winners]);
+  }
   // One bad row fails its whole batch, so each goes again alone.
   for (const change of changes) {
     await (changes.length === 1
