@@ -8,7 +8,7 @@ import { type Quantity, withinLimits } from "@/domain/units/quantity";
 import { leftOutParts, type LogEntry, measured, quantityOf } from "./entry";
 import { entrySalt } from "./entrySalt";
 
-export interface PartChange {
+interface PartChange {
   /** Its place in the entry's parts before any of the changes. */
   index: number;
   /** Zero removes it. */
