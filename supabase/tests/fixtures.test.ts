@@ -15,7 +15,7 @@ const LAST_MIGRATION_OF_FORMAT_1 = 20270106233400;
 const FIXTURE_USER = "00000000-0000-4000-8000-000000000001";
 
 const YESTERDAY = "2027-01-05";
-const PREFERENCES = { mineralUnit: "g", notifies: false };
+const PREFERENCES = { ...DEFAULT_PREFERENCES, mineralUnit: "g", notifies: false };
 
 const phoneOfFormat1 = (userId = FIXTURE_USER) =>
   new Phone(
@@ -108,6 +108,14 @@ describe("a device store of format 1", () => {
     await phone.signIn(await newUser());
     await phone.relaunch();
     expect(phone.account.account.preferences).toEqual(DEFAULT_PREFERENCES);
+  });
+
+  it("launches without reading any other day", async () => {
+    const phone = phoneOfFormat1();
+    const reads = jest.spyOn(phone.disk, "get");
+    await phone.relaunch();
+    const days = reads.mock.calls.flatMap(([key]) => /rows\/\w+\/([\d-]+)$/.exec(key)?.[1] ?? []);
+    expect(new Set(days)).toEqual(new Set([SOME_DAY]));
   });
 
   it("keeps its session", async () => {
