@@ -5,7 +5,7 @@ import { inEveryLook } from "./looks";
 const RICE = "Rice, white, cooked, no added fat";
 const RICE_ID = 2708408;
 const SWITCH = "Made without salt";
-const INCLUDES_SALT = /ncludes [\d.]+ g of cooking salt \(386 mg of sodium\)/;
+const INCLUDES_SALT = "Includes cooking salt: 386 mg of sodium";
 
 const cardOf = (app, name) => app.role("button", new RegExp(`^${name}`));
 
@@ -19,7 +19,7 @@ test("salt is counted and shown until it is left out, which then holds wherever 
   await app.expectWords(cardOf(app, RICE), INCLUDES_SALT);
   await cardOf(app, RICE).click();
   await expect(app.role("switch", SWITCH)).not.toBeChecked();
-  await app.expectWords(app.id("recipe-salt"), INCLUDES_SALT);
+  await app.expectWords(app.id("recipe-salt"), "1 g of cooking salt (386 mg of sodium)");
   await app.expectWords(app.id("impact-table"), "Sodium 387 mg");
 
   await app.tap(SWITCH, "switch");

@@ -8,10 +8,12 @@ const saltAmountText = ({ grams, sodiumMg }: RecipeSalt, sodium: Nutrient): stri
 
 /** For a list of foods. */
 export const saltNote = (salt: RecipeSalt, sodium: Nutrient): string =>
-  salt.isLeftOut ? "Made without salt" : `Includes ${saltAmountText(salt, sodium)}`;
+  salt.isLeftOut
+    ? "Made without salt"
+    : `Includes cooking salt: ${amountText(sodium, salt.sodiumMg)} of sodium`;
 
 /** Beside the switch. */
 export const saltExplanation = (salt: RecipeSalt, sodium: Nutrient): string =>
   salt.isLeftOut
-    ? `Not counted: the ${saltAmountText(salt, sodium)} in USDA's recipe. This is remembered for next time.`
+    ? `Not counted: the ${saltAmountText(salt, sodium)} in USDA's recipe. A change here is remembered for this food.`
     : `USDA's recipe includes ${saltAmountText(salt, sodium)} in this amount.`;

@@ -45,6 +45,7 @@ const SYNONYMS: [RegExp, string][] = [
   [/^pepper, red or cayenne/, "cayenne pepper"],
   [/^rice, fried/, "fried rice"],
   [/^margarine-like.*/, "margarine spread"],
+  [/^(carambola|starfruit)/, "star fruit"],
   [/^catsup/, "ketchup"],
   [/\d+" | topping(?=,)/g, ""],
 ];

@@ -3,7 +3,7 @@ import { isUsdaNamed, type Named } from "./named";
 
 /** What USDA writes to file a food or to say what it does not know, each with what is left of it. */
 const FILING_WORDS: [RegExp, string][] = [
-  [/\s{2,}/g, " "],
+  [/\s{2,}|, (?=\()/g, " "],
   [/ ?\(Includes foods for USDA's Food Distribution Program\)/i, ""],
   [/,? NS as to (fresh, smoked or cured|light, heavy, or half and half|[^,;]+)/g, ""],
   [/(,| or)? NFS\b|, not specified\b/g, ""],

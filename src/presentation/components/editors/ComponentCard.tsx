@@ -7,6 +7,7 @@ import { type ComponentDraft, componentGrams } from "@/domain/foods/mealForm";
 import { shownName } from "@/domain/names/shownName";
 import { QuantityField } from "@/presentation/components/diary/QuantityField";
 import { SaltSwitch } from "@/presentation/components/foods/SaltSwitch";
+import { StarFruitCaution } from "@/presentation/components/foods/StarFruitCaution";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { IconButton } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
@@ -35,6 +36,7 @@ export function ComponentCard({ component, isDrinkMeal, onChange }: Props): Reac
         </AppText>
         <IconButton label={`Remove ${name}`} icon="close" onPress={() => onChange(null)} />
       </View>
+      <StarFruitCaution foods={[food]} />
       <QuantityField
         foodName={name}
         draft={quantity}

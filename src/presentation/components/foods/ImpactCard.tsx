@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Day } from "@/domain/diary/days";
-import { goalStatus } from "@/domain/nutrients/goalStatus";
+import { goalProgress } from "@/domain/goals/goalProgress";
 import { NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
 import { remainingShareText } from "@/domain/nutrients/nutrientText";
-import type { Totals } from "@/domain/nutrients/tally";
+import { sumTallies, type Totals } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
@@ -36,7 +36,9 @@ export function ImpactCard({
             <Amount nutrient={nutrients[key]} tally={amounts[key]} type="heading" />
           </View>
           <StatusLine
-            status={goalStatus(eaten[key].known + amounts[key].known, goals[key])}
+            status={
+              goalProgress(nutrients[key], sumTallies([eaten[key], amounts[key]]), goals).status
+            }
             text={remainingShareText(amounts[key], eaten[key], goals[key])}
           />
         </View>
