@@ -29,9 +29,11 @@ export function IngredientsCard({ item, quantity }: FoodAmount): ReactNode {
   const grams = gramsOf(quantity);
   const { parts, leftOut } = scaleMakeup(item, grams / item.partsWeightG);
   const all = [...parts, ...leftOut];
+  // A dish that opens only into its salt and the rest is already weighed as eaten.
+  const isWeighedAsEaten = parts.some(({ foodId }) => foodId === item.id);
   return (
     <Card title={item.isOwn ? "Ingredients" : "Ingredients in USDA's recipe"} testID="ingredients">
-      {areWeightsBeforeCooking(all, grams) && (
+      {!isWeighedAsEaten && areWeightsBeforeCooking(all, grams) && (
         <Caption>{`These are weights before cooking. They make ${gramsText(grams)} as eaten.`}</Caption>
       )}
       {all.map((part, index) => (
