@@ -60,7 +60,7 @@ test("Food Detail follows the amount, names what is wrong with it and keeps it",
 test("a pinch of salt and five litres of juice both sync", async ({ app, user }) => {
   await app.signIn(user);
   await app.log("Salt, table", 0.4);
-  await app.log("Orange juice, 100%, NFS", "5,000", "mL");
+  await app.log("Orange juice, 100%", "5,000", "mL");
   await app.expectSynced();
   expect(await rowsOf("log_entries", user.id)).toHaveLength(2);
   await app.expectWords(
