@@ -76,6 +76,17 @@ it("copies a ready-made meal with its fluid shares, its pinches and its cooked w
   });
 });
 
+it("saves what it does not edit in a component as it was", () => {
+  const components = [
+    { foodId: drink.id, grams: 250, fluidShare: 1, isPlainFluid: true },
+    { foodId: solid.id, grams: 40, fluidShare: 0, dishId: "fndds-1" },
+  ];
+  const meal = mealOf([], { components });
+  expect(mealFormSchema(meal.id, meal).parse(mealDraftOf(meal, lookup)).components).toEqual(
+    components,
+  );
+});
+
 describe("a food whose recipe holds salt", () => {
   const salt = foodWith({ sodiumMg: 40000 }, { id: SALT_ID, source: "usda" });
   const grain = foodWith({ sodiumMg: 10 }, { source: "usda" });

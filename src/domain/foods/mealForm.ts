@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, omit } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result } from "@/core/result";
 import { shownName } from "@/domain/names/shownName";
@@ -128,11 +128,10 @@ const isLeftOut = ({ foodId, withoutSalt }: MealComponent): boolean =>
 const componentField = z
   .custom<ComponentDraft>()
   .transform((component, context): MealComponent => ({
+    ...omit(component, ["food", "quantity", "withoutSalt"]),
     foodId: component.food.id,
     grams: valueOrIssue(componentGrams(component), context, ["quantity"]),
-    fluidShare: component.fluidShare,
     ...(component.withoutSalt && { withoutSalt: true }),
-    ...(component.dishId && { dishId: component.dishId }),
     ...(!isEqual(component.quantity.unit, GRAM) && { unit: component.quantity.unit }),
   }));
 
