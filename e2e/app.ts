@@ -162,6 +162,19 @@ class App {
     return expect(locator).toContainText(words, { useInnerText: true });
   }
 
+  stored(key) {
+    return this.page.evaluate(
+      (name) =>
+        new Promise((resolve) => {
+          indexedDB.open("keyval-store").onsuccess = ({ target }) => {
+            const reading = target.result.transaction("keyval").objectStore("keyval").get(name);
+            reading.onsuccess = () => resolve(reading.result);
+          };
+        }),
+      key,
+    );
+  }
+
   /** Writes straight to the browser's device store. */
   store(key, text) {
     return this.page.evaluate(

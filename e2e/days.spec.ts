@@ -37,7 +37,7 @@ test("Today follows midnight, and a planned day alerts once it has come", async 
   await expect(app.id("goal-alert")).toHaveCount(0);
   await app.page.clock.fastForward("11:00");
   await expect(app.text("Sunday, November 1")).toBeVisible();
-  await app.expectWords(app.id("goal-alert"), "2,400 of 2,000 mg");
+  await app.expectWords(app.id("goal-alert"), "2,400 of 2,000 mg (with food that you planned)");
 });
 
 test("no frame shows one day's heading over another day's food", async ({ app, user }) => {

@@ -29,3 +29,5 @@ export function alertTitle(nouns: string[]): string {
       : `${nouns[0]} ${nouns[0] === NUTRIENTS.kcal.noun ? "are" : "is"} over your goal`;
   return list.charAt(0).toUpperCase() + list.slice(1);
 }
+
+export const WITH_PLANNED_FOOD = "(with food that you planned)";

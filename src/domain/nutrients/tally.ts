@@ -21,3 +21,7 @@ export const sumTallies = (tallies: Tally[]): Tally => ({
 
 export const sumTotals = (totals: Totals[]): Totals =>
   perNutrient((key) => sumTallies(totals.map((each) => each[key])));
+
+/** For a sum that whole entries may be missing from. */
+export const asLowerBound = (totals: Totals): Totals =>
+  perNutrient((key) => ({ ...totals[key], coverage: "partial" }));

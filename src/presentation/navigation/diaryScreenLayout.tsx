@@ -1,11 +1,19 @@
 import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { AlertBanner } from "@/presentation/components/alerts/AlertBanner";
-import { PageBanner } from "@/presentation/components/ui/Screen";
+import { OverruledNotice } from "@/presentation/components/sync/OverruledNotice";
+import { type BannerProps, PageBanner } from "@/presentation/components/ui/Screen";
 import { ScreenGuard } from "@/presentation/components/ui/ScreenGuard";
 import { returnToNow } from "@/presentation/state/calendar";
 import { syncSoon } from "@/presentation/state/session";
 import { useRoutes } from "./routes";
+
+const Banners = (props: BannerProps): ReactNode => (
+  <>
+    <AlertBanner {...props} />
+    <OverruledNotice {...props} />
+  </>
+);
 
 function SignedInScreen({ children }: { children: ReactNode }): ReactNode {
   const navigation = useRoutes();
@@ -18,7 +26,7 @@ function SignedInScreen({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <ScreenGuard onBack={backToToday}>
-      <PageBanner value={AlertBanner}>{children}</PageBanner>
+      <PageBanner value={Banners}>{children}</PageBanner>
     </ScreenGuard>
   );
 }

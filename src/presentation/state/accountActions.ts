@@ -21,3 +21,6 @@ export const deleteAccount = (): Promise<Result<unknown>> =>
   session()
     .deleteAccount()
     .catch((error) => failure(explainError("deleting the account", error)));
+
+export const acknowledgeOverruled = (): Promise<Result> =>
+  trySaving(() => currentAccount().account.acknowledgeOverruled());

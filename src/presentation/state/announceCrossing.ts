@@ -3,7 +3,7 @@ import { now } from "@/core/clock";
 import type { Preferences } from "@/data/account/preferences";
 import type { Crossing } from "@/data/alerts/alertTracker";
 import { localNotifier } from "@/data/notifications/localNotifier";
-import { alertTitle } from "@/domain/alerts/alerts";
+import { alertTitle, WITH_PLANNED_FOOD } from "@/domain/alerts/alerts";
 import { dayOf, longDate } from "@/domain/diary/days";
 import { goalProgress } from "@/domain/goals/goalProgress";
 import { NUTRIENTS_SHOWN_IN } from "@/domain/nutrients/nutrientTable";
@@ -11,7 +11,7 @@ import { buzz } from "@/presentation/utils/haptics";
 
 /** Everything an alert does besides its banner. */
 export async function announceCrossing(
-  { day, nutrients, totals, goals }: Crossing,
+  { day, nutrients, totals, goals, wasPlanned }: Crossing,
   { mineralUnit, notifies }: Preferences,
 ): Promise<void> {
   const crossed = nutrients.map((key) => NUTRIENTS_SHOWN_IN[mineralUnit][key]);
@@ -21,7 +21,9 @@ export async function announceCrossing(
     (nutrient) =>
       `${nutrient.label}: ${goalProgress(nutrient, totals[nutrient.key], goals).amountText}`,
   );
-  const body = [...(day === today ? [] : [longDate(day, today)]), ...amounts].join(". ");
+  const body =
+    [...(day === today ? [] : [longDate(day, today)]), ...amounts].join(". ") +
+    (wasPlanned ? ` ${WITH_PLANNED_FOOD}` : "");
 
   buzz("Warning");
   AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);

@@ -12,6 +12,11 @@ export const setStarred = async (
 ): Promise<boolean> =>
   (await trySaving(() => currentAccount().favorites.setStarred(item, isStarred))).ok;
 
+const WHY_NOT_SAVED: Partial<Record<SaveOutcome, string>> = {
+  deleted: "was deleted on another phone",
+  unreadable: "was changed in a way that this version of the app cannot read",
+};
+
 /** `opened` is the saved item that the form showed, if there was one. */
 export async function saveOwnItem(
   item: OwnItem,
@@ -19,8 +24,8 @@ export async function saveOwnItem(
 ): Promise<SaveOutcome | "failed"> {
   const saved = await trySaving(() => currentAccount().ownFoods.save(item, opened));
   if (!saved.ok) return "failed";
-  if (saved.value === "deleted")
-    showMessage({ text: `Not saved: “${item.name}” was deleted on another phone.`, isError: true });
+  const reason = WHY_NOT_SAVED[saved.value];
+  if (reason) showMessage({ text: `Not saved: “${item.name}” ${reason}.`, isError: true });
   return saved.value;
 }
 

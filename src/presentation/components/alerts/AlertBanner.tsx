@@ -1,8 +1,8 @@
 import { type RouteProp, useIsFocused, useRoute } from "@react-navigation/native";
-import { difference, uniq } from "es-toolkit";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { uniq } from "es-toolkit";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { alertTitle } from "@/domain/alerts/alerts";
+import { alertTitle, WITH_PLANNED_FOOD } from "@/domain/alerts/alerts";
 import { type Day, longDate } from "@/domain/diary/days";
 import { goalProgress } from "@/domain/goals/goalProgress";
 import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
@@ -13,6 +13,7 @@ import type { BannerProps } from "@/presentation/components/ui/Screen";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { type BannerAlert, useAlerts } from "@/presentation/hooks/alerts/useAlerts";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
+import { useRevealNew } from "@/presentation/hooks/ui/useRevealNew";
 import { type Routes, useRoutes } from "@/presentation/navigation/routes";
 import { dismissAlerts } from "@/presentation/state/accountActions";
 import { useShownDay, useToday } from "@/presentation/state/calendar";
@@ -21,7 +22,7 @@ import { layout } from "@/presentation/theme/layout";
 const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: "60%" } });
 
 function AlertLine({
-  alert: { date, nutrient: key },
+  alert: { date, nutrient: key, wasPlanned },
   pageDay,
   isNamed,
 }: {
@@ -35,6 +36,7 @@ function AlertLine({
     (date !== today || date !== pageDay) && `${longDate(date, today)}:`,
     isNamed && nutrient.label,
     isLoaded && goalProgress(nutrient, totals[key], goals).amountText,
+    wasPlanned && WITH_PLANNED_FOOD,
   ];
   return (
     <View style={layout.spread}>
@@ -65,12 +67,7 @@ export function AlertBanner({ reveal }: BannerProps): ReactNode {
     (alert) => !(name === "Breakdown" && alert.date === pageDay && atOpening.includes(alert)),
   );
 
-  const seen = useRef(all);
-  useEffect(() => {
-    if (!isFocused) return;
-    if (difference(all, seen.current).length > 0) reveal();
-    seen.current = all;
-  }, [all, isFocused, reveal]);
+  useRevealNew(all, reveal);
 
   if (!isFocused || alerts.length === 0) return null;
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { CatalogStatus } from "@/data/catalog/catalog";
 import { countOf } from "@/domain/numbers/numberText";
 import { Notice } from "@/presentation/components/ui/Notice";
+import { useHasUnreadableItems } from "@/presentation/hooks/foods/useOwnFoods";
 import { useCatalogStatus } from "@/presentation/state/catalog";
 import { useConnection } from "@/presentation/state/connection";
 
@@ -25,6 +26,9 @@ export function CatalogNotices(): ReactNode {
   const text = useCatalogStatus(statusText);
   return (
     <>
+      {useHasUnreadableItems() && (
+        <Notice text="Some of your own foods or meals could not be read by this version of the app, and are not listed." />
+      )}
       {!isOnline && (
         <Notice icon="cloud-off-outline" text="Offline. Searching the foods saved on this phone." />
       )}

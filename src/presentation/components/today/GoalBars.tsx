@@ -8,14 +8,16 @@ import { goalText } from "@/domain/nutrients/nutrientText";
 import type { Tally } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { STATUS_LOOK, StatusLine } from "@/presentation/components/nutrients/StatusLine";
-import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
+import { MissingEntriesNotice } from "@/presentation/components/sync/MissingEntriesNotice";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Bar } from "@/presentation/components/ui/Bar";
 import { useSurfaces } from "@/presentation/components/ui/Card";
 import { useCellStyle } from "@/presentation/components/ui/Grid";
+import { Notice } from "@/presentation/components/ui/Notice";
 import { Tap } from "@/presentation/components/ui/Tap";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
+import { useAreGoalsInDoubt } from "@/presentation/hooks/goals/useGoals";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { layout } from "@/presentation/theme/layout";
 
@@ -73,10 +75,13 @@ const GoalRow = memo(function GoalRow({ date, nutrient, goals, ...tally }: RowPr
 
 export function GoalBars({ date }: { date: Day }): ReactNode {
   const nutrients = useNutrients();
-  const { totals, goals, isLoaded, hasArrived } = useDay(date);
+  const { totals, goals, isLoaded } = useDay(date);
   return (
     <>
-      {!hasArrived && <NotArrivedNotice />}
+      <MissingEntriesNotice days={[date]} />
+      {useAreGoalsInDoubt(date) && (
+        <Notice isError text="Your latest goals could not be read. Check them in Settings." />
+      )}
       {isLoaded && (
         <View style={layout.grid}>
           {NUTRIENT_KEYS.map((key) => (
@@ -85,8 +90,7 @@ export function GoalBars({ date }: { date: Day }): ReactNode {
               date={date}
               nutrient={nutrients[key]}
               goals={goals}
-              known={totals[key].known}
-              coverage={hasArrived ? totals[key].coverage : "partial"}
+              {...totals[key]}
             />
           ))}
         </View>

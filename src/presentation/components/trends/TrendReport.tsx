@@ -7,7 +7,7 @@ import type { Nutrient } from "@/domain/nutrients/nutrientTable";
 import { buildTrend, type Period, PERIOD_DAYS } from "@/domain/trends/trends";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
-import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
+import { MissingEntriesNotice } from "@/presentation/components/sync/MissingEntriesNotice";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
@@ -47,12 +47,12 @@ export function TrendReport({
         hint="Log food on Today and each day's total shows here."
       />
     ) : (
-      <NotArrivedNotice />
+      <MissingEntriesNotice days={days} />
     );
   }
   return (
     <>
-      {!hasArrived && <NotArrivedNotice />}
+      <MissingEntriesNotice days={days} />
       <Card title={`${nutrient.label}, last ${days.length} days`} testID="trend-summary">
         <View style={layout.tightStack}>
           <Figure label="Daily average">

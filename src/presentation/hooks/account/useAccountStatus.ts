@@ -16,3 +16,8 @@ export const useRefusedChanges = (): RefusedChange[] =>
 
 export const useUnreadable = (): ReturnType<AccountRepository["unreadable"]> =>
   useAccount(({ account }) => account.unreadable());
+
+export type OverruledChange = ReturnType<AccountRepository["overruledChanges"]>[number];
+
+export const useOverruledChanges = (): readonly OverruledChange[] =>
+  useAccount(({ account }) => account.overruledChanges());

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { sortBy, sumBy } from "es-toolkit";
 import { useEffect, useMemo } from "react";
 import { useErrorBoundary } from "react-error-boundary";
 import { oncePerObject } from "@/core/oncePerObject";
@@ -6,14 +6,14 @@ import type { DiaryEntry } from "@/data/diary/diaryRepository";
 import type { Day } from "@/domain/diary/days";
 import { totalsOf } from "@/domain/diary/entry";
 import type { Goals } from "@/domain/goals/goals";
-import type { Totals } from "@/domain/nutrients/tally";
+import { asLowerBound, type Totals } from "@/domain/nutrients/tally";
 import { useGoals } from "@/presentation/hooks/goals/useGoals";
 import { currentAccount, useAccount } from "@/presentation/state/session";
 
 interface Readiness {
   /** Read from this phone's storage. */
   isLoaded: boolean;
-  /** False while the server may hold entries that this phone has never fetched. */
+  /** False while the server may hold entries that this phone has not fetched, or cannot read. */
   hasArrived: boolean;
 }
 
@@ -26,14 +26,21 @@ interface DiaryDay extends Readiness, DaySum {
   goals: Goals;
 }
 
+export const useMissingEntries = (days: Day[]): { hasArrived: boolean; unreadableCount: number } =>
+  useAccount(({ diary }) => ({
+    hasArrived: days.every((day) => diary.hasArrived(day)),
+    unreadableCount: sumBy(days, (day) => diary.unreadableCount(day)),
+  }));
+
 /** Reads the days from this phone's storage. */
 export function useLoadedDays(days: Day[]): Readiness {
   const { showBoundary } = useErrorBoundary();
   useEffect(() => void currentAccount().diary.load(days).catch(showBoundary), [days, showBoundary]);
-  return useAccount(({ diary }) => ({
-    isLoaded: days.every((day) => diary.isLoaded(day)),
-    hasArrived: days.every((day) => diary.hasArrived(day)),
-  }));
+  const { hasArrived, unreadableCount } = useMissingEntries(days);
+  return {
+    isLoaded: useAccount(({ diary }) => days.every((day) => diary.isLoaded(day))),
+    hasArrived: hasArrived && unreadableCount === 0,
+  };
 }
 
 export function useDays(days: Day[]): Readiness & { entriesByDay: (readonly DiaryEntry[])[] } {
@@ -50,9 +57,12 @@ const summed = oncePerObject((rows: readonly DiaryEntry[]): DaySum => {
 });
 
 export function useDay(day: Day): DiaryDay {
+  const readiness = useLoadedDays(useMemo(() => [day], [day]));
+  const { entries, totals } = useAccount(({ diary }) => summed(diary.entriesOn(day)));
   return {
-    ...useLoadedDays(useMemo(() => [day], [day])),
-    ...useAccount(({ diary }) => summed(diary.entriesOn(day))),
+    ...readiness,
+    entries,
+    totals: readiness.hasArrived ? totals : asLowerBound(totals),
     goals: useGoals(day),
   };
 }

@@ -10,3 +10,6 @@ export const useOwnFoods = (): Food[] =>
 /** Why the server refused a custom food or meal, if it did. */
 export const useRefusalOf = (id: string): string | null =>
   useAccount(({ ownFoods }) => ownFoods.refusalOf(id));
+
+export const useHasUnreadableItems = (): boolean =>
+  useAccount(({ ownFoods }) => ownFoods.unreadableCount() > 0);

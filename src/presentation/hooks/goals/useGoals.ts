@@ -12,3 +12,7 @@ export function useGoals(day: Day): Goals {
   const history = useGoalHistory();
   return useMemo(() => goalsOn(history, day), [history, day]);
 }
+
+/** True when the goals in force may be ones that cannot be read. */
+export const useAreGoalsInDoubt = (day: Day): boolean =>
+  useAccount(({ goals }) => goals.areInDoubt(day));
