@@ -1,25 +1,19 @@
-import { mapValues, sumBy } from "es-toolkit";
+import { mapValues } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { now } from "@/core/clock";
 import type { DiaryChange, Revision } from "@/data/diary/diaryRepository";
-import {
-  type LogEntry,
-  newEntry,
-  newFluidEntry,
-  type Placement,
-  quantityOf,
-} from "@/domain/diary/entry";
+import { type LogEntry, newEntry, type Placement } from "@/domain/diary/entry";
 import { type EntryEdits, withEdits } from "@/domain/diary/entryEdits";
-import { type MealSlot, SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
+import { type MealSlot, SLOT_NAMES } from "@/domain/diary/mealSlots";
 import type { FoodAmount } from "@/domain/diary/recents";
 import { quantityText, withinLimits } from "@/domain/units/quantity";
 import { placementNow } from "./calendar";
 import { trySaving } from "./errors";
 import { rememberSaltChoices } from "./foodActions";
-import { type Message, type MessageAction, showMessage, useMessage } from "./message";
+import { type MessageAction, showMessage } from "./message";
 import { currentAccount } from "./session";
 
-const fresh = (placement: Placement): Placement & Pick<LogEntry, "id" | "createdAt"> => ({
+export const fresh = (placement: Placement): Placement & Pick<LogEntry, "id" | "createdAt"> => ({
   ...placement,
   id: randomUUID(),
   createdAt: now().toISOString(),
@@ -32,7 +26,7 @@ async function undo(change: DiaryChange, onUndone?: () => unknown): Promise<void
   else showMessage({ text: "Not undone: it has been changed again since.", isError: true });
 }
 
-const undoAction = (change: DiaryChange, onUndone?: () => unknown): MessageAction => ({
+export const undoAction = (change: DiaryChange, onUndone?: () => unknown): MessageAction => ({
   label: "Undo",
   onPress: () => undo(change, onUndone),
 });
@@ -57,30 +51,6 @@ export async function logFood({ item, quantity }: FoodAmount, slot?: MealSlot): 
   return added.ok;
 }
 
-/** The glasses that the message on screen counts, which its Undo takes back together. */
-let glasses: { message: Message; mealSlot: MealSlot; change: DiaryChange } | undefined;
-
-export async function logQuickFluid(onChangeAmount: (entry: LogEntry) => void): Promise<void> {
-  const mealSlot = slotAt(now());
-  const entry = newFluidEntry(fresh({ date: placementNow().date, mealSlot }));
-  const added = await trySaving(() => currentAccount().diary.add([entry]));
-  if (!added.ok) return;
-
-  const isAnother =
-    glasses?.message === useMessage.getState().message && glasses.mealSlot === mealSlot;
-  const change = [...(isAnother && glasses ? glasses.change : []), ...added.value];
-  const amount = sumBy(change, ({ after }) => after?.amount ?? 0);
-  const message = {
-    text: `Added ${quantityText({ ...quantityOf(entry), amount })} to ${SLOT_NAMES[mealSlot]}.`,
-    actions: [
-      undoAction(change),
-      ...(isAnother ? [] : [{ label: "Change amount", onPress: () => onChangeAmount(entry) }]),
-    ],
-  };
-  glasses = { message, mealSlot, change };
-  showMessage(message);
-}
-
 /** Changes entries in one write with one Undo, and says `text` if that changed anything. */
 export async function reviseEntries(
   revisions: Revision[],
@@ -101,13 +71,13 @@ export async function editEntry(
   const { madeWithoutSalt: earlier } = currentAccount().account.preferences;
   const { isWithoutSalt } = edits;
   const choice = refId === null || isWithoutSalt === undefined ? {} : { [refId]: isWithoutSalt };
-  const isSaved = await reviseEntries(
+  const isDone = await reviseEntries(
     [{ id, date, change: (newest) => withEdits(newest, edits) }],
     "Entry changed.",
     () => rememberSaltChoices(mapValues(choice, (_, foodId) => earlier[foodId] === true)),
   );
-  if (isSaved) await rememberSaltChoices(choice);
-  return isSaved;
+  if (isDone) await rememberSaltChoices(choice);
+  return isDone;
 }
 
 export const deleteEntry = ({ id, date }: LogEntry): Promise<boolean> =>

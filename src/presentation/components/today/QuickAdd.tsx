@@ -3,7 +3,7 @@ import { Button } from "@/presentation/components/ui/Button";
 import { Grid } from "@/presentation/components/ui/Grid";
 import { useAddFood } from "@/presentation/hooks/diary/useAddFood";
 import { useRoutes } from "@/presentation/navigation/routes";
-import { logQuickFluid } from "@/presentation/state/diaryActions";
+import { logQuickFluid } from "@/presentation/state/fluidActions";
 
 export function QuickAdd(): ReactNode {
   const [navigation, addFood] = [useRoutes(), useAddFood()];
