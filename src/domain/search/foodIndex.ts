@@ -25,7 +25,7 @@ interface Match {
   penalty: number;
 }
 
-interface SearchOptions {
+export interface SearchOptions {
   limit: number;
   accepts?: (id: string) => boolean;
   /** The user's own, starred and recent foods, which come first. */
