@@ -65,6 +65,12 @@ test("the answer, the six nutrients and the top three sources fit the first scre
   await expect(app.role("radio", /of goal/)).toHaveCount(6);
   await expect(app.id("source-row").nth(2)).toBeInViewport({ ratio: 1 });
   await expect(app.role("button", "Back")).toBeInViewport();
+
+  await lineOf(app, "Potato").click();
+  await expect(
+    app.text(/^USDA's recipe: .*potato.*, salt 1\.\d+ g \(502 mg of sodium\)/),
+  ).toBeVisible();
+  await expect(app.id("swap-row").last()).toBeInViewport();
 });
 
 test("a bar opens its nutrient, where milk at three meals is one source", async ({ app, user }) => {
@@ -168,7 +174,7 @@ test("a food without potassium is named and ranked nowhere", async ({ app, user 
   await app.log("Mystery bar", 40);
   await app.expectBar(
     "Potassium",
-    "at least 400 of 2,000 mg, 20%, some values not known, at most 1,600 mg left",
+    "at least 400 of 2,000 mg, at least 20%, some values not known, at most 1,600 mg left",
   );
   await app.expectWords(app.id("entry").last(), "Sodium 0 mg · Potassium Not listed");
   await app.tap("Dinner breakdown");

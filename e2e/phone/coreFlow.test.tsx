@@ -60,7 +60,7 @@ it("takes a new user from goals to a notification, asking permission at the firs
 
   await tap("See why");
   expect(await screen.findByTestId("breakdown-summary")).toHaveTextContent(
-    /used 105% of your potassium goal/,
+    /105%Potassium.*brought all of it/,
   );
   await waitFor(async () => expect(await rowsOf("log_entries", user.id)).toHaveLength(1));
 });

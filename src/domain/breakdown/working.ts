@@ -1,13 +1,15 @@
 import { sumBy } from "es-toolkit";
+import { entrySalt } from "@/domain/diary/entrySalt";
 import {
   adjustmentOf,
   areWeightsBeforeCooking,
   hasIngredients,
   type Part,
 } from "@/domain/foods/part";
-import { isUsdaDishId } from "@/domain/foods/recipeSalt";
+import { isRecipeSalt, isUsdaDishId } from "@/domain/foods/recipeSalt";
+import { spokenName } from "@/domain/names/spokenName";
 import { countOf, formatPrecise } from "@/domain/numbers/numberText";
-import type { Nutrient } from "@/domain/nutrients/nutrientTable";
+import type { Nutrient, NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { amountText, atLeast } from "@/domain/nutrients/nutrientText";
 import { gramsText } from "@/domain/units/quantity";
 import { type Helping, helpingGrams, partsOf, type Source } from "./sources";
@@ -79,4 +81,22 @@ export function insideText({ kind, helpings }: Source): string {
   if (!areWeightsBeforeCooking(entry.parts, eaten)) return `${whose}:`;
   const raw = sumBy(entry.parts, ({ grams }) => grams);
   return `${whose}, in weights before cooking: ${gramsText(raw)} makes the ${gramsText(eaten)} eaten.`;
+}
+
+/** A food that is only itself and salt needs no list of ingredients, unless sodium is the question. */
+export function saltedFoodText(
+  { kind, helpings }: Source,
+  key: NutrientKey,
+  sodium: Nutrient,
+): string | null {
+  const [{ entry }] = helpings;
+  const isPair =
+    kind === "food" && helpings.length === 1 && entry.parts.length === 2 && !entry.adjusted;
+  const salt = isPair && key !== sodium.key && entrySalt(entry);
+  const food = entry.parts.find((part) => !isRecipeSalt(part, entry.refId));
+  if (!salt || salt.isLeftOut || !food) return null;
+  const raw = areWeightsBeforeCooking(entry.parts, helpingGrams(helpings[0]))
+    ? ", in weights before cooking"
+    : "";
+  return `USDA's recipe${raw}: ${spokenName(food)} ${gramsText(food.grams)}, salt ${gramsText(salt.grams)} (${amountText(sodium, salt.sodiumMg)} of sodium).`;
 }

@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { isOverLimit } from "@/domain/breakdown/breakdown";
 import { goalProgress } from "@/domain/goals/goalProgress";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { NOT_LISTED, tallyText } from "@/domain/nutrients/nutrientText";
+import { atLeast, NOT_LISTED, tallyText } from "@/domain/nutrients/nutrientText";
+import { tallyOf } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
@@ -45,8 +46,8 @@ export function NutrientTiles({
   return (
     <View role="radiogroup" aria-label="Nutrient" style={styles.tiles}>
       {NUTRIENT_KEYS.map((key) => {
-        const [nutrient, isChosen] = [nutrients[key], key === selected.key];
-        const { percentText } = goalProgress(nutrient, totals[key], goals);
+        const [nutrient, total, isChosen] = [nutrients[key], totals[key], key === selected.key];
+        const { percentText } = goalProgress(nutrient, total, goals);
         const share = percentText === NOT_LISTED ? "" : `${percentText} of goal`;
         const day = `Day: ${goalProgress(nutrient, dayTotals[key], goals).balanceText}`;
         const isOver = isOverLimit(totals, goals, key);
@@ -55,7 +56,7 @@ export function NutrientTiles({
             key={key}
             role="radio"
             aria-checked={isChosen}
-            aria-label={[`${nutrient.label} ${tallyText(nutrient, totals[key])}`, share, day]
+            aria-label={[`${nutrient.label} ${tallyText(nutrient, total)}`, share, day]
               .filter(Boolean)
               .join(", ")}
             style={[cell, styles.tile, isChosen && [styles.chosen, surfaces.chosen]]}
@@ -65,7 +66,13 @@ export function NutrientTiles({
               <Caption>{nutrient.label}</Caption>
               {isOver && <Icon name="alert-circle" color="red" size={16} />}
             </View>
-            <Amount nutrient={nutrient} tally={totals[key]} />
+            {/* "At least" gets its own line, or the unit would be left alone on one. */}
+            <Amount
+              nutrient={nutrient}
+              {...(total.coverage === "partial"
+                ? { above: atLeast(total), tally: tallyOf(total.known) }
+                : { tally: total })}
+            />
             <Caption color={isOver ? "red" : "softInk"}>{share}</Caption>
           </Tap>
         );

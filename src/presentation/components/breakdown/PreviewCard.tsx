@@ -27,7 +27,17 @@ interface Props {
   children: ReactNode;
 }
 
-const styles = StyleSheet.create({ card: { gap: 6 }, status: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  figures: {
+    ...layout.spread,
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: "flex-end",
+    columnGap: 4,
+  },
+  status: { alignItems: "flex-end" },
+});
 
 function BeforeAndAfter({
   breakdown: { dayTotals, goals },
@@ -43,13 +53,12 @@ function BeforeAndAfter({
     <View accessible role="group" aria-label={spoken}>
       <View style={layout.spread}>
         <AppText>{label}</AppText>
-        <Caption>
+        <View style={styles.figures}>
           <Caption color={wasOver ? "red" : "softInk"}>
-            {`${atLeast(before)}${figureText(nutrient, before.known)}${wasOver ? " (over)" : ""}`}
+            {`${atLeast(before)}${figureText(nutrient, before.known)}${wasOver ? " (over)" : ""} →`}
           </Caption>
-          {" → "}
           <Amount nutrient={nutrient} tally={after[key]} type="strong" />
-        </Caption>
+        </View>
       </View>
       {status !== "within" && (
         <View style={styles.status}>

@@ -9,10 +9,11 @@ import {
   linesInside,
 } from "@/domain/breakdown/lines";
 import type { Source } from "@/domain/breakdown/sources";
-import { insideText, workingText } from "@/domain/breakdown/working";
+import { insideText, saltedFoodText, workingText } from "@/domain/breakdown/working";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { themedStyles } from "@/presentation/theme/theme";
 import { type Explained, useWorkbench } from "./explained";
 import { OtherAmount } from "./OtherAmount";
@@ -54,10 +55,12 @@ function Detail({
 }: Props): ReactNode {
   const [styles, surfaces] = [useStyles(), useSurfaces()];
   const { trial, preview } = useWorkbench();
-  const { lines, held } = heldInPlace(linesInside(source, nutrient.key), below[0]);
+  const recipe = saltedFoodText(source, nutrient.key, useNutrients().sodiumMg);
+  const { lines, held } = heldInPlace(recipe ? [] : linesInside(source, nutrient.key), below[0]);
   const explained = { breakdown, nutrient };
   return (
     <View style={styles.detail}>
+      {recipe ? <Caption>{recipe}</Caption> : null}
       {lines.length > 0 && (
         <View style={styles.inside}>
           <Caption>{insideText(source)}</Caption>
