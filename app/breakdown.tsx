@@ -15,7 +15,7 @@ import { SourcesHeading } from "@/presentation/components/breakdown/SourcesHeadi
 import { TrialActions } from "@/presentation/components/breakdown/TrialActions";
 import { WayBackOffer } from "@/presentation/components/breakdown/WayBackOffer";
 import { StarFruitCaution } from "@/presentation/components/foods/StarFruitCaution";
-import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
+import { MissingEntriesNotice } from "@/presentation/components/sync/MissingEntriesNotice";
 import { Button } from "@/presentation/components/ui/Button";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { ListScreen } from "@/presentation/components/ui/Screen";
@@ -38,14 +38,10 @@ export function BreakdownScreen({ route: { params } }: ScreenProps<"Breakdown">)
   const [view, setView] = useState<Source["kind"]>("food");
   const [isTableOpen, setIsTableOpen] = useState(false);
   const [replacing, pickFoodFor] = useState<Source | null>(null);
-  const { inquiry, isLoaded, hasArrived, selectNutrient } = useInquiry(
-    date,
-    scope,
-    params.nutrient,
-  );
+  const { inquiry, isLoaded, selectNutrient } = useInquiry(date, scope, params.nutrient);
   const { breakdown, key } = inquiry;
   const explained = { breakdown, nutrient: useNutrients()[key] };
-  const trial = useTrial(breakdown.dayEntries);
+  const trial = useTrial(breakdown);
   const { path, open, reveal, track, ...scrolling } = useOpenLines<ReactElement>(
     `${scopeName(scope)} ${view} ${key}`,
   );
@@ -96,7 +92,7 @@ export function BreakdownScreen({ route: { params } }: ScreenProps<"Breakdown">)
       >
         <View style={styles.answer}>
           <ScopeBar breakdown={breakdown} onChange={setScope} />
-          {!hasArrived && <NotArrivedNotice />}
+          <MissingEntriesNotice days={[date]} />
           <StarFruitCaution foods={breakdown.entries} />
           {hasFoods && (
             <AnswerCard {...explained}>
@@ -113,7 +109,7 @@ export function BreakdownScreen({ route: { params } }: ScreenProps<"Breakdown">)
           {!isLineOpen && preview}
           {hasFoods && <NutrientTiles {...explained} onSelect={selectNutrient} />}
           {hasFoods && <SourcesHeading breakdown={breakdown} view={view} onView={setView} />}
-          {!hasFoods && isLoaded && hasArrived && (
+          {!hasFoods && isLoaded && breakdown.isWhole && (
             <EmptyCard
               icon="silverware-fork-knife"
               title="Nothing logged here"

@@ -109,10 +109,12 @@ test("a meal that cannot do it alone points to the changes that together would",
   app,
   user,
 }) => {
-  await openBreakdown(app, user, [...MILK_DAY, [2705956, 170], [2707154, 100]], "Breakfast");
+  await openBreakdown(app, user, [...MILK_DAY, [2705956, 97]], "Breakfast");
   await app.tap(/^Phosphorus/, "radio");
+  await app.expectWords(app.id("breakdown-summary"), /Day: 52\d mg over/);
   await app.tap(/this meal alone.*See the whole day/);
-  await app.expectWords(app.id("way-back"), / and .*, the day would be \d{3} of 800 mg/);
+  await app.expectWords(app.id("way-back"), /The day would be \d{3} of 800 mg with\n• .*\n• /);
+  await expect(app.id("source-row").nth(2)).toBeInViewport({ ratio: 1 });
   await app.expectTaps(1, () => app.id("way-back").click());
   await app.expectWords(app.id("preview-table"), /The day with [23] changes/);
   await app.tap("This is what I ate");
@@ -126,7 +128,7 @@ test("any food can be picked through search", async ({ app, user }) => {
   await app.fill({ "Search foods": "mustard greens" });
   await app
     .id("result-name")
-    .filter({ hasText: /^Mustard greens/ })
+    .filter({ hasText: /^Mustard greens, fresh/ })
     .click();
   await app.expectWords(app.id("swap-row").last(), "379 mg less Same weight");
   await expect(app.id("swap-row").last()).toBeChecked();

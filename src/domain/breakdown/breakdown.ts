@@ -4,7 +4,7 @@ import { type MealSlot, perSlot } from "@/domain/diary/mealSlots";
 import { type Goals, isToReach } from "@/domain/goals/goals";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { isComplete, type Totals } from "@/domain/nutrients/tally";
+import { asLowerBound, isComplete, type Totals } from "@/domain/nutrients/tally";
 import { foodSources, ingredientSources, type Source, totalsOfFoods } from "./sources";
 
 export type Scope =
@@ -14,6 +14,8 @@ export interface Breakdown {
   scope: Scope;
   goals: Goals;
   dayEntries: readonly LogEntry[];
+  /** False while entries of the day may be missing from this phone. */
+  isWhole: boolean;
   /** Those in scope. */
   entries: readonly LogEntry[];
   foods: Source[];
@@ -39,16 +41,19 @@ export function buildBreakdown(
   dayEntries: readonly LogEntry[],
   goals: Goals,
   scope: Scope,
+  isWhole = true,
 ): Breakdown {
+  const hedged = (totals: Totals): Totals => (isWhole ? totals : asLowerBound(totals));
   const entries = dayEntries.filter((entry) => isInScope(scope, entry));
   return {
     scope,
     goals,
     dayEntries,
+    isWhole,
     entries,
     foods: foodSources(entries),
-    totals: totalsOfFoods(entries),
-    dayTotals: totalsOf(dayEntries),
+    totals: scope.kind === "dish" ? totalsOfFoods(entries) : hedged(totalsOfFoods(entries)),
+    dayTotals: hedged(totalsOf(dayEntries)),
     mealTotals: perSlot((slot) =>
       totalsOfFoods(dayEntries.filter(({ mealSlot }) => mealSlot === slot)),
     ),

@@ -91,30 +91,36 @@ export function appliedText(changes: readonly Change[]): string {
   return `${slot && slots.size === 1 ? SLOT_NAMES[slot] : "The day"} now has ${changesText(changes)}.`;
 }
 
-/** The sentence before has just named the cause, so a change to it alone need not name it again. */
-function openingOf(changes: Change[], cause: Source | undefined): string {
-  const [only, ...others] = changes;
-  const isOfCause =
-    only &&
-    others.length === 0 &&
-    only.source.id === cause?.id &&
-    only.source.helpings.length === cause.helpings.length;
-  if (isOfCause && only.kind === "food" && !isSameFoodUnsalted(only))
-    return `With ${only.words} instead`;
-  return isOfCause && only.kind === "amount" && only.share === 0
+/** The sentence before has just named the cause, so a change to it need not name it again. */
+function openingOf(change: Change, cause: Source | undefined): string {
+  const { id, helpings } = change.source;
+  const isOfCause = id === cause?.id && helpings.length === cause.helpings.length;
+  if (isOfCause && change.kind === "food" && !isSameFoodUnsalted(change))
+    return `With ${change.words} instead`;
+  return isOfCause && change.kind === "amount" && change.share === 0
     ? "Without it"
-    : `With ${changesText(changes)}`;
+    : `With ${changesText([change])}`;
 }
 
-export const wayBackSentence = (
+/** Several changes get a line each. */
+export function wayBackSentence(
   { changes, dayTotals, isEnough }: WayBack,
   breakdown: Breakdown,
   nutrient: Nutrient,
-): Sentence => [
-  `${openingOf(changes, causeOf(breakdown, nutrient.key))}, the day would ${isEnough ? "be" : "still be over:"} `,
-  { strong: progressText(nutrient, dayTotals[nutrient.key], breakdown.goals[nutrient.key]) },
-  ".",
-];
+): Sentence {
+  const total = {
+    strong: progressText(nutrient, dayTotals[nutrient.key], breakdown.goals[nutrient.key]),
+  };
+  const [only, second] = changes;
+  if (only && !second) {
+    const opening = openingOf(only, causeOf(breakdown, nutrient.key));
+    return [`${opening}, the day would ${isEnough ? "be" : "still be over:"} `, total, "."];
+  }
+  const lines = changeTexts(changes).map((text) => `\n• ${text}`);
+  return isEnough
+    ? ["The day would be ", total, " with", ...lines]
+    : ["Still over at ", total, ", even with", ...lines];
+}
 
 /** For a meal or a dish in which no way back was found. */
 export const notAloneText = (

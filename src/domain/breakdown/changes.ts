@@ -5,8 +5,9 @@ import { entryWithoutSalt } from "@/domain/diary/entrySalt";
 import { changeParts } from "@/domain/diary/ingredients";
 import type { Loggable } from "@/domain/foods/loggable";
 import { isRecipeSalt } from "@/domain/foods/recipeSalt";
-import type { Totals } from "@/domain/nutrients/tally";
+import { asLowerBound, type Totals } from "@/domain/nutrients/tally";
 import { gramsOf, type Quantity, type Unit, withinLimits } from "@/domain/units/quantity";
+import type { Breakdown } from "./breakdown";
 import { entriesOf, type Helping, type Source, withHelpings } from "./sources";
 
 export interface AmountChange {
@@ -168,4 +169,13 @@ export function previewOf(
     if (changed.value) dayEntries.push(changed.value);
   }
   return success({ dayEntries, dayTotals: totalsOf(dayEntries) });
+}
+
+export function dayPreview(
+  { dayEntries, isWhole }: Breakdown,
+  changes: readonly Change[],
+): Result<Preview> {
+  const preview = previewOf(dayEntries, changes);
+  if (!preview.ok || isWhole) return preview;
+  return success({ ...preview.value, dayTotals: asLowerBound(preview.value.dayTotals) });
 }

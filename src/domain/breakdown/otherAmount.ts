@@ -1,5 +1,6 @@
 import { type Result, success } from "@/core/result";
 import { type Goals, isToReach } from "@/domain/goals/goals";
+import { holdsStarFruit } from "@/domain/names/starFruit";
 import { parseNumber } from "@/domain/numbers/numberText";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
@@ -27,8 +28,13 @@ export function typedAmountChange(source: Source, text: string): Result<AmountCh
   return amount.ok ? amountChange(source, amount.value / sourceQuantity(source).amount) : amount;
 }
 
-/** Somebody who has to reach a protein goal is never offered a smaller patty. */
-export const maySuggestShare = ({ totals }: Source, share: number, goals: Goals): boolean =>
+/** Somebody who has to reach a protein goal is never offered a smaller patty, and nobody a little star fruit. */
+export const maySuggestShare = (
+  { totals, helpings }: Source,
+  share: number,
+  goals: Goals,
+): boolean =>
+  (share === 0 || !helpings.some(({ entry, part }) => holdsStarFruit(part ?? entry))) &&
   NUTRIENT_KEYS.every(
     (key) =>
       !isToReach(goals, key) || totals[key].known * (1 - share) <= goals[key] * SPARE_SHARE_OF_GOAL,

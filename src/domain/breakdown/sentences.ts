@@ -99,7 +99,9 @@ export function causeSentence(breakdown: Breakdown, { key, noun }: Nutrient): Se
 
 /** Names every food and ingredient that lacks any of the six, whichever is being explained. */
 export function unknownsSentence(breakdown: Breakdown): string | null {
-  const lacking = NUTRIENT_KEYS.filter((key) => !isComplete(breakdown.totals[key]));
+  const lacking = NUTRIENT_KEYS.filter((key) =>
+    breakdown.foods.some(({ totals }) => !isComplete(totals[key])),
+  );
   if (lacking.length === 0) return null;
   const namesLacking = (key: NutrientKey): string =>
     uniq(

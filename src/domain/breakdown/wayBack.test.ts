@@ -4,11 +4,11 @@ import { NUTRIENT_KEYS, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import { anyDay, SEEDED } from "@testing/arbitraries";
 import { dinnerOf, wholeDay } from "@testing/breakdowns";
 import { entryOf, foodWith, lookupOf } from "@testing/builders";
-import { isOverLimit } from "./breakdown";
-import { previewOf } from "./changes";
+import { buildBreakdown, isOverLimit } from "./breakdown";
+import { dayPreview, previewOf } from "./changes";
 import { wayBackSentence } from "./changeText";
 import { allowanceFor } from "./otherAmount";
-import { plainText } from "./sentences";
+import { plainText, unknownsSentence } from "./sentences";
 import { findWayBack } from "./wayBack";
 
 const eaten = (name, potassiumMg, { mealSlot = "dinner", ...values } = {}) =>
@@ -27,7 +27,7 @@ it("asks for no more than it takes", () => {
     "With ¾ of “Stew”, the day would be 1,900 of 2,000 mg.",
   );
   expect(sentenceOf(wholeDay([eaten("Stew", 1600), eaten("Pie", 1400)]))).toBe(
-    "With half of “Stew” and ¾ of “Pie”, the day would be 1,850 of 2,000 mg.",
+    "The day would be 1,850 of 2,000 mg with\n• half of “Stew”\n• ¾ of “Pie”",
   );
 });
 
@@ -64,6 +64,19 @@ it("promises only what its changes give, and never a bite of a food", () => {
   );
 });
 
+it.each([
+  [25, true],
+  [50, false],
+])("offers a quarter of 100 g only where that is a serving: %d g, %p", (servingG, isEnough) => {
+  const food = foodWith({ potassiumMg: 6000, kcal: 300 }, { servingG });
+  const inquiry = {
+    breakdown: wholeDay([entryOf(food, 100)]),
+    key: "potassiumMg",
+    lookup: lookupOf([food]),
+  };
+  expect(findWayBack(inquiry).isEnough).toBe(isEnough);
+});
+
 it("goes without an extra, but never without a main dish", () => {
   const rest = eaten("Lunch", 1900, { mealSlot: "lunch" });
   const withCola = dinnerOf([rest, eaten("Stew", 90), eaten("Cola", 500, { kcal: 100 })]);
@@ -71,10 +84,16 @@ it("goes without an extra, but never without a main dish", () => {
   expect(wayBackOf(dinnerOf([rest, eaten("Stew", 90), eaten("Pie", 500)])).isEnough).toBe(false);
 });
 
+it("suggests no amount of star fruit but none", () => {
+  const day = wholeDay([eaten("Star fruit", 2100, { kcal: 50 }), eaten("Rice", 10)]);
+  expect(wayBackOf(day).changes).toMatchObject([{ share: 0 }]);
+  expect(allowanceFor(day, day.foods[0], "potassiumMg")).toBeNull();
+});
+
 it("says how close three changes come where they are too few", () => {
   const day = wholeDay(["A", "B", "C", "D"].map((name, place) => eaten(name, 2000 - place * 100)));
   expect(sentenceOf(day)).toBe(
-    "With half of “A”, half of “B” and half of “C”, the day would still be over: 4,550 of 2,000 mg.",
+    "Still over at 4,550 of 2,000 mg, even with\n• half of “A”\n• half of “B”\n• half of “C”",
   );
 });
 
@@ -82,6 +101,17 @@ it("hedges a day with a value that is not listed", () => {
   expect(sentenceOf(wholeDay([eaten("Stew", 2400), eaten("Bar", null)]))).toContain(
     "would be at least 1,800 of 2,000 mg",
   );
+});
+
+it("promises nothing while entries of the day may be missing", () => {
+  const day = buildBreakdown([eaten("Stew", 2400)], DEFAULT_GOALS, { kind: "day" }, false);
+  const [source] = day.foods;
+  expect([wayBackOf(day), allowanceFor(day, source, "potassiumMg"), unknownsSentence(day)]).toEqual(
+    [null, null, null],
+  );
+  expect(day.dayTotals.potassiumMg).toEqual({ known: 2400, coverage: "partial" });
+  const { dayTotals } = dayPreview(day, [{ kind: "amount", source, share: 0.5 }]).value;
+  expect(dayTotals.potassiumMg).toEqual({ known: 1200, coverage: "partial" });
 });
 
 describe("with protein as a goal to reach", () => {

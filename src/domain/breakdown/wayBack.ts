@@ -125,10 +125,10 @@ function bestRoute(starts: Start[], inquiry: Inquiry): Route | undefined {
   );
 }
 
-/** Changes only what is in scope. Null when the day is not over. */
+/** Changes only what is in scope. Null when the day is not over, or not all here. */
 export function findWayBack(inquiry: Inquiry): WayBack | null {
-  const { dayEntries, dayTotals, goals } = inquiry.breakdown;
-  if (!isOverLimit(dayTotals, goals, inquiry.key)) return null;
+  const { dayEntries, dayTotals, goals, isWhole } = inquiry.breakdown;
+  if (!isWhole || !isOverLimit(dayTotals, goals, inquiry.key)) return null;
 
   // Leaving out salt alters what every other change saves, so it gets a search of its own.
   const [remedies, unsalted] = [remediesFor(inquiry), saltRemedy(inquiry)];

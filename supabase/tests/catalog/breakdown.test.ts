@@ -12,7 +12,7 @@ import { drinkTexts } from "@/domain/breakdown/drinks";
 import { mealsForNextTime } from "@/domain/breakdown/nextTime";
 import { offersFor, withoutSaltIn } from "@/domain/breakdown/otherFood";
 import { causeOf, plainText } from "@/domain/breakdown/sentences";
-import { namesakeOf, rankSources, sourcesInside } from "@/domain/breakdown/sources";
+import { isAssumedSalt, namesakeOf, rankSources, sourcesInside } from "@/domain/breakdown/sources";
 import { findWayBack } from "@/domain/breakdown/wayBack";
 import { workingText } from "@/domain/breakdown/working";
 import { totalsOf } from "@/domain/diary/entry";
@@ -189,8 +189,20 @@ withUsdaData("days that people really ate", () => {
     const shares = Object.entries(groupBy(found, ({ key }) => key)).map(
       ([key, some]) => `${NUTRIENTS[key].label} ${enoughIn(some)} of ${some.length}`,
     );
+    const opening = found.filter(({ day, key }) => leadingNutrient(day) === key);
+    shares.push(`shown first ${enoughIn(opening)} of ${opening.length}`);
     process.stdout.write(`A way back within three changes: ${shares.join(", ")}\n`);
     expect(enoughIn(found) / found.length).toBeGreaterThan(0.6);
+  });
+
+  it("are told of a single swap whenever any line offers one that is enough", () => {
+    for (const { day, key, changes, isEnough } of waysBack(DEFAULT_GOALS)) {
+      const excess = day.totals[key].known - DEFAULT_GOALS[key];
+      const offers = day.foods.flatMap((line) => offersFor(line, asking(day, key)));
+      if (!offers.some(({ swap }) => swap.saves >= excess)) continue;
+      expect([isEnough, changes.length]).toEqual([true, 1]);
+      expect(changes[0].kind === "food" || isAssumedSalt(changes[0].source)).toBe(true);
+    }
   });
 
   it("keep four fifths of their protein where it is a goal to reach", () => {

@@ -62,7 +62,7 @@ export function WayBackOffer({ breakdown, nutrient, onPreview, onSeeDay }: Props
       <Tap testID="way-back" style={[styles.offer, isEnough && styles.enough]} onPress={onPress}>
         <SentenceText
           sentence={sentence}
-          isSmall={(plainText(sentence) + action).length > SHORT_SENTENCE}
+          isSmall={changes.length > 1 || (plainText(sentence) + action).length > SHORT_SENTENCE}
         >
           {" "}
           <AppText type="label" color="green" style={styles.action}>

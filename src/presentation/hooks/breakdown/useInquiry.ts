@@ -9,7 +9,6 @@ import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 interface OpenInquiry {
   inquiry: Inquiry;
   isLoaded: boolean;
-  hasArrived: boolean;
   selectNutrient(key: NutrientKey): void;
 }
 
@@ -17,7 +16,10 @@ interface OpenInquiry {
 export function useInquiry(date: Day, scope: Scope, asked?: NutrientKey): OpenInquiry {
   const { entries, goals, isLoaded, hasArrived } = useDay(date);
   const lookup = useFoodLookup();
-  const breakdown = useMemo(() => buildBreakdown(entries, goals, scope), [entries, goals, scope]);
+  const breakdown = useMemo(
+    () => buildBreakdown(entries, goals, scope, hasArrived),
+    [entries, goals, scope, hasArrived],
+  );
 
   const current = {
     scope,
@@ -30,5 +32,5 @@ export function useInquiry(date: Day, scope: Scope, asked?: NutrientKey): OpenIn
   const key = picked ?? opening.key;
 
   const inquiry = useMemo(() => ({ breakdown, key, lookup }), [breakdown, key, lookup]);
-  return { inquiry, isLoaded, hasArrived, selectNutrient };
+  return { inquiry, isLoaded, selectNutrient };
 }

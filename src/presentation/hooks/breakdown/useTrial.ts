@@ -1,14 +1,14 @@
 import { useMemo, useState } from "react";
 import type { Result } from "@/core/result";
+import type { Breakdown } from "@/domain/breakdown/breakdown";
 import {
   type Change,
   type Preview,
-  previewOf,
+  dayPreview,
   stillValid,
   withChange,
   withoutChange,
 } from "@/domain/breakdown/changes";
-import type { LogEntry } from "@/domain/diary/entry";
 
 /** The changes being tried. Nothing here reaches the diary. */
 export interface Trial {
@@ -20,16 +20,16 @@ export interface Trial {
   replaceAll(changes: Change[]): void;
 }
 
-export function useTrial(entries: readonly LogEntry[]): Trial {
+export function useTrial(breakdown: Breakdown): Trial {
   const [tried, setTried] = useState<Change[]>([]);
   return useMemo(() => {
-    const changes = stillValid(tried, entries);
+    const changes = stillValid(tried, breakdown.dayEntries);
     return {
       changes,
-      preview: changes.length > 0 ? previewOf(entries, changes) : null,
+      preview: changes.length > 0 ? dayPreview(breakdown, changes) : null,
       add: (change) => setTried(withChange(changes, change)),
       drop: (change) => setTried(withoutChange(changes, change)),
       replaceAll: setTried,
     };
-  }, [tried, entries]);
+  }, [tried, breakdown]);
 }
