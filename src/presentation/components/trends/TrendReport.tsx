@@ -33,14 +33,14 @@ export function TrendReport({
 }): ReactNode {
   const today = useToday();
   const days = useMemo(() => daysEnding(today, PERIOD_DAYS[period]), [today, period]);
-  const { entriesByDay, isLoaded, hasArrived } = useDays(days);
+  const { entriesByDay, isLoaded, isWhole } = useDays(days);
   const goalHistory = useGoalHistory();
   if (!isLoaded) return null;
 
   const diary = days.map((day, index) => ({ day, entries: entriesByDay[index] ?? [] }));
   const { points, average, daysOver, daysLogged } = buildTrend(diary, goalHistory, nutrient.key);
   if (!average) {
-    return hasArrived ? (
+    return isWhole ? (
       <EmptyCard
         icon="chart-line"
         title="No days logged"

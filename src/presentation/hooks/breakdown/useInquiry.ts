@@ -14,11 +14,11 @@ interface OpenInquiry {
 
 /** The nutrient is the user's pick, else the leading one when the scope came up: a change must not switch the topic. */
 export function useInquiry(date: Day, scope: Scope, asked?: NutrientKey): OpenInquiry {
-  const { entries, goals, isLoaded, hasArrived } = useDay(date);
+  const { entries, goals, isLoaded, isWhole } = useDay(date);
   const lookup = useFoodLookup();
   const breakdown = useMemo(
-    () => buildBreakdown(entries, goals, scope, hasArrived),
-    [entries, goals, scope, hasArrived],
+    () => buildBreakdown(entries, goals, scope, isWhole),
+    [entries, goals, scope, isWhole],
   );
 
   const current = {

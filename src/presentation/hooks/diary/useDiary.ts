@@ -14,7 +14,7 @@ interface Readiness {
   /** Read from this phone's storage. */
   isLoaded: boolean;
   /** False while the server may hold entries that this phone has not fetched, or cannot read. */
-  hasArrived: boolean;
+  isWhole: boolean;
 }
 
 interface DaySum {
@@ -24,6 +24,7 @@ interface DaySum {
 
 interface DiaryDay extends Readiness, DaySum {
   goals: Goals;
+  hasArrived: boolean;
 }
 
 export const useMissingEntries = (days: Day[]): { hasArrived: boolean; unreadableCount: number } =>
@@ -39,7 +40,7 @@ export function useLoadedDays(days: Day[]): Readiness {
   const { hasArrived, unreadableCount } = useMissingEntries(days);
   return {
     isLoaded: useAccount(({ diary }) => days.every((day) => diary.isLoaded(day))),
-    hasArrived: hasArrived && unreadableCount === 0,
+    isWhole: hasArrived && unreadableCount === 0,
   };
 }
 
@@ -61,8 +62,9 @@ export function useDay(day: Day): DiaryDay {
   const { entries, totals } = useAccount(({ diary }) => summed(diary.entriesOn(day)));
   return {
     ...readiness,
+    hasArrived: readiness.isWhole,
     entries,
-    totals: readiness.hasArrived ? totals : asLowerBound(totals),
+    totals: readiness.isWhole ? totals : asLowerBound(totals),
     goals: useGoals(day),
   };
 }
