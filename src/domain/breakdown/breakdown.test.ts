@@ -3,6 +3,7 @@ import { assert, property } from "fast-check";
 import { newFluidEntry, totalsOf } from "@/domain/diary/entry";
 import { MEAL_SLOTS } from "@/domain/diary/mealSlots";
 import { DEFAULT_GOALS } from "@/domain/goals/goals";
+import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import { anyDay, SEEDED } from "@testing/arbitraries";
 import { causeText, dinnerOf, expectSum, wholeDay, withAllInside } from "@testing/breakdowns";
 import { dishOf, entryOf, foodWith } from "@testing/builders";
@@ -110,7 +111,9 @@ describe("the cause", () => {
     const glasses = range(5).map((id) => newFluidEntry({ id: String(id), mealSlot: "dinner" }));
     const dinner = dinnerOf([soup, ...glasses]);
     expect(causeText(dinner, "waterMl")).toBe("The plain fluid, 5 times, brought 78% of it.");
-    expect(drinkTexts(dinner)).toContain("Plain fluid: 1,250 mL drunk, all counted.");
+    expect(drinkTexts(dinner, NUTRIENTS.waterMl)).toContain(
+      "Plain fluid: 1,250 mL drunk, all counted.",
+    );
   });
 
   it("is an ingredient where that adds up to more than any dish", () => {
@@ -192,7 +195,7 @@ it.each([
 
 it("sets the volume drunk beside the water counted, and leaves solids out", () => {
   const juice = named("Juice", { waterMl: 80 }, { isDrink: true, density: 1.05 });
-  expect(drinkTexts(dinnerOf([entryOf(juice, 210), eaten("Melon", { waterMl: 92 })]))).toEqual([
-    "Juice: 200 mL drunk, 168 mL of water counted.",
-  ]);
+  expect(
+    drinkTexts(dinnerOf([entryOf(juice, 210), eaten("Melon", { waterMl: 92 })]), NUTRIENTS.waterMl),
+  ).toEqual(["Juice: 200 mL drunk, 168 mL of water counted."]);
 });

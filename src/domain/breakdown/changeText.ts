@@ -3,15 +3,22 @@ import { definiteName } from "@/domain/names/spokenName";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import { countOf } from "@/domain/numbers/numberText";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
-import { type Nutrient, type NutrientKey, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
+import type { Nutrient, NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { amountText, gapText, NOT_LISTED, progressText } from "@/domain/nutrients/nutrientText";
 import type { Swap } from "@/domain/swaps/swaps";
 import type { Quantity } from "@/domain/units/quantity";
 import { amountWords } from "./amountWords";
 import type { Breakdown } from "./breakdown";
-import { type AmountChange, type Change, changeOn, type FoodChange, covers } from "./changes";
+import {
+  type AmountChange,
+  type Change,
+  changeOn,
+  type FoodChange,
+  covers,
+  wholeQuantity,
+} from "./changes";
 import { causeOf, type Sentence } from "./sentences";
-import { entriesOf, type Source, sourceQuantity } from "./sources";
+import { entriesOf, type Source } from "./sources";
 import { foodCountOf, listText, sourceWords } from "./sourceText";
 import type { WayBack } from "./wayBack";
 
@@ -36,12 +43,17 @@ function replacedText({ source, words }: FoodChange): string {
 function amountChangeText({ source, share }: AmountChange, all: readonly Change[]): string {
   const [article, name] = sourceWords(source);
   if (share === 0) return `no ${name}${placeText(source)}`;
-  const { amount, unit } = sourceQuantity(source);
+  const { amount, unit } = wholeQuantity(all, source);
   const part = SHARE_WORDS[share] ?? `${amountWords({ amount: amount * share, unit })} of`;
   const swap = changeOn(all, source.helpings, "food");
   const food = swap ? `the ${swap.words}` : article + name + placeText(source);
   return `${part} ${food}`.replace(/^half of the/, "half the");
 }
+
+const standInText = (change: FoodChange): string =>
+  change.isTyped
+    ? `${amountWords(wholeQuantity([change], change.source))} of ${change.words}`
+    : change.words;
 
 /** Each reads after "with" or "has". One food in place of two is said once. */
 export const changeTexts = (changes: readonly Change[]): string[] =>
@@ -50,11 +62,12 @@ export const changeTexts = (changes: readonly Change[]): string[] =>
     if (isSameFoodUnsalted(change))
       return `no added salt in ${sourceWords(change.source).join("")}`;
     const alike = changes.filter(
-      (other): other is FoodChange => other.kind === "food" && other.words === change.words,
+      (other): other is FoodChange =>
+        other.kind === "food" && standInText(other) === standInText(change),
     );
     const both = alike.length === 2 ? "both " : "";
     return change === alike[0]
-      ? `${change.words} instead of ${both}${listText(alike.map(replacedText))}`
+      ? `${standInText(change)} instead of ${both}${listText(alike.map(replacedText))}`
       : [];
   });
 
@@ -137,17 +150,18 @@ export function differenceText(nutrient: Nutrient, difference: number | null): s
   return `${gapText(nutrient, difference)} ${difference < 0 ? "less" : "more"}`;
 }
 
-function proteinText(change: number | null): string {
+function proteinText(change: number | null, protein: Nutrient): string {
   if (change === null) return "Protein not listed";
   if (Math.abs(change) < LEAST_PROTEIN_SHOWN_G) return "Same protein";
-  return `Protein ${change < 0 ? "−" : "+"}${amountText(NUTRIENTS.proteinG, Math.abs(change))}`;
+  return `Protein ${change < 0 ? "−" : "+"}${amountText(protein, Math.abs(change))}`;
+}
+
+function basisText(swap: Swap): string {
+  if (swap.kind === "withoutSalt") return "Same food";
+  const amount = swap.basis ? `Same ${swap.basis}` : amountWords(swap.quantity);
+  return swap.isWithoutSalt ? `${amount}, without salt` : amount;
 }
 
 /** How a swap was compared, and what it does to protein. */
-export function swapNote(swap: Swap): string {
-  const basis =
-    swap.kind === "withoutSalt"
-      ? "Same food"
-      : `Same ${swap.basis}${swap.isWithoutSalt ? ", without salt" : ""}`;
-  return `${basis} · ${proteinText(swap.proteinChange)}`;
-}
+export const swapNote = (swap: Swap, protein: Nutrient): string =>
+  `${basisText(swap)} · ${proteinText(swap.proteinChange, protein)}`;

@@ -2,16 +2,16 @@ import { array, assert, constantFrom, nat, pre, property, tuple } from "fast-che
 import { entrySchema, totalsOf, withQuantity } from "@/domain/diary/entry";
 import { entryPortionText } from "@/domain/diary/entryAmount";
 import { loggableFood } from "@/domain/foods/loggable";
-import { NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
+import { NUTRIENT_KEYS, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import { GRAM } from "@/domain/units/quantity";
 import { anyDay, SEEDED } from "@testing/arbitraries";
 import { wholeDay, withAllInside } from "@testing/breakdowns";
 import { dishOf, entryOf, foodWith, lookupOf } from "@testing/builders";
 import { sourcesBy } from "./breakdown";
 import { applyChanges, previewOf, stillValid, withChange, withoutChange } from "./changes";
-import { appliedText } from "./changeText";
+import { appliedText, swapNote } from "./changeText";
 import { bookmarkOf, heldInPlace, linesInside, restored, topLines } from "./lines";
-import { standIn } from "./otherFood";
+import { standIn, withPickedFood } from "./otherFood";
 import { sourcesInside } from "./sources";
 import { sourceTitle } from "./sourceText";
 
@@ -118,6 +118,18 @@ describe("changes on several lines", () => {
     expect(appliedText([toRice(day, bread), share(milks, 0.25)])).toBe(
       "Dinner now has “Rice” instead of “Bread” in “Sandwich” and ¼ of “Milk”.",
     );
+  });
+
+  it("take another food in the amount that was typed", () => {
+    const inquiry = { breakdown: day, key: "sodiumMg", lookup: lookupOf([]) };
+    const { change } = standIn(rice, dish, inquiry, { amount: 300, unit: GRAM });
+    expect(saved(change)).toBeCloseTo(700 - 30);
+    expect(appliedText([change])).toBe("Dinner now has 300 g of “Rice” instead of “Sandwich”.");
+    const rows = withPickedFood([standIn(rice, dish, inquiry)], [change], dish, inquiry);
+    expect(rows.map(({ swap }) => swapNote(swap, NUTRIENTS.proteinG))).toEqual([
+      "Same weight · Same protein",
+      "300 g · Same protein",
+    ]);
   });
 
   it("leave the open line in its place, even as another food", () => {

@@ -1,4 +1,4 @@
-import { isEqual, uniq } from "es-toolkit";
+import { isEqual, sumBy, uniq } from "es-toolkit";
 import { type Result, success } from "@/core/result";
 import { type LogEntry, newEntry, quantityOf, totalsOf, withQuantity } from "@/domain/diary/entry";
 import { entryWithoutSalt } from "@/domain/diary/entrySalt";
@@ -8,7 +8,14 @@ import { isRecipeSalt } from "@/domain/foods/recipeSalt";
 import { asLowerBound, type Totals } from "@/domain/nutrients/tally";
 import { gramsOf, type Quantity, type Unit, withinLimits } from "@/domain/units/quantity";
 import type { Breakdown } from "./breakdown";
-import { entriesOf, type Helping, type Source, withHelpings } from "./sources";
+import {
+  entriesOf,
+  type Helping,
+  helpingGrams,
+  type Source,
+  sourceQuantity,
+  withHelpings,
+} from "./sources";
 
 export interface AmountChange {
   kind: "amount";
@@ -26,6 +33,8 @@ export interface FoodChange {
   unit: Unit;
   /** Grams of the new food for each gram of the old; not 1 for equal volumes. */
   ratio: number;
+  /** The user said how much of the new food. */
+  isTyped?: boolean;
 }
 
 /** Something tried on one line. A helping can have one change of each kind: half as much, of another food. */
@@ -62,6 +71,14 @@ export const changeOn = <Kind extends Change["kind"]>(
     (change): change is Extract<Change, { kind: Kind }> =>
       change.kind === kind && helpings.every((helping) => holds(change.source, helping)),
   );
+
+/** What a share of a line is a share of: the food tried in its place, else what was logged. */
+export function wholeQuantity(changes: readonly Change[], source: Source): Quantity {
+  const swap = changeOn(changes, source.helpings, "food");
+  if (!swap) return sourceQuantity(source);
+  const grams = sumBy(source.helpings, helpingGrams) * swap.ratio;
+  return { amount: grams / swap.unit.grams, unit: swap.unit };
+}
 
 const narrowed = (
   changes: readonly Change[],

@@ -22,10 +22,14 @@ export function amountChange(source: Source, share: number): Result<AmountChange
   return preview.ok ? success(change) : preview;
 }
 
-/** The text is an amount in the line's own unit. */
-export function typedAmountChange(source: Source, text: string): Result<AmountChange> {
+/** The text is an amount in the unit of `whole`. */
+export function typedAmountChange(
+  source: Source,
+  text: string,
+  whole = sourceQuantity(source),
+): Result<AmountChange> {
   const amount = parseNumber(text);
-  return amount.ok ? amountChange(source, amount.value / sourceQuantity(source).amount) : amount;
+  return amount.ok ? amountChange(source, amount.value / whole.amount) : amount;
 }
 
 /** Somebody who has to reach a protein goal is never offered a smaller patty, and nobody a little star fruit. */

@@ -13,9 +13,9 @@ import {
   type SwapSetting,
   swapsFor,
 } from "@/domain/swaps/swaps";
-import { gramsOf } from "@/domain/units/quantity";
+import { gramsOf, type Quantity } from "@/domain/units/quantity";
 import type { Breakdown } from "./breakdown";
-import { type Change, changeOn, type FoodChange } from "./changes";
+import { type Change, changeOn, type FoodChange, wholeQuantity } from "./changes";
 import {
   entriesOf,
   type Helping,
@@ -82,9 +82,9 @@ function inSentence({ name, isWithoutSalt }: OtherFood, key: NutrientKey): strin
     : words;
 }
 
-function changeTo({ item, quantity }: OtherFood, source: Source, words: string): FoodChange {
+function changeTo({ item, quantity, basis }: OtherFood, source: Source, words: string): FoodChange {
   const ratio = gramsOf(quantity) / sumBy(source.helpings, helpingGrams);
-  return { kind: "food", source, item, words, unit: quantity.unit, ratio };
+  return { kind: "food", source, item, words, unit: quantity.unit, ratio, isTyped: !basis };
 }
 
 /** An ingredient of several dishes is offered only what would do in each of them. */
@@ -109,17 +109,24 @@ export function standIn(
   item: Loggable,
   line: Source,
   inquiry: Inquiry,
+  typed?: Quantity,
 ): Offer & { swap: OtherFood } {
   const source = replacedBy(line);
-  const swap = compareSwap(eatenAs(source, source.helpings[0]), item, settingOf(inquiry));
+  const swap = compareSwap(eatenAs(source, source.helpings[0]), item, settingOf(inquiry), typed);
   return { swap, change: changeTo(swap, source, spokenName(item)) };
 }
 
 export function isTried(changes: readonly Change[], change: Change): boolean {
   const { helpings } = change.source;
-  return change.kind === "food"
-    ? changeOn(changes, helpings, "food")?.item.id === change.item.id
-    : changeOn(changes, helpings, "amount")?.share === change.share;
+  if (change.kind === "amount")
+    return changeOn(changes, helpings, "amount")?.share === change.share;
+  const tried = changeOn(changes, helpings, "food");
+  // Rice picked through search has its salt, and is not the unsalted rice on offer.
+  return (
+    tried?.item.id === change.item.id &&
+    tried.isTyped === change.isTyped &&
+    tried.item.leftOut.length === change.item.leftOut.length
+  );
 }
 
 /** The offers, followed by the food being tried where it is not one of them. */
@@ -129,7 +136,10 @@ export function withPickedFood(
   line: Source,
   inquiry: Inquiry,
 ): Offer[] {
-  const picked = changeOn(changes, replacedBy(line).helpings, "food");
+  const source = replacedBy(line);
+  const picked = changeOn(changes, source.helpings, "food");
   const isOffered = offers.some(({ change }) => change.kind === "food" && isTried(changes, change));
-  return picked && !isOffered ? [...offers, standIn(picked.item, line, inquiry)] : offers;
+  if (!picked || isOffered) return offers;
+  const typed = picked.isTyped ? wholeQuantity(changes, source) : undefined;
+  return [...offers, standIn(picked.item, line, inquiry, typed)];
 }

@@ -28,6 +28,12 @@ it("shows the working of a food", () => {
   );
 });
 
+it("works in the unit that a nutrient is shown in", () => {
+  const [source] = sourcesOf([entryOf(foodWith({ sodiumMg: 4.2 }), 50)]);
+  const inGrams = { ...NUTRIENTS.sodiumMg, unit: "g", divisor: 1000, decimals: 2 };
+  expect(workingText(source, inGrams)).toMatch(/^0\.0042 g per 100 g × 50 g/);
+});
+
 it("works a ready-made dish out by its cooked weight, and names USDA's code for it", () => {
   const entry = entryOf(
     potOf(400, 200, { id: "fndds-58403040", isPreset: true, servingG: 200 }),

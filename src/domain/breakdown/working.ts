@@ -29,13 +29,8 @@ function originText(helping: Helping): string {
   return `Sum of ${countOf(parts.length, "ingredient")}${adjusted ? ", adjusted" : ""} · ${origin}`;
 }
 
-const valueText = (nutrient: Nutrient, per100: number): string =>
-  nutrient.divisor === 1
-    ? `${formatPrecise(per100)} ${nutrient.unit}`
-    : amountText(nutrient, per100);
-
-const productText = (nutrient: Nutrient, per100: number, grams: number): string =>
-  `${valueText(nutrient, per100)} per ${gramsText(100)} × ${formatPrecise(grams)} g`;
+const productText = ({ divisor, unit }: Nutrient, per100: number, grams: number): string =>
+  `${formatPrecise(per100 / divisor)} ${unit} per ${gramsText(100)} × ${formatPrecise(grams)} g`;
 
 const ADJUSTMENTS = {
   scaled: "to match USDA's total for the dish",

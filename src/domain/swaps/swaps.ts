@@ -56,7 +56,8 @@ export interface OtherFood extends Comparison {
   kind: "otherFood";
   item: Loggable;
   quantity: Quantity;
-  basis: "weight" | "volume";
+  /** What is the same as in the food that was eaten; null for an amount of the user's own. */
+  basis: "weight" | "volume" | null;
 }
 
 export type Swap = OtherFood | (Comparison & { kind: "withoutSalt" });
@@ -101,15 +102,16 @@ function otherFood(
   item: Loggable,
   name: string,
   { key, lookup }: SwapSetting,
+  typed?: Quantity,
 ): OtherFood {
-  const quantity = equalQuantity(eaten, item, lookup);
+  const quantity = typed ?? equalQuantity(eaten, item, lookup);
   const parts = replacementParts(eaten, item, quantity, lookup);
   const [before, totals] = [totalsOfParts(eaten.parts), partsTotals(parts)];
   return {
     kind: "otherFood",
     item,
     quantity,
-    basis: quantity.unit === GRAM ? "weight" : "volume",
+    basis: typed ? null : quantity.unit === GRAM ? "weight" : "volume",
     name,
     isWithoutSalt: item.leftOut.some((part) => isRecipeSalt(part, item.id)),
     parts,
@@ -119,9 +121,13 @@ function otherFood(
   };
 }
 
-/** The same weight of any food, or the same volume of a drink, with no rule applied. */
-export const compareSwap = (eaten: Eaten, item: Loggable, setting: SwapSetting): OtherFood =>
-  otherFood(eaten, item, shownName(item), setting);
+/** Any food under no rule: as much as was typed, else the same weight, or the same volume of a drink. */
+export const compareSwap = (
+  eaten: Eaten,
+  item: Loggable,
+  setting: SwapSetting,
+  typed?: Quantity,
+): OtherFood => otherFood(eaten, item, shownName(item), setting, typed);
 
 const droppingSalt = (salts: Part[], rest: Part[]): Swap => ({
   kind: "withoutSalt",

@@ -77,7 +77,7 @@ withUsdaData("the breakdown of USDA's foods", () => {
   it("counts gravy's water, and no more of a drink than was drunk", () => {
     const almondMilk = usdaItem(174832);
     const glass = entryOf(almondMilk, { amount: 250, unit: millilitre(almondMilk.density) });
-    expect(drinkTexts(dinnerOf([glass, ...logged([2707149, 240])]))).toEqual([
+    expect(drinkTexts(dinnerOf([glass, ...logged([2707149, 240])]), NUTRIENTS.waterMl)).toEqual([
       expect.stringContaining("250 mL drunk, 250 mL of water counted"),
       expect.stringMatching(/^Gravy.* 2\d\d mL of water counted/),
     ]);

@@ -8,20 +8,22 @@ import { tallyOf } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { Caption, Heading } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
 
-const { waterMl, phosphorusMg, proteinG } = NUTRIENTS;
-const RATIO = { ...phosphorusMg, unit: "mg/g", decimals: 1 };
+/** Dietitians give this ratio in mg/g, whatever unit phosphorus is shown in. */
+const RATIO = { ...NUTRIENTS.phosphorusMg, unit: "mg/g", decimals: 1 };
 
 export function FluidCard({ breakdown }: Explained): ReactNode {
+  const { waterMl } = useNutrients();
   return (
     <Card testID="fluid-card">
       <View style={layout.spread}>
         <Heading>Fluid counted</Heading>
         <Amount nutrient={waterMl} tally={breakdown.totals.waterMl} type="title" />
       </View>
-      {drinkTexts(breakdown).map((text, index) => (
+      {drinkTexts(breakdown, waterMl).map((text, index) => (
         <Caption key={index} color="ink">
           {text}
         </Caption>
@@ -34,6 +36,7 @@ export function FluidCard({ breakdown }: Explained): ReactNode {
 }
 
 export function PhosphorusCard({ breakdown: { totals } }: Explained): ReactNode {
+  const { phosphorusMg, proteinG } = useNutrients();
   const ratio = phosphorusPerProtein(totals);
   return (
     <Card testID={ratio === null ? undefined : "ratio-card"}>

@@ -1,11 +1,12 @@
+import { isEqual } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import type { Result } from "@/core/result";
 import { unitText } from "@/domain/breakdown/amountWords";
-import { type AmountChange, changeOn } from "@/domain/breakdown/changes";
+import { type AmountChange, changeOn, wholeQuantity } from "@/domain/breakdown/changes";
 import { allowanceSentence } from "@/domain/breakdown/changeText";
 import { allowanceFor, amountChange, typedAmountChange } from "@/domain/breakdown/otherAmount";
-import { type Source, sourceQuantity } from "@/domain/breakdown/sources";
-import { draftOf } from "@/domain/units/quantity";
+import type { Source } from "@/domain/breakdown/sources";
+import { draftOf, type Quantity } from "@/domain/units/quantity";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Field, InlineError } from "@/presentation/components/ui/Field";
@@ -20,6 +21,7 @@ const CHOICES = Object.keys(SHARES) as Choice[];
 interface Attempt {
   text?: string;
   share?: number;
+  whole?: Quantity;
   refusal?: string;
 }
 
@@ -30,9 +32,11 @@ export function OtherAmount({
 }: Explained & { source: Source }): ReactNode {
   const { trial } = useWorkbench();
   const share = changeOn(trial.changes, source.helpings, "amount")?.share;
+  const whole = wholeQuantity(trial.changes, source);
   const [lastAttempt, setAttempt] = useState<Attempt>({});
-  // Once the trial has moved on, by being cleared or applied, the attempt is history.
-  const { text, refusal }: Attempt = lastAttempt.share === share ? lastAttempt : {};
+  // Once the trial has moved on, by being cleared, applied or given another food, the attempt is history.
+  const { text, refusal }: Attempt =
+    lastAttempt.share === share && isEqual(lastAttempt.whole, whole) ? lastAttempt : {};
   const named = text === undefined ? CHOICES.find((choice) => SHARES[choice] === share) : undefined;
   const chosen = named ?? (share === undefined && text === undefined ? null : "Other");
 
@@ -41,6 +45,7 @@ export function OtherAmount({
     else trial.drop({ kind: "amount", source });
     setAttempt({
       text: typed,
+      whole,
       ...(change?.ok ? { share: change.value.share } : { refusal: change?.message }),
     });
   }
@@ -51,7 +56,7 @@ export function OtherAmount({
     else attempt(amountChange(source, SHARES[choice]));
   }
 
-  const { amount, unit } = sourceQuantity(source);
+  const { amount, unit } = whole;
   const allowance = allowanceFor(breakdown, source, nutrient.key);
   return (
     <>
@@ -66,7 +71,7 @@ export function OtherAmount({
           value={text ?? draftOf({ amount: amount * (share ?? 1), unit }).text}
           error={refusal}
           onChangeText={(typed) =>
-            attempt(typed.trim() ? typedAmountChange(source, typed) : null, typed)
+            attempt(typed.trim() ? typedAmountChange(source, typed, whole) : null, typed)
           }
         />
       )}

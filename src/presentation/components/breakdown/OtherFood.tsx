@@ -7,6 +7,7 @@ import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { useSurfaces } from "@/presentation/components/ui/Card";
 import { Tap } from "@/presentation/components/ui/Tap";
+import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { useWorkbench } from "./explained";
@@ -27,6 +28,7 @@ const useStyles = themedStyles((colors) => ({
 
 function SwapRow({ swap, change, nutrient }: Offer & { nutrient: Nutrient }): ReactNode {
   const [styles, surfaces, { trial }] = [useStyles(), useSurfaces(), useWorkbench()];
+  const { proteinG } = useNutrients();
   const isChosen = isTried(trial.changes, change);
   return (
     <Tap
@@ -40,7 +42,7 @@ function SwapRow({ swap, change, nutrient }: Offer & { nutrient: Nutrient }): Re
       <AppText type="label" color={(swap.saves ?? 0) > 0 ? "green" : "ink"}>
         {differenceText(nutrient, swap.saves === null ? null : -swap.saves)}
       </AppText>
-      <Caption style={styles.note}>{swapNote(swap)}</Caption>
+      <Caption style={styles.note}>{swapNote(swap, proteinG)}</Caption>
     </Tap>
   );
 }
