@@ -54,7 +54,7 @@ export function goalsOn(history: readonly DatedGoals[], day: Day): Goals {
 }
 
 function parseGoal(text: string, unit: string): Result<number> {
-  const goal = parseNumber(text);
+  const goal = parseNumber(text, unit);
   if (!goal.ok || (goal.value > 0 && goal.value <= HIGHEST_GOAL)) return goal;
   return failure(
     `A goal must be greater than 0 and no more than ${formatLoose(HIGHEST_GOAL)} ${unit}.`,

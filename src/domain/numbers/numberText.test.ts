@@ -30,6 +30,13 @@ describe("parseNumber", () => {
     ["de-DE", "1.200,5", 1200.5],
     ["fr-FR", "1\u202f200,5", 1200.5],
     ["de-CH", "1’200", 1200],
+    ["ar-EG", "١٥٠", 150],
+    ["ar-EG", "\u061c١٬٢٠٠٫٥", 1200.5],
+    ["de-DE", "١٫٢٠٠", 1.2],
+    ["fa-IR", "۱ ۱/۲", 1.5],
+    ["hi-IN", "२.५", 2.5],
+    ["bn-BD", "১,২০০", 1200],
+    ["my-MM", "၂၅", 25],
   ])("in %s reads %j as %d", (locale, text, value) => {
     expect(numberStyle(locale).parseNumber(text)).toEqual({ ok: true, value });
   });
@@ -39,8 +46,8 @@ describe("parseNumber", () => {
     ["-5", "negative"],
     ["−5", "negative"],
     ["150 g", "without letters or units"],
-    ["1e3", "without letters or units"],
-    ["Infinity", "without letters or units"],
+    ["1e3", "in digits"],
+    ["Infinity", "in digits"],
     ["1/0", "over 0"],
     ["1.2.3", "not one number"],
     ["1 5", "not one number"],
@@ -51,6 +58,17 @@ describe("parseNumber", () => {
       ok: false,
       message: expect.stringContaining(cause),
     });
+  });
+
+  it.each([
+    ["2,000mg", "mg", { value: 2000 }],
+    ["2.3 g", "mg", { value: 2300 }],
+    ["1½ Litres", "mL", { value: 1500 }],
+    ["10 oz.", "mL", { value: 295.735 }],
+    ["1800 calories", "kcal", { value: 1800 }],
+    ["2 cups", "mg", { message: "“cups” cannot be used here. Type the amount in mg." }],
+  ])("reads %j in a field of %s", (text, unit, expected) => {
+    expect(numberStyle("en-US").parseNumber(text, unit)).toMatchObject(expected);
   });
 
   it("reads back whatever it writes, in any locale", () => {
