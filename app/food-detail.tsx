@@ -10,7 +10,7 @@ import type { ScreenProps } from "@/presentation/navigation/routes";
 import { setStarred } from "@/presentation/state/foodActions";
 
 export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail">): ReactNode {
-  const { id } = route.params;
+  const { id, quantity, ...asked } = route.params;
   const item = findLoggable(useFoodLookup(), id);
   const isStarred = useStarredIds().has(id);
   const star = item && (
@@ -25,15 +25,23 @@ export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail"
   if (!item) return <DeletedScreen header={header} noun="food" />;
   return (
     // The form starts over when an edit changes what its units weigh.
-    <LogForm key={JSON.stringify(item.units)} header={header} item={item}>
+    <LogForm
+      key={JSON.stringify(item.units)}
+      header={header}
+      item={item}
+      quantity={quantity ?? item.serving}
+      {...asked}
+    >
       {item.isOwn && (
         <Button
           kind="outlined"
           icon="pencil-outline"
           label={`Edit ${item.refType}`}
-          onPress={() =>
-            navigation.navigate(item.refType === "meal" ? "MealBuilder" : "CustomFood", { id })
-          }
+          onPress={() => {
+            // The amount that this screen opened on is in a serving that the edit may change.
+            navigation.setParams({ quantity: undefined });
+            navigation.navigate(item.refType === "meal" ? "MealBuilder" : "CustomFood", { id });
+          }}
         />
       )}
       {!item.isOwn && item.refType === "meal" && (

@@ -1,5 +1,6 @@
 import { findLoggable, loggableFood } from "@/domain/foods/loggable";
-import { draftOf, GRAM, millilitre, parseQuantity, withUnit } from "@/domain/units/quantity";
+import { GRAM, millilitre } from "@/domain/units/quantity";
+import { draftOf, parseQuantity, withUnit } from "@/domain/units/quantityDraft";
 import { dishOf, entryOf, foodWith, mealOf, lookupOf } from "@testing/builders";
 import { entryTotals, quantityOf, totalsOf, withQuantity } from "./entry";
 import { entryPortionText } from "./entryAmount";
@@ -92,7 +93,7 @@ describe("a quantity", () => {
 
   it("keeps a portion's count apart from its size", () => {
     const tub = loggableFood(foodWith({}, { servingLabel: "1 6 oz container" }));
-    expect(tub.serving.unit.label).toBe("one 6 oz container");
+    expect(tub.serving.unit.label).toBe("1 container (6 oz)");
   });
 
   it.each([

@@ -18,7 +18,7 @@ import { nutrientsSchema } from "@shared/foodShapes";
 import { daySchema } from "./days";
 import { MEAL_SLOTS } from "./mealSlots";
 
-const QUICK_FLUID_ML = 250;
+export const DEFAULT_GLASS: Quantity = { amount: 250, unit: millilitre(1) };
 
 export const entrySchema = z.object({
   id: z.string(),
@@ -84,7 +84,7 @@ export function measured(
     unitLabel: quantity.unit.label,
     unitGrams: quantity.unit.grams,
     grams: isFluid ? null : gramsOf(quantity),
-    fluidMl: isFluid ? quantity.amount : null,
+    fluidMl: isFluid ? gramsOf(quantity) : null,
     parts,
     leftOut: scaleParts(leftOut.slice(-MOST_PARTS), 1 / gramsOf(quantity)),
     snapshot: perNutrient((key) => (isComplete(totals[key]) ? totals[key].known : null)),
@@ -103,11 +103,11 @@ export function newEntry(identity: Identity, item: Loggable, quantity: Quantity)
   );
 }
 
-export function newFluidEntry(identity: Identity): LogEntry {
-  const water = plainFluid(QUICK_FLUID_ML);
+export function newFluidEntry(identity: Identity, quantity = DEFAULT_GLASS): LogEntry {
+  const water = plainFluid(gramsOf(quantity));
   return measured(
     { ...identity, name: water.name, density: 1, refType: "fluid", refId: null, adjusted: false },
-    { amount: QUICK_FLUID_ML, unit: millilitre(1) },
+    quantity,
     { parts: [water], leftOut: [] },
   );
 }

@@ -1,15 +1,29 @@
-import { measuringUnits, portionText, quantityText, type Unit } from "@/domain/units/quantity";
+import type { Loggable } from "@/domain/foods/loggable";
+import { including, unitsFor } from "@/domain/units/foodUnits";
+import { FLUID_UNITS, portionText, quantityText, type Unit } from "@/domain/units/quantity";
 import { type LogEntry, quantityOf } from "./entry";
 import { entrySalt } from "./entrySalt";
 
-export function entryPortionText(entry: LogEntry): string {
-  if (entry.refType === "fluid") return quantityText(quantityOf(entry));
+function remarksOn(entry: LogEntry): string {
   const salt = entry.leftOut.length > 0 && entrySalt(entry)?.isLeftOut ? " · without salt" : "";
-  return portionText(quantityOf(entry)) + (entry.adjusted ? " · adjusted" : "") + salt;
+  return (entry.adjusted ? " · adjusted" : "") + salt;
 }
 
-export function unitsOfEntry(entry: LogEntry): Unit[] {
-  const { unit } = quantityOf(entry);
-  if (entry.refType === "fluid") return [unit];
-  return [...(unit.kind === "serving" ? [unit] : []), ...measuringUnits(entry.density)];
-}
+/** "2 eggs · without salt" */
+export const entryAmountText = (entry: LogEntry): string =>
+  quantityText(quantityOf(entry)) + remarksOn(entry);
+
+/** "2 eggs · 100 g · without salt" */
+export const entryPortionText = (entry: LogEntry): string =>
+  entry.refType === "fluid"
+    ? entryAmountText(entry)
+    : portionText(quantityOf(entry)) + remarksOn(entry);
+
+/** `item` is the entry's food, if this phone still has it. Only its portions are read. */
+export const unitsOfEntry = (entry: LogEntry, item?: Loggable): Unit[] =>
+  entry.refType === "fluid"
+    ? FLUID_UNITS
+    : including(
+        item?.units ?? unitsFor({ density: entry.density, portions: [] }),
+        quantityOf(entry).unit,
+      );

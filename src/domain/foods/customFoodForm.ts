@@ -9,13 +9,8 @@ import {
   type PerNutrient,
   perNutrient,
 } from "@/domain/nutrients/nutrientTable";
-import {
-  GRAM,
-  millilitre,
-  parseQuantity,
-  type Quantity,
-  quantityText,
-} from "@/domain/units/quantity";
+import { GRAM, millilitre, type Quantity, quantityText } from "@/domain/units/quantity";
+import { parseQuantity } from "@/domain/units/quantityDraft";
 import type { Food } from "./food";
 
 const MOST_MINERAL_PER_SERVING_MG = 50_000;
@@ -77,9 +72,9 @@ function scaleLabelValue(
   servingG: number,
 ): Result<number | null> {
   if (text.trim() === "") return success(null);
-  const typed = parseNumber(text);
-  if (!typed.ok) return typed;
   const { label, unit } = NUTRIENTS[key];
+  const typed = parseNumber(text, unit);
+  if (!typed.ok) return typed;
   if (
     isMineral(key) &&
     (typed.value * servingG) / labelG > MOST_MINERAL_PER_SERVING_MG + TOLERANCE

@@ -5,7 +5,8 @@ import { shownName } from "@/domain/names/shownName";
 import { nameField, parsedField, valueOrIssue } from "@/domain/numbers/fields";
 import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import type { Totals } from "@/domain/nutrients/tally";
-import { draftOf, GRAM, gramsOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantity";
+import { GRAM, gramsOf } from "@/domain/units/quantity";
+import { draftOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantityDraft";
 import { SALT_ID } from "@shared/foodShapes";
 import type { Food, Meal, MealComponent } from "./food";
 import {

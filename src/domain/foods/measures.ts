@@ -1,4 +1,5 @@
-import { GRAM, measuringUnits, type Quantity, type Unit } from "@/domain/units/quantity";
+import { portionQuantity, unitsFor } from "@/domain/units/foodUnits";
+import { GRAM, type Quantity, type Unit } from "@/domain/units/quantity";
 import type { Portion } from "@shared/foodShapes";
 import type { Food, Meal } from "./food";
 
@@ -8,22 +9,16 @@ export interface Measures {
   units: Unit[];
 }
 
-/** USDA's "1 6 oz container" is too easily read as 16 oz. */
-const unitOf = ({ label, grams }: Portion): Unit => ({
-  kind: "serving",
-  label: label.replace(/^1 (?=[\d.]+ )/, "one "),
-  grams,
-});
-
 export function measuresOf({ fdcId, density, portions }: Food | Meal, serving: Portion): Measures {
-  const others = portions.filter(({ label }) => label !== serving.label).map(unitOf);
-  const unit = unitOf(serving);
+  const others = portions.filter(({ label }) => label !== serving.label);
+  // Where USDA has no household portion, people type grams: "30" must not mean thirty times 100 g.
+  if (fdcId !== null && others.length === portions.length)
+    return {
+      serving: { amount: serving.grams, unit: GRAM },
+      units: unitsFor({ density, portions }),
+    };
   return {
-    // Where USDA has no household portion, people type grams: "30" must not mean thirty times 100 g.
-    serving:
-      fdcId !== null && others.length === portions.length
-        ? { amount: serving.grams, unit: GRAM }
-        : { amount: 1, unit },
-    units: [unit, ...measuringUnits(density), ...others],
+    serving: portionQuantity(serving, density),
+    units: unitsFor({ density, portions: [serving, ...others] }),
   };
 }

@@ -2,8 +2,11 @@ import { round } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
 import { TOLERANCE } from "@/domain/numbers/fields";
-import { decimalsFor, formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
+import { formatFraction, formatLoose } from "@/domain/numbers/numberText";
+import { isVolume, type Measure, MEASURES } from "@shared/unitTable";
+import { readLabel } from "./portionLabel";
 
+/** A portion or a household measure is a `serving` with its label, such as "1 slice" or "1 oz". */
 export const unitSchema = z.object({
   kind: z.enum(["g", "mL", "serving"]),
   label: z.string(),
@@ -18,67 +21,64 @@ export interface Quantity {
   unit: Unit;
 }
 
-/** A quantity field's contents. Until the user types, `exact` holds the amount that `text` rounds. */
-export interface QuantityDraft {
-  text: string;
-  unit: Unit;
-  exact?: number;
-}
-
-export const GRAM: Unit = { kind: "g", label: "g", grams: 1 };
 const LEAST_GRAMS = 0.1;
 export const MOST_AMOUNT = 5000;
 const LEAST_ML = 1;
-const MOST_TYPED_DECIMALS = 3;
 
-export const millilitre = (density: number): Unit => ({ kind: "mL", label: "mL", grams: density });
+/** A volume needs the food's density, in grams per mL. */
+export function unitOf(measure: Measure, density = 1): Unit {
+  const grams = MEASURES[measure].size * density;
+  return measure === "g" || measure === "mL"
+    ? { kind: measure, label: measure, grams }
+    : { kind: "serving", label: `1 ${measure}`, grams };
+}
 
-export const measuringUnits = (density: number | null): Unit[] =>
-  density ? [GRAM, millilitre(density)] : [GRAM];
+export const GRAM = unitOf("g");
+
+export const millilitre = (density: number): Unit => unitOf("mL", density);
+
+export const fluidOunce = (density: number): Unit => unitOf("fl oz", density);
+
+/** For plain fluid, which is no food. */
+export const FLUID_UNITS = [millilitre(1), fluidOunce(1), unitOf("cup")];
 
 export const gramsOf = ({ amount, unit }: Quantity): number => amount * unit.grams;
 
 export const gramsText = (grams: number): string => `${formatLoose(grams)} g`;
 
-/** Limits apply in the unit typed; servings count by their grams. */
+/** Millilitres, and any measure of plain fluid, count by volume; the rest by weight. */
 export function withinLimits(quantity: Quantity): Result<Quantity> {
   const { amount, unit } = quantity;
-  const most = formatLoose(MOST_AMOUNT);
-  if (unit.kind === "mL") {
-    return amount >= LEAST_ML && amount <= MOST_AMOUNT
-      ? success(quantity)
-      : failure(`The amount must be between ${LEAST_ML} and ${most} mL.`);
-  }
-  const grams = gramsOf(quantity);
-  if (grams >= LEAST_GRAMS - TOLERANCE && grams <= MOST_AMOUNT + TOLERANCE)
-    return success(quantity);
-  const weight = unit.kind === "serving" ? `That is ${gramsText(grams)}. ` : "";
-  return failure(`${weight}The amount must be between ${formatLoose(LEAST_GRAMS)} and ${most} g.`);
+  const { measure } = readLabel(unit.label);
+  const isPlainFluid = measure && isVolume(measure) && unit.grams === MEASURES[measure].size;
+  const [least, slack, base] =
+    unit.kind === "mL" || isPlainFluid ? [LEAST_ML, 0, "mL"] : [LEAST_GRAMS, TOLERANCE, "g"];
+  const size = unit.kind === "mL" ? amount : gramsOf(quantity);
+  if (size >= least - slack && size <= MOST_AMOUNT + slack) return success(quantity);
+  const inBase = unit.kind === "serving" ? `That is ${formatLoose(size)} ${base}. ` : "";
+  return failure(
+    `${inBase}The amount must be between ${formatLoose(least)} and ${formatLoose(MOST_AMOUNT)} ${base}.`,
+  );
 }
 
-/** An amount that somebody could have typed is shown whole; one from a recipe or a conversion is rounded. */
-export const draftOf = ({ amount, unit }: Quantity): QuantityDraft => ({
-  text: toFieldText(
-    amount === round(amount, MOST_TYPED_DECIMALS) ? amount : round(amount, decimalsFor(amount)),
-  ),
-  unit,
-  exact: amount,
-});
-
-/** A number the user typed stays as typed; one we filled in is converted. */
-export const withUnit = (draft: QuantityDraft, unit: Unit): QuantityDraft =>
-  draft.exact === undefined
-    ? { ...draft, unit }
-    : draftOf({ amount: (draft.exact * draft.unit.grams) / unit.grams, unit });
-
-export function parseQuantity({ text, unit, exact }: QuantityDraft): Result<Quantity> {
-  const amount = exact === undefined ? parseNumber(text) : success(exact);
-  return amount.ok ? withinLimits({ amount: amount.value, unit }) : amount;
+/** "2 slices, toasted" as "2", "slices" and ", toasted". */
+export function quantityWords({ amount, unit }: Quantity): {
+  number: string;
+  isPlural: boolean;
+  name: string;
+  note: string;
+} {
+  const { count, one, many, note } = readLabel(unit.label);
+  const total = amount * count;
+  const isPlural = round(total, 2) > 1;
+  const number = unit.kind === "serving" ? formatFraction(total) : formatLoose(total);
+  return { number, isPlural, name: isPlural ? many : one, note };
 }
 
-export function quantityText({ amount, unit }: Quantity): string {
-  if (unit.kind !== "serving") return `${formatLoose(amount)} ${unit.label}`;
-  return amount === 1 ? unit.label : `${formatLoose(amount)} × ${unit.label}`;
+/** "2 eggs", "½ cup", "3 oz". */
+export function quantityText(quantity: Quantity): string {
+  const { number, name, note } = quantityWords(quantity);
+  return `${number} ${name}${note}`;
 }
 
 /** The portion as typed, and its weight where that says something more. */

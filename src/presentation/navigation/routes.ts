@@ -6,6 +6,7 @@ import type {
 import type { Scope } from "@/domain/breakdown/breakdown";
 import type { Day } from "@/domain/diary/days";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
+import type { Quantity } from "@/domain/units/quantity";
 
 export type TabRoutes = Record<"Today" | "Favorites" | "Trends" | "Settings", undefined>;
 
@@ -15,11 +16,13 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Breakdown: { date: Day; scope: Scope; nutrient?: NutrientKey };
   FoodSearch: undefined;
-  FoodDetail: { id: string };
+  /** `amountNote` says why an amount typed in search could not be used. */
+  FoodDetail: { id: string; quantity?: Quantity; withoutSalt?: boolean; amountNote?: string };
   EditEntry: { date: Day; id: string };
   /** With `thenLog`, saving goes on to Food Detail. */
   CustomFood: { id?: string; name?: string; thenLog?: boolean };
   MealBuilder: { id?: string; thenLog?: boolean };
+  Glass: undefined;
   Goals: undefined;
   Upgrade: undefined;
 };

@@ -6,7 +6,8 @@ import { type AmountChange, changeOn, wholeQuantity } from "@/domain/breakdown/c
 import { allowanceSentence } from "@/domain/breakdown/changeText";
 import { allowanceFor, amountChange, typedAmountChange } from "@/domain/breakdown/otherAmount";
 import type { Source } from "@/domain/breakdown/sources";
-import { draftOf, type Quantity } from "@/domain/units/quantity";
+import { type Quantity } from "@/domain/units/quantity";
+import { draftOf } from "@/domain/units/quantityDraft";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Field, InlineError } from "@/presentation/components/ui/Field";

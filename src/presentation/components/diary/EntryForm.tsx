@@ -5,8 +5,9 @@ import { entryTotals, quantityOf } from "@/domain/diary/entry";
 import { unitsOfEntry } from "@/domain/diary/entryAmount";
 import { type EntryEdits, hasEdits, realEdits, withEdits } from "@/domain/diary/entryEdits";
 import { entrySalt } from "@/domain/diary/entrySalt";
+import { findLoggable } from "@/domain/foods/loggable";
 import { shownName } from "@/domain/names/shownName";
-import { draftOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantity";
+import { draftOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantityDraft";
 import { SaltSwitch } from "@/presentation/components/foods/SaltSwitch";
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
 import { SyncBadge } from "@/presentation/components/sync/SyncBadge";
@@ -15,17 +16,27 @@ import { Card } from "@/presentation/components/ui/Card";
 import { Dialog } from "@/presentation/components/ui/Dialog";
 import { DiscardQuestion } from "@/presentation/components/ui/DiscardQuestion";
 import { Screen } from "@/presentation/components/ui/Screen";
+import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import { useDraftGuard } from "@/presentation/hooks/ui/useDraftGuard";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { deleteEntry, editEntry } from "@/presentation/state/diaryActions";
+import { DayChooser } from "./DayChooser";
 import { QuantityField } from "./QuantityField";
 import { SlotChoices } from "./SlotChoices";
 
 /** A field is absent until the user touches it, so that it follows the stored entry. */
 type Touched = Omit<EntryEdits, "quantity"> & { draft?: QuantityDraft };
 
-export function EntryForm({ entry, header }: { entry: DiaryEntry; header: ReactNode }): ReactNode {
+interface Props {
+  entry: DiaryEntry;
+  header: ReactNode;
+  /** Moving takes the entry off its day, and the form must stay until the screen has closed. */
+  onMoving(isMoving: boolean): void;
+}
+
+export function EntryForm({ entry, header, onMoving }: Props): ReactNode {
   const navigation = useRoutes();
+  const lookup = useFoodLookup();
   const guard = useDraftGuard();
   const scrollRef = useRef<ScrollView>(null);
   const [touched, setTouched] = useState<Touched>({});
@@ -40,6 +51,13 @@ export function EntryForm({ entry, header }: { entry: DiaryEntry; header: ReactN
 
   const touch = (fields: Touched): void => setTouched({ ...touched, ...fields });
   const showQuantity = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
+
+  async function save(): Promise<boolean> {
+    onMoving(edits.date !== undefined);
+    const isSaved = await editEntry(entry, edits);
+    if (!isSaved) onMoving(false);
+    return isSaved;
+  }
 
   async function leaveAfter(saving: Promise<boolean>): Promise<void> {
     if (await saving) guard.leave(navigation.goBack);
@@ -63,7 +81,11 @@ export function EntryForm({ entry, header }: { entry: DiaryEntry; header: ReactN
 
   async function saveAndOpenBreakdown(): Promise<void> {
     setAsksToSave(false);
-    if (await editEntry(entry, edits)) openBreakdown();
+    if (!(await save())) return;
+    const { date, mealSlot: slot } = edited;
+    if (date === entry.date) openBreakdown();
+    else
+      guard.leave(() => navigation.replace("Breakdown", { date, scope: { kind: "meal", slot } }));
   }
 
   return (
@@ -71,10 +93,7 @@ export function EntryForm({ entry, header }: { entry: DiaryEntry; header: ReactN
       header={header}
       scrollRef={scrollRef}
       footer={
-        <Button
-          label="Save"
-          onPress={isUnreadable ? showQuantity : () => leaveAfter(editEntry(entry, edits))}
-        />
+        <Button label="Save" onPress={isUnreadable ? showQuantity : () => leaveAfter(save())} />
       }
     >
       <Card title={shownName(entry)}>
@@ -82,7 +101,7 @@ export function EntryForm({ entry, header }: { entry: DiaryEntry; header: ReactN
         <QuantityField
           draft={draft}
           reading={reading}
-          units={unitsOfEntry(entry)}
+          units={unitsOfEntry(entry, findLoggable(lookup, entry.refId ?? ""))}
           onChange={(typed) => touch({ draft: typed })}
         />
         <SaltSwitch
@@ -92,8 +111,10 @@ export function EntryForm({ entry, header }: { entry: DiaryEntry; header: ReactN
         />
         {!isUnreadable && <NutrientGrid totals={entryTotals(edited)} />}
       </Card>
-      <Card title="Meal">
-        <SlotChoices value={edited.mealSlot} onChange={(mealSlot) => touch({ mealSlot })} />
+      <Card title="Day and meal">
+        <DayChooser value={edited.date} onChange={(date) => touch({ date })}>
+          <SlotChoices value={edited.mealSlot} onChange={(mealSlot) => touch({ mealSlot })} />
+        </DayChooser>
       </Card>
       <Button kind="outlined" icon="chart-donut" label="See breakdown" onPress={askForBreakdown} />
       <Button

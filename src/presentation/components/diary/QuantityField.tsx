@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Result } from "@/core/result";
-import { type QuantityDraft, type Unit, withUnit } from "@/domain/units/quantity";
+import { including, unitName } from "@/domain/units/foodUnits";
+import type { Unit } from "@/domain/units/quantity";
+import { type QuantityDraft, withText, withUnit } from "@/domain/units/quantityDraft";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Field } from "@/presentation/components/ui/Field";
 import { layout } from "@/presentation/theme/layout";
@@ -9,7 +11,6 @@ import { layout } from "@/presentation/theme/layout";
 interface Props {
   draft: QuantityDraft;
   reading: Result<unknown>;
-  /** A serving, if there is one, comes first. */
   units: Unit[];
   /** Tells several fields on one screen apart when they are read aloud. */
   foodName?: string;
@@ -26,17 +27,13 @@ export function QuantityField({ draft, reading, units, foodName, onChange }: Pro
         aria-label={named("Quantity")}
         value={draft.text}
         error={reading.ok ? undefined : reading.message}
-        onChangeText={(text) => onChange({ text, unit: draft.unit })}
+        onChangeText={(text) => onChange(withText(draft, text, units))}
       />
       <Choices
         label={named("Unit")}
-        options={units}
+        options={including(units, draft.unit)}
         value={draft.unit}
-        textOf={(unit) =>
-          unit === units[0] && unit.kind === "serving" && !unit.label.includes("serving")
-            ? `serving (${unit.label})`
-            : unit.label
-        }
+        textOf={unitName}
         onChange={(unit) => onChange(withUnit(draft, unit))}
       />
     </View>

@@ -1,4 +1,3 @@
-import { isEqual, unionWith } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { componentName } from "@/domain/foods/food";
@@ -41,7 +40,7 @@ export function ComponentCard({ component, isDrinkMeal, onChange }: Props): Reac
         foodName={name}
         draft={quantity}
         reading={reading}
-        units={unionWith(loggableFood(food).units, [quantity.unit], isEqual)}
+        units={loggableFood(food).units}
         onChange={(changed) => onChange({ ...component, quantity: changed })}
       />
       {(food.isDrink || fluidShare > 0) && !isDrinkMeal && (

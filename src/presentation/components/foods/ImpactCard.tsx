@@ -7,7 +7,7 @@ import { remainingShareText } from "@/domain/nutrients/nutrientText";
 import { sumTallies, type Totals } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
-import { NotArrivedNotice } from "@/presentation/components/sync/StorageNotices";
+import { MissingEntriesNotice } from "@/presentation/components/sync/MissingEntriesNotice";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
@@ -25,10 +25,10 @@ export function ImpactCard({
   date: Day;
 }): ReactNode {
   const nutrients = useNutrients();
-  const { totals: eaten, goals, hasArrived } = useDay(date);
+  const { totals: eaten, goals } = useDay(date);
   return (
     <Card title={title} testID="impact-table">
-      {!hasArrived && <NotArrivedNotice />}
+      <MissingEntriesNotice days={[date]} />
       {NUTRIENT_KEYS.map((key) => (
         <View key={key} accessible>
           <View style={layout.spread}>

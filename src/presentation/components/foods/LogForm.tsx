@@ -3,11 +3,13 @@ import type { ScrollView } from "react-native";
 import { partsFor } from "@/domain/diary/entry";
 import type { Loggable } from "@/domain/foods/loggable";
 import { hasIngredients, partsTotals } from "@/domain/foods/part";
-import { recipeSaltOf } from "@/domain/foods/recipeSalt";
+import { madeWithoutSalt, recipeSaltOf } from "@/domain/foods/recipeSalt";
 import { shownName } from "@/domain/names/shownName";
-import { draftOf, parseQuantity, portionText } from "@/domain/units/quantity";
+import { portionText, type Quantity } from "@/domain/units/quantity";
+import { draftOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantityDraft";
 import { QuantityField } from "@/presentation/components/diary/QuantityField";
 import { Card } from "@/presentation/components/ui/Card";
+import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { useShownDay } from "@/presentation/state/calendar";
 import { rememberSaltChoices } from "@/presentation/state/foodActions";
@@ -21,15 +23,34 @@ import { StarFruitCaution } from "./StarFruitCaution";
 interface Props {
   header: ReactNode;
   item: Loggable;
-
+  /** What the form opens on. */
+  quantity: Quantity;
+  withoutSalt?: boolean;
+  amountNote?: string;
   children: ReactNode;
 }
 
-export function LogForm({ header, item, children }: Props): ReactNode {
+export function LogForm({
+  header,
+  item: listed,
+  quantity,
+  withoutSalt = false,
+  amountNote,
+  children,
+}: Props): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
-  const [draft, setDraft] = useState(draftOf(item.serving));
+  const [touched, setTouched] = useState<QuantityDraft>();
+  // Asking for "unsalted rice" holds for this helping. Only the switch is remembered.
+  const [isAskedUnsalted, setIsAskedUnsalted] = useState(withoutSalt);
   const date = useShownDay();
+  const item = isAskedUnsalted ? madeWithoutSalt(listed) : listed;
+  const draft = touched ?? draftOf(quantity);
   const reading = parseQuantity(draft);
+
+  async function chooseSalt(isWithoutSalt: boolean): Promise<void> {
+    setIsAskedUnsalted(false);
+    await rememberSaltChoices({ [item.id]: isWithoutSalt });
+  }
 
   return (
     <Screen
@@ -38,7 +59,6 @@ export function LogForm({ header, item, children }: Props): ReactNode {
       footer={
         <LogButton
           foodAmount={reading.ok ? { item, quantity: reading.value } : null}
-
           onUnreadable={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
         />
       }
@@ -46,11 +66,14 @@ export function LogForm({ header, item, children }: Props): ReactNode {
       <Card title={shownName(item)}>
         <SourceNote item={item} />
         <StarFruitCaution foods={[item]} />
-        <QuantityField draft={draft} reading={reading} units={item.units} onChange={setDraft} />
+        {amountNote && !touched ? (
+          <Notice testID="amount-note" text={`${amountNote} Choose an amount.`} />
+        ) : null}
+        <QuantityField draft={draft} reading={reading} units={item.units} onChange={setTouched} />
         <SaltSwitch
           salt={recipeSaltOf(item, reading.ok ? reading.value : item.serving)}
           showsAmount={reading.ok}
-          onChange={(isWithoutSalt) => rememberSaltChoices({ [item.id]: isWithoutSalt })}
+          onChange={chooseSalt}
         />
       </Card>
       {reading.ok && (

@@ -25,13 +25,6 @@ export function UnreadableNotice(): ReactNode {
   );
 }
 
-export const NotArrivedNotice = (): ReactNode => (
-  <Notice
-    icon="cloud-download-outline"
-    text="Some entries may not have reached this phone yet, so totals could be higher. They load when you are online."
-  />
-);
-
 /** Each change that the server refused, with its reason and the way to mend it. */
 export function RefusedNotices(): ReactNode {
   const navigation = useRoutes();
