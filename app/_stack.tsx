@@ -9,6 +9,7 @@ import { CustomFoodScreen } from "./custom-food";
 import { EditEntryScreen } from "./edit-entry";
 import { FoodDetailScreen } from "./food-detail";
 import { FoodSearchScreen } from "./food-search";
+import { GlassScreen } from "./glass";
 import { EditGoalsScreen } from "./goals";
 import { MealBuilderScreen } from "./meal-builder";
 import { UpgradeScreen } from "./upgrade";
@@ -26,6 +27,7 @@ export function DiaryStack(): ReactNode {
       <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
       <Stack.Screen name="MealBuilder" component={MealBuilderScreen} />
       <Stack.Screen name="Goals" component={EditGoalsScreen} />
+      <Stack.Screen name="Glass" component={GlassScreen} />
       <Stack.Screen name="Upgrade" component={UpgradeScreen} />
     </Stack.Navigator>
   );

@@ -66,7 +66,7 @@ test("showing grams changes no stored value", async ({ app, secondPhone, user })
   await app.tap("g", "radio");
   await app.tab("Today");
   await app.openFood("Broth");
-  await app.expectWords(app.id("impact-table"), "Sodium 0.480 g");
+  await app.expectWords(app.id("impact-table"), "Sodium 0.48 g");
   await app.tap("Edit food");
   await expect(app.field("Sodium (mg)")).toHaveValue("480");
   await app.fill({ Name: "Clear broth" });

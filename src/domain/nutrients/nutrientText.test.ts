@@ -1,9 +1,11 @@
-import { NUTRIENTS, NUTRIENTS_SHOWN_IN } from "./nutrientTable";
+import { NUTRIENTS, nutrientsShownIn } from "./nutrientTable";
 import {
   amountText,
   balanceText,
+  goalText,
   progressText,
   remainingShareText,
+  spokenText,
   tallyText,
 } from "./nutrientText";
 import { sumTallies, tallyOf } from "./tally";
@@ -40,11 +42,38 @@ it.each([
   expect(remainingShareText(amount, eaten, 2000)).toBe(text);
 });
 
-it("shows only minerals in grams, with three decimals", () => {
-  const { sodiumMg, proteinG, waterMl } = NUTRIENTS_SHOWN_IN.g;
-  expect([sodiumMg, proteinG, waterMl].map((nutrient) => amountText(nutrient, 40))).toEqual([
-    "0.040 g",
-    "40.0 g",
-    "40 mL",
-  ]);
+it.each([
+  ["g", "mL", ["0.04 g", "40.0 g", "40 mL"]],
+  ["mg", "fl oz", ["40 mg", "40.0 g", "1.4 fl oz"]],
+])("shows minerals in %s and fluid in %s", (mineralUnit, fluidUnit, texts) => {
+  const { sodiumMg, proteinG, waterMl } = nutrientsShownIn({ mineralUnit, fluidUnit });
+  expect([sodiumMg, proteinG, waterMl].map((nutrient) => amountText(nutrient, 40))).toEqual(texts);
+});
+
+describe("in converted units", () => {
+  const { sodiumMg, waterMl } = nutrientsShownIn({ mineralUnit: "g", fluidUnit: "fl oz" });
+
+  it("never pads 2 g to look like two thousand, and keeps every milligram", () => {
+    expect([2000, 1500, 2345].map((goal) => goalText(sodiumMg, goal))).toEqual([
+      "2 g",
+      "1.5 g",
+      "2.345 g",
+    ]);
+    expect(progressText(sodiumMg, tallyOf(0), 2000)).toBe("0 of 2 g");
+    expect(balanceText(sodiumMg, tallyOf(0), 2000)).toBe("2 g left");
+  });
+
+  it("states fluid against its goal, and never a real excess as zero", () => {
+    expect(progressText(waterMl, tallyOf(500), 1500)).toBe("16.9 of 50.7 fl oz");
+    expect(balanceText(waterMl, tallyOf(1501), 1500)).toBe("0.03 fl oz over");
+    expect(balanceText(sodiumMg, tallyOf(2000.2), 2000)).toBe("0.0002 g over");
+  });
+
+  it("spells names and units out for a screen reader", () => {
+    expect([
+      spokenText(waterMl, tallyOf(250)),
+      spokenText(sodiumMg, withUnknown(1000)),
+      spokenText(potassium, tallyOf(null)),
+    ]).toEqual(["Fluid 8.5 fluid ounces", "Sodium at least 1 gram", "Potassium Not listed"]);
+  });
 });

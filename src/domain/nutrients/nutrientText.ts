@@ -1,13 +1,17 @@
+import { round } from "es-toolkit";
 import { TOLERANCE } from "@/domain/numbers/fields";
-import { formatFixed, formatLoose } from "@/domain/numbers/numberText";
+import { formatFixed, formatLoose, formatPrecise } from "@/domain/numbers/numberText";
 import { goalPercent, goalStatus } from "./goalStatus";
 import type { Nutrient } from "./nutrientTable";
 import { isComplete, type Tally } from "./tally";
 
 export const NOT_LISTED = "Not listed";
 
-export const figureText = (nutrient: Nutrient, amount: number): string =>
-  formatFixed((amount + TOLERANCE) / nutrient.divisor, nutrient.decimals);
+/** A converted figure has no trailing zeros: "2.000 g" would read as two thousand. */
+export function figureText({ divisor, decimals }: Nutrient, amount: number): string {
+  const shown = (amount + TOLERANCE) / divisor;
+  return divisor === 1 ? formatFixed(shown, decimals) : formatPrecise(round(shown, decimals));
+}
 
 export const amountText = (nutrient: Nutrient, amount: number): string =>
   `${figureText(nutrient, amount)} ${nutrient.unit}`;
@@ -20,6 +24,14 @@ export const atLeast = (tally: Tally): string => (isComplete(tally) ? "" : "at l
 
 export const tallyText = (nutrient: Nutrient, tally: Tally): string =>
   tally.coverage === "none" ? NOT_LISTED : atLeast(tally) + amountText(nutrient, tally.known);
+
+/** For a screen reader, with nothing shortened: "Sodium at least 64 milligrams". */
+export function spokenText(nutrient: Nutrient, tally: Tally): string {
+  if (tally.coverage === "none") return `${nutrient.label} ${NOT_LISTED}`;
+  const figure = figureText(nutrient, tally.known);
+  const unit = nutrient.unitName + (figure === "1" ? "" : "s");
+  return `${nutrient.label} ${atLeast(tally)}${figure} ${unit}`;
+}
 
 export const progressText = (nutrient: Nutrient, tally: Tally, goal: number): string =>
   `${atLeast(tally)}${figureText(nutrient, tally.known)} of ${goalText(nutrient, goal)}`;

@@ -6,15 +6,15 @@ import { localNotifier } from "@/data/notifications/localNotifier";
 import { alertTitle, WITH_PLANNED_FOOD } from "@/domain/alerts/alerts";
 import { dayOf, longDate } from "@/domain/diary/days";
 import { goalProgress } from "@/domain/goals/goalProgress";
-import { NUTRIENTS_SHOWN_IN } from "@/domain/nutrients/nutrientTable";
+import { nutrientsShownIn } from "@/domain/nutrients/nutrientTable";
 import { buzz } from "@/presentation/utils/haptics";
 
 /** Everything an alert does besides its banner. */
 export async function announceCrossing(
   { day, nutrients, totals, goals, wasPlanned }: Crossing,
-  { mineralUnit, notifies }: Preferences,
+  { notifies, ...units }: Preferences,
 ): Promise<void> {
-  const crossed = nutrients.map((key) => NUTRIENTS_SHOWN_IN[mineralUnit][key]);
+  const crossed = nutrients.map((key) => nutrientsShownIn(units)[key]);
   const today = dayOf(now());
   const title = alertTitle(crossed.map(({ noun }) => noun));
   const amounts = crossed.map(

@@ -1,7 +1,7 @@
 import type { Preferences } from "@/data/account/preferences";
 import {
   type Nutrient,
-  NUTRIENTS_SHOWN_IN,
+  nutrientsShownIn,
   type PerNutrient,
 } from "@/domain/nutrients/nutrientTable";
 import { useAccount } from "@/presentation/state/session";
@@ -10,4 +10,4 @@ export const usePreferences = (): Preferences => useAccount(({ account }) => acc
 
 /** The nutrient table in the units that the user chose to see. */
 export const useNutrients = (): PerNutrient<Nutrient> =>
-  useAccount(({ account }) => NUTRIENTS_SHOWN_IN[account.preferences.mineralUnit]);
+  useAccount(({ account }) => nutrientsShownIn(account.preferences));
