@@ -2,12 +2,10 @@ import type { Loggable } from "@/domain/foods/loggable";
 import { including, unitsFor } from "@/domain/units/foodUnits";
 import { FLUID_UNITS, portionText, quantityText, type Unit } from "@/domain/units/quantity";
 import { type LogEntry, quantityOf } from "./entry";
-import { entrySalt } from "./entrySalt";
+import { isWithoutSalt } from "./entrySalt";
 
-function remarksOn(entry: LogEntry): string {
-  const salt = entry.leftOut.length > 0 && entrySalt(entry)?.isLeftOut ? " · without salt" : "";
-  return (entry.adjusted ? " · adjusted" : "") + salt;
-}
+const remarksOn = (entry: LogEntry): string =>
+  (entry.adjusted ? " · adjusted" : "") + (isWithoutSalt(entry) ? " · without salt" : "");
 
 /** "2 eggs · without salt" */
 export const entryAmountText = (entry: LogEntry): string =>

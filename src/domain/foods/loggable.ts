@@ -136,8 +136,11 @@ function ownMeal(meal: Meal, lookup: FoodLookup): Loggable | undefined {
     return food ? [{ ...component, food, ...componentParts(food, component, lookup) }] : [];
   });
   if (found.length < meal.components.length) return undefined;
+  const unsalted = new Set(found.flatMap(({ leftOut }) => leftOut.map(({ dishId }) => dishId)));
   const opened = withOneSalt(
-    found.flatMap((each) => each.parts),
+    found
+      .flatMap((each) => each.parts)
+      .map((part) => (unsalted.has(part.dishId) ? { ...part, withoutSalt: true } : part)),
     meal.id,
   );
   // A meal with no room for one more part keeps the salt inside its dishes.

@@ -29,6 +29,8 @@ export const partSchema = z.object({
   listed: nutrientsSchema.optional(),
   /** For a dish whose salt is counted beside it, and so comes and goes with it: the salt per gram. */
   saltShare: z.number().positive().optional(),
+  /** In an own meal that makes its dish without the salt in USDA's recipe. */
+  withoutSalt: z.boolean().optional(),
 });
 
 export type Part = z.infer<typeof partSchema>;
