@@ -25,7 +25,7 @@ test("an entry keeps its date when the phone moves from New York to Tokyo", asyn
   await expect(app.text("Sunday, March 8")).toBeVisible();
   await app.expectBar("Fluid", "0 of");
   await app.tap("Open calendar");
-  await app.tap("Saturday, March 7");
+  await app.tap("Saturday, March 7, logged");
   await app.expectBar("Fluid", "250 of");
 });
 

@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { endOfMonth } from "date-fns/endOfMonth";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
@@ -14,6 +15,11 @@ export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(parseISO(
 
 export const daysEnding = (last: Day, count: number): Day[] =>
   Array.from({ length: count }, (_, index) => shiftDay(last, index + 1 - count));
+
+export function daysOfMonth(day: Day): Day[] {
+  const last = endOfMonth(parseISO(day));
+  return daysEnding(dayOf(last), last.getDate());
+}
 
 export const shortDate = (day: Day): string => format(parseISO(day), "MMM d");
 
