@@ -4,6 +4,7 @@ import { dayRows } from "@/domain/diary/dayRows";
 import { shiftDay } from "@/domain/diary/days";
 import { RefusedNotices, UnreadableNotice } from "@/presentation/components/sync/StorageNotices";
 import { SyncLine } from "@/presentation/components/sync/SyncLine";
+import { useFitsColumns } from "@/presentation/components/today/Columns";
 import { DayBar } from "@/presentation/components/today/DayBar";
 import { GoalBars } from "@/presentation/components/today/GoalBars";
 import { MealRow } from "@/presentation/components/today/MealRow";
@@ -20,7 +21,8 @@ const ROWS_OF_AN_ORDINARY_DAY = 32;
 
 export function TodayScreen(): ReactNode {
   const date = useShownDay();
-  const { entries, totals, isLoaded, hasArrived } = useDay(date);
+  const { isLoaded, isWhole, ...day } = useDay(date);
+  const fitsColumns = useFitsColumns();
   const [isRefreshing, setIsRefreshing] = useState(false);
   // So that a step to either side has its food at once.
   useLoadedDays(useMemo(() => [shiftDay(date, -1), shiftDay(date, 1)], [date]));
@@ -33,7 +35,7 @@ export function TodayScreen(): ReactNode {
   return (
     <ListScreen
       header={<DayBar />}
-      data={isLoaded ? dayRows(entries, totals) : []}
+      data={isLoaded ? dayRows(day, fitsColumns) : []}
       renderItem={({ item }) => <MealRow row={item} />}
       initialNumToRender={ROWS_OF_AN_ORDINARY_DAY}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
@@ -44,7 +46,7 @@ export function TodayScreen(): ReactNode {
       <SyncLine />
       <RefusedNotices />
       {date > useToday() && <Notice isHeadline icon="calendar-clock-outline" text="Planning" />}
-      {isLoaded && hasArrived && entries.length === 0 && (
+      {isLoaded && isWhole && day.entries.length === 0 && (
         <EmptyCard
           icon="notebook-outline"
           title="Nothing logged yet"

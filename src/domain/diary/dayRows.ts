@@ -1,25 +1,30 @@
 import type { Totals } from "@/domain/nutrients/tally";
-import { type LogEntry, totalsOf } from "./entry";
+import type { LogEntry } from "./entry";
 import { MEAL_SLOTS, type MealSlot } from "./mealSlots";
+import { mealTotals, type Subtotal } from "./subtotal";
 
 /** A day's page as one flat list, so that a long day can be drawn in part. */
-export type DayRow<Entry> = { key: string } & (
+export type DayRow<Entry> = { key: string; hasColumns: boolean } & (
   | { kind: "heading"; slot: MealSlot; isEmpty: boolean }
   | { kind: "entry"; entry: Entry }
-  | { kind: "subtotal"; slot: MealSlot; totals: Totals; dayTotals: Totals }
+  | { kind: "subtotal"; subtotal: Subtotal }
 );
 
+/** A meal's totals are its widest figures, so they decide whether all of it is in columns. */
 export const dayRows = <Entry extends LogEntry>(
-  dayEntries: Entry[],
-  dayTotals: Totals,
+  day: { entries: Entry[]; totals: Totals },
+  fitsColumns: (totals: Totals) => boolean,
 ): DayRow<Entry>[] =>
   MEAL_SLOTS.flatMap((slot): DayRow<Entry>[] => {
-    const entries = dayEntries.filter(({ mealSlot }) => mealSlot === slot);
-    const heading = { key: slot, kind: "heading", slot, isEmpty: entries.length === 0 } as const;
-    if (heading.isEmpty) return [heading];
+    const entries = day.entries.filter(({ mealSlot }) => mealSlot === slot);
+    const [totals, isEmpty] = [mealTotals(entries), entries.length === 0];
+    const hasColumns = !isEmpty && fitsColumns(totals);
+    const heading = { key: slot, kind: "heading", slot, isEmpty, hasColumns } as const;
+    if (isEmpty) return [heading];
+    const subtotal = { slot, totals, dayTotals: day.totals };
     return [
       heading,
-      ...entries.map((entry) => ({ key: entry.id, kind: "entry" as const, entry })),
-      { key: `${slot} subtotal`, kind: "subtotal", slot, totals: totalsOf(entries), dayTotals },
+      ...entries.map((entry) => ({ key: entry.id, kind: "entry" as const, entry, hasColumns })),
+      { key: `${slot} subtotal`, kind: "subtotal", subtotal, hasColumns },
     ];
   });

@@ -33,6 +33,7 @@ export const TYPE = {
   heading: face("Nunito", 18, 24),
   label: face("Nunito", 16, 21),
   body: face("WorkSans", 16, 23),
+  column: face("Nunito", 14, 17),
   caption: face("WorkSans", 14, 20),
   tab: face("WorkSans", 13, 17, 1.25),
 };

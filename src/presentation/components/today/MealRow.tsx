@@ -4,9 +4,7 @@ import { shallow } from "zustand/shallow";
 import type { DiaryEntry } from "@/data/diary/diaryRepository";
 import type { DayRow } from "@/domain/diary/dayRows";
 import { type MealSlot, SLOT_NAMES } from "@/domain/diary/mealSlots";
-import { shareOfText } from "@/domain/nutrients/nutrientText";
 import { SLOT_ICONS } from "@/presentation/components/diary/SlotChoices";
-import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Icon } from "@/presentation/components/ui/Icon";
@@ -16,12 +14,14 @@ import { useRoutes } from "@/presentation/navigation/routes";
 import { useShownDay } from "@/presentation/state/calendar";
 import { BLOCK_GAP, layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
+import { CARD_PADDING, ColumnHeadings } from "./Columns";
 import { EntryRow } from "./EntryRow";
+import { SubtotalRow } from "./SubtotalRow";
 
 /** A meal's card is cut into rows: a top, a middle for each entry, and a bottom. */
 const useStyles = themedStyles((colors) => ({
   middle: {
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.line,
@@ -29,7 +29,8 @@ const useStyles = themedStyles((colors) => ({
   },
   top: {
     marginTop: BLOCK_GAP,
-    paddingVertical: 10,
+    paddingTop: 10,
+    paddingBottom: 6,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
@@ -55,7 +56,7 @@ function MealHeading({ slot }: { slot: MealSlot }): ReactNode {
         <Icon name={SLOT_ICONS[slot]} size={26} />
         <View style={layout.shrink}>
           <AppText type="heading">{name}</AppText>
-          <Caption color="green">See breakdown ›</Caption>
+          <Caption color="green">See breakdown&nbsp;›</Caption>
         </View>
       </Tap>
       <Button
@@ -77,21 +78,19 @@ export const MealRow = memo(
         return (
           <View style={[styles.middle, styles.top, row.isEmpty && styles.bottom]}>
             <MealHeading slot={row.slot} />
+            {row.hasColumns && <ColumnHeadings />}
           </View>
         );
       case "entry":
         return (
           <View testID={`meal-${row.entry.mealSlot}`} style={styles.middle}>
-            <EntryRow entry={row.entry} />
+            <EntryRow entry={row.entry} hasColumns={row.hasColumns} />
           </View>
         );
       case "subtotal":
         return (
-          <View testID="subtotal" style={[styles.middle, styles.bottom]}>
-            <NutrientGrid
-              totals={row.totals}
-              noteOf={(key) => shareOfText(row.totals[key], row.dayTotals[key], "day")}
-            />
+          <View style={[styles.middle, styles.bottom]}>
+            <SubtotalRow subtotal={row.subtotal} hasColumns={row.hasColumns} />
           </View>
         );
     }
