@@ -23,7 +23,7 @@ const EDITED = { shouldDirty: true };
 
 export function CustomFoodScreen({ route: { params } }: ScreenProps<"CustomFood">): ReactNode {
   const saved = useFoodLookup().food(params.id ?? "");
-  const editor = useOwnItemEditor(saved, params.thenLog);
+  const editor = useOwnItemEditor(saved, params.thenLog, params.amount);
   const { form, draft } = useCustomFoodForm(
     editor.id,
     saved ? foodDraftOf(saved) : blankFoodDraft(params.name),

@@ -1,76 +1,54 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
-import { distinctNames } from "@/domain/names/distinctNames";
+import { countOf } from "@/domain/numbers/numberText";
 import { type Filter, FILTERS } from "@/domain/search/filters";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
+import { RepeatCard } from "@/presentation/components/search/RepeatCard";
 import { ResultCard } from "@/presentation/components/search/ResultCard";
+import { SearchEnding } from "@/presentation/components/search/SearchEnding";
 import { SearchField } from "@/presentation/components/search/SearchField";
-import { Caption, Heading } from "@/presentation/components/ui/AppText";
+import { SearchNote } from "@/presentation/components/search/SearchNote";
+import { Heading } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Choices } from "@/presentation/components/ui/Choices";
-import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { ListScreen } from "@/presentation/components/ui/Screen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
-import { MOST_RESULTS, useFoodSearch } from "@/presentation/hooks/search/useFoodSearch";
+import { useFoodSearch } from "@/presentation/hooks/search/useFoodSearch";
+import { useMealLogging } from "@/presentation/hooks/search/useMealLogging";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 import { usePlacement, useToday } from "@/presentation/state/calendar";
-import { layout } from "@/presentation/theme/layout";
-
-const NO_MATCH = {
-  title: "No foods match",
-  hint: "Try fewer words or another tab, or enter the food from its label.",
-};
-const NOTHING_TYPED = {
-  title: "Nothing here yet",
-  hint: "Type the name of a food or drink, or create your own.",
-};
 
 export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): ReactNode {
-  const [today, placement] = [useToday(), usePlacement()];
-  const [typed, setTyped] = useState("");
+  const [today, { date, mealSlot }] = [useToday(), usePlacement()];
   const [filter, setFilter] = useState<Filter>("All");
-  const { query, results, recents } = useFoodSearch(typed, filter);
-  const showsRecents = recents.length > 0;
-  const rows = showsRecents ? recents : results.map((item) => ({ item, quantity: item.serving }));
-  const names = distinctNames(rows.map(({ item }) => item));
+  const search = useFoodSearch(filter);
+  const { fieldRef, listRef, addedCount, log, repeat } = useMealLogging(search);
+  const { choices, query, isStale } = search;
+  const added = addedCount > 0 ? `${countOf(addedCount, "food")} added` : undefined;
 
   return (
     <ListScreen
       header={
-        <BackBar
-          title="Add food"
-          eyebrow={`${dayTitle(placement.date, today)} · ${SLOT_NAMES[placement.mealSlot]}`}
+        <BackBar title="Add food" eyebrow={`${dayTitle(date, today)} · ${SLOT_NAMES[mealSlot]}`} />
+      }
+      footer={
+        <Button
+          kind={added ? "main" : "outlined"}
+          label={added ? `Done · ${added}` : "Done"}
+          aria-label="Done"
+          accessibilityHint={added}
+          onPress={navigation.goBack}
         />
       }
-
-      data={rows}
-      keyExtractor={({ item }) => item.id}
-      renderItem={({ item: foodAmount, index }) => (
-        <View style={layout.listRow}>
-          <ResultCard {...foodAmount} name={names[index]} isRecent={showsRecents} />
-        </View>
-      )}
-      ListFooterComponent={
-        <View style={layout.listRow}>
-          {results.length === MOST_RESULTS && (
-            <Caption>These are the first {MOST_RESULTS}. Type another word to narrow them.</Caption>
-          )}
-          <Button
-            kind="outlined"
-            label="Create custom food"
-            onPress={() => navigation.navigate("CustomFood", { name: typed.trim(), thenLog: true })}
-          />
-          <Button
-            kind="outlined"
-            label="Create custom meal"
-            onPress={() => navigation.navigate("MealBuilder", { thenLog: true })}
-          />
-        </View>
-      }
+      listRef={listRef}
+      data={choices}
+      // New text gets new cards, so a finger that came down on an old one logs nothing.
+      keyExtractor={({ item }) => `${item.id} ${query}`}
+      renderItem={({ item }) => <ResultCard choice={item} isStale={isStale} onLog={log} />}
+      ListFooterComponent={<SearchEnding search={search} filter={filter} />}
     >
-      <SearchField autoFocus value={typed} onChangeText={setTyped} />
+      <SearchField ref={fieldRef} autoFocus search={search} />
       <Choices
         role="tab"
         label="Kind of food"
@@ -79,10 +57,9 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
         onChange={setFilter}
       />
       <CatalogNotices />
-      {showsRecents && <Heading>Recent</Heading>}
-      {!showsRecents && results.length === 0 && (
-        <EmptyCard icon="magnify" {...(query ? NO_MATCH : NOTHING_TYPED)} />
-      )}
+      <SearchNote note={search.note} />
+      <RepeatCard entries={search.toRepeat} isStale={isStale} onRepeat={repeat} />
+      {search.holds === "recents" && choices.length > 0 && <Heading>Recent</Heading>}
     </ListScreen>
   );
 }

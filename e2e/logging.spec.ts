@@ -2,7 +2,10 @@ import { rowsOf, seed } from "@testing/backend";
 import { foodWith } from "@testing/builders";
 import { daysAgo, expect, GREENS, GREENS_ID, seedEntries, test } from "./app";
 
-test("water takes one tap, a new food four and a recent one two", async ({ app, user }) => {
+test("water takes one tap, a food by Food Detail four and a recent one three", async ({
+  app,
+  user,
+}) => {
   await app.signIn(user);
   await app.expectTaps(1, () => app.tap("+ Fluid"));
   await app.expectTaps(4, async () => {
@@ -11,9 +14,10 @@ test("water takes one tap, a new food four and a recent one two", async ({ app, 
     await app.fill({ Quantity: "1/2" });
     await app.logShown();
   });
-  await app.expectTaps(2, async () => {
+  await app.expectTaps(3, async () => {
     await app.tap("Add to Lunch");
-    await app.tap(/^Log 0.5 × .* of Banana/);
+    await app.tap(/^Log ½ .* of Banana/);
+    await app.tap("Done");
   });
   await expect(app.id("entry")).toHaveCount(3);
   await app.expectWords(app.id("meal-lunch"), "63 g");
@@ -26,6 +30,7 @@ test("a double tap logs once", async ({ app, user }) => {
   await app.role("button", "Log to Dinner").dblclick({ delay: 60 });
   await app.tap("Add to Dinner");
   await app.role("button", /^Log .* of Mustard/).dblclick();
+  await app.tap("Done");
   await app.expectSynced();
   await expect(app.id("entry")).toHaveCount(2);
 });

@@ -34,6 +34,7 @@ test("salt is counted and shown until it is left out, which then holds wherever 
   await app.tap("Add to Dinner");
   await app.expectWords(cardOf(app, RICE), /Made without salt\s+Sodium\s+2\smg/);
   await app.tap(/^Log .* of Rice/);
+  await app.tap("Done");
   await app.expectBar("Sodium", "3 of");
   await app.tab("Favorites");
   await app.tap(/^Log .* of Rice/);

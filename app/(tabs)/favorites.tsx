@@ -1,29 +1,32 @@
 import { type ReactNode, useMemo } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
+import { foodChoices } from "@/domain/diary/foodChoices";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { findLoggables, inNameOrder, type Loggable } from "@/domain/foods/loggable";
-import { distinctNames } from "@/domain/names/distinctNames";
+import { spokenName } from "@/domain/names/spokenName";
 import { SlotChoices } from "@/presentation/components/diary/SlotChoices";
-import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { CatalogNotices } from "@/presentation/components/search/CatalogNotices";
+import { ResultCard } from "@/presentation/components/search/ResultCard";
 import { Button } from "@/presentation/components/ui/Button";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { ListScreen } from "@/presentation/components/ui/Screen";
 import { TitleBar } from "@/presentation/components/ui/TitleBar";
 import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import { useStarredIds } from "@/presentation/hooks/foods/useStarredIds";
+import { useRecents } from "@/presentation/hooks/search/useRecents";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { chooseSlot, usePlacement, useToday } from "@/presentation/state/calendar";
 import { logFood } from "@/presentation/state/diaryActions";
 import { setStarred } from "@/presentation/state/foodActions";
 import { showMessage } from "@/presentation/state/message";
-import { layout } from "@/presentation/theme/layout";
+
+const styles = StyleSheet.create({ remove: { alignSelf: "flex-start", marginVertical: -6 } });
 
 async function unstar(item: Loggable): Promise<void> {
   if (await setStarred(item, false))
     showMessage({
-      text: "Favorite removed.",
+      text: `Removed ${spokenName(item)} from Favorites.`,
       actions: [{ label: "Undo", onPress: () => setStarred(item, true) }],
     });
 }
@@ -31,9 +34,12 @@ async function unstar(item: Loggable): Promise<void> {
 export function FavoritesScreen(): ReactNode {
   const navigation = useRoutes();
   const [today, { date, mealSlot }] = [useToday(), usePlacement()];
-  const [lookup, starred] = [useFoodLookup(), useStarredIds()];
+  const [lookup, starred, habits] = [useFoodLookup(), useStarredIds(), useRecents()];
   const items = useMemo(() => inNameOrder(findLoggables(lookup, [...starred])), [lookup, starred]);
-  const names = distinctNames(items);
+  const choices = useMemo(() => {
+    const foods = items.map((item) => ({ item }));
+    return habits ? foodChoices(foods, habits.lastQuantity) : [];
+  }, [items, habits]);
 
   return (
     <ListScreen
@@ -43,18 +49,18 @@ export function FavoritesScreen(): ReactNode {
           eyebrow={`Logs to ${dayTitle(date, today)} · ${SLOT_NAMES[mealSlot]}`}
         />
       }
-      data={items}
-      renderItem={({ item, index }) => (
-        <View style={layout.listRow}>
-          <FoodCard
-            item={item}
-            name={names[index]}
-            quantity={item.serving}
-            onOpen={() => navigation.navigate("FoodDetail", { id: item.id })}
-            onLog={() => logFood({ item, quantity: item.serving })}
-            onRemove={() => unstar(item)}
+      data={choices}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: choice }) => (
+        <ResultCard choice={choice} onLog={logFood}>
+          <Button
+            kind="link"
+            label="Remove"
+            aria-label={`Remove ${choice.name}`}
+            style={styles.remove}
+            onPress={() => unstar(choice.item)}
           />
-        </View>
+        </ResultCard>
       )}
     >
       {starred.size === 0 ? (

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from "@/core/storage/keyValue";
 import { AlertTracker, type Crossing } from "@/data/alerts/alertTracker";
 import type { Identity } from "@/data/auth/signIn";
 import { DiaryRepository } from "@/data/diary/diaryRepository";
+import { LastAmounts } from "@/data/diary/lastAmounts";
 import { FavoritesRepository } from "@/data/foods/favoritesRepository";
 import { OwnFoodsRepository } from "@/data/foods/ownFoodsRepository";
 import { GoalsRepository } from "@/data/goals/goalsRepository";
@@ -30,6 +31,7 @@ export interface Host {
 /** All that screens may read and change. */
 export interface Repositories {
   diary: DiaryRepository;
+  lastAmounts: LastAmounts;
   goals: GoalsRepository;
   ownFoods: OwnFoodsRepository;
   favorites: FavoritesRepository;
@@ -64,12 +66,14 @@ export async function openAccount(
 
   const goals = new GoalsRepository(store, host.now, onWritten);
   const alerts = new AlertTracker(store, goals, host);
+  const lastAmounts = new LastAmounts(store.folder, host.onChange);
   const sync = new Sync(store, new AccountServer(client, identity.id), today, {
     now: host.now,
     onEnded,
     onSettled: host.onChange,
     onError: host.onError,
     onRedone: reviewAlerts,
+    onEntries: (entries) => lastAmounts.note(entries),
     onPulled(catalog) {
       host.onCatalogHead(catalog);
       return alerts.reviewAfterPull();
@@ -87,6 +91,7 @@ export async function openAccount(
     alerts,
     account,
     diary: new DiaryRepository(store, host.newId, onWritten),
+    lastAmounts,
     goals,
     ownFoods: new OwnFoodsRepository(store, host.now, onWritten),
     favorites: new FavoritesRepository(store, onWritten),

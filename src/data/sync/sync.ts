@@ -2,6 +2,7 @@ import { difference, intersection, union, uniq } from "es-toolkit";
 import { StorageWriteError } from "@/core/storage/jsonFolder";
 import type { DeviceStore } from "@/data/store/deviceStore";
 import type { Change } from "@/data/store/outbox";
+import type { StoredRow } from "@/data/store/storedRows";
 import { type Cursors, NO_PROGRESS } from "@/data/store/syncProgress";
 import { perTable, TABLES, UNDATED } from "@/data/store/tables";
 import { isNetworkFault } from "@/data/supabase/networkFault";
@@ -15,6 +16,8 @@ interface SyncEvents {
   now(): Date;
   /** Fresh edits now stand on the server's version of these days, and nothing has been sent yet. */
   onRedone(days: Day[]): Promise<void>;
+  /** Entries have been stored, and the cursors have not yet moved past them. */
+  onEntries(entries: StoredRow[]): Promise<void>;
   /** After a complete pull. */
   onPulled(catalog: CatalogHead): Promise<void>;
   onSettled(): void;
@@ -151,6 +154,7 @@ export class Sync {
       await this.store.confirmed.merge(table, rows[table]);
       await this.store.overruled.checkArrivals(table, rows[table]);
     }
+    await this.events.onEntries(rows.log_entries);
     return perTable((table) => rows[table].at(-1)?.rev ?? cursors[table]);
   }
 }

@@ -7,6 +7,7 @@ import type { Scope } from "@/domain/breakdown/breakdown";
 import type { Day } from "@/domain/diary/days";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
 import type { Quantity } from "@/domain/units/quantity";
+import type { SaidAmount } from "@/domain/units/readAmount";
 
 export type TabRoutes = Record<"Today" | "Favorites" | "Trends" | "Settings", undefined>;
 
@@ -19,8 +20,8 @@ export type Routes = {
   /** `amountNote` says why an amount typed in search could not be used. */
   FoodDetail: { id: string; quantity?: Quantity; withoutSalt?: boolean; amountNote?: string };
   EditEntry: { date: Day; id: string };
-  /** With `thenLog`, saving goes on to Food Detail. */
-  CustomFood: { id?: string; name?: string; thenLog?: boolean };
+  /** With `thenLog`, saving goes on to Food Detail, at the `amount` that was typed in search. */
+  CustomFood: { id?: string; name?: string; amount?: SaidAmount | null; thenLog?: boolean };
   MealBuilder: { id?: string; thenLog?: boolean };
   Glass: undefined;
   Goals: undefined;

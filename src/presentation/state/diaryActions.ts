@@ -1,12 +1,16 @@
+import { addMilliseconds } from "date-fns/addMilliseconds";
 import { mapValues } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { now } from "@/core/clock";
 import type { DiaryChange, Revision } from "@/data/diary/diaryRepository";
+import { dayOf } from "@/domain/diary/days";
 import { type LogEntry, newEntry, type Placement } from "@/domain/diary/entry";
 import { type EntryEdits, withEdits } from "@/domain/diary/entryEdits";
-import { type MealSlot, SLOT_NAMES } from "@/domain/diary/mealSlots";
-import type { FoodAmount } from "@/domain/diary/recents";
-import { quantityText, withinLimits } from "@/domain/units/quantity";
+import { addedText, changedText, deletedText } from "@/domain/diary/logText";
+import type { MealSlot } from "@/domain/diary/mealSlots";
+import { type FoodAmount, repeated } from "@/domain/diary/recents";
+import type { FoodLookup } from "@/domain/foods/loggable";
+import { withinLimits } from "@/domain/units/quantity";
 import { placementNow } from "./calendar";
 import { trySaving } from "./errors";
 import { rememberSaltChoices } from "./foodActions";
@@ -31,24 +35,39 @@ export const undoAction = (change: DiaryChange, onUndone?: () => unknown): Messa
   onPress: () => undo(change, onUndone),
 });
 
+/** One write with one Undo. Gives what was logged, which is nothing if the write failed. */
+async function addEntries(entries: LogEntry[], placement: Placement): Promise<LogEntry[]> {
+  const added = await trySaving(() => currentAccount().diary.add(entries));
+  if (!added.ok) return [];
+  showMessage({
+    text: addedText(entries, placement, dayOf(now())),
+    actions: [undoAction(added.value)],
+  });
+  return entries;
+}
+
 /** Logs to the day in force at the tap, and to its meal unless one is given. */
-export async function logFood({ item, quantity }: FoodAmount, slot?: MealSlot): Promise<boolean> {
+export async function logFood(
+  { item, quantity }: FoodAmount,
+  slot?: MealSlot,
+): Promise<LogEntry[]> {
   const allowed = withinLimits(quantity);
   if (!allowed.ok) {
     showMessage({ text: allowed.message, isError: true });
-    return false;
+    return [];
   }
   const placement = { ...placementNow(), ...(slot && { mealSlot: slot }) };
-  const added = await trySaving(() =>
-    currentAccount().diary.add([newEntry(fresh(placement), item, quantity)]),
-  );
-  if (added.ok) {
-    showMessage({
-      text: `Added ${quantityText(quantity)} to ${SLOT_NAMES[placement.mealSlot]}.`,
-      actions: [undoAction(added.value)],
-    });
-  }
-  return added.ok;
+  return addEntries([newEntry(fresh(placement), item, quantity)], placement);
+}
+
+export function repeatMeal(entries: LogEntry[], lookup: FoodLookup): Promise<LogEntry[]> {
+  const [placement, start] = [placementNow(), now()];
+  // A millisecond apart, so that they keep their order.
+  const copies = entries.map((entry, index) => {
+    const createdAt = addMilliseconds(start, index).toISOString();
+    return repeated(entry, { ...fresh(placement), createdAt }, lookup);
+  });
+  return addEntries(copies, placement);
 }
 
 /** Changes entries in one write with one Undo, and says `text` if that changed anything. */
@@ -64,21 +83,22 @@ export async function reviseEntries(
 }
 
 /** A salt choice is remembered for the food too, and Undo takes both back. */
-export async function editEntry(
-  { id, date, refId }: LogEntry,
-  edits: EntryEdits,
-): Promise<boolean> {
+export async function editEntry(entry: LogEntry, edits: EntryEdits): Promise<boolean> {
+  const { id, date, refId } = entry;
   const { madeWithoutSalt: earlier } = currentAccount().account.preferences;
   const { isWithoutSalt } = edits;
   const choice = refId === null || isWithoutSalt === undefined ? {} : { [refId]: isWithoutSalt };
   const isDone = await reviseEntries(
     [{ id, date, change: (newest) => withEdits(newest, edits) }],
-    "Entry changed.",
+    changedText(entry, withEdits(entry, edits), dayOf(now())),
     () => rememberSaltChoices(mapValues(choice, (_, foodId) => earlier[foodId] === true)),
   );
   if (isDone) await rememberSaltChoices(choice);
   return isDone;
 }
 
-export const deleteEntry = ({ id, date }: LogEntry): Promise<boolean> =>
-  reviseEntries([{ id, date, change: () => null }], "Entry deleted.");
+export const deleteEntry = (entry: LogEntry): Promise<boolean> =>
+  reviseEntries(
+    [{ id: entry.id, date: entry.date, change: () => null }],
+    deletedText(entry, dayOf(now())),
+  );

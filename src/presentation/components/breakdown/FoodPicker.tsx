@@ -1,13 +1,13 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { FlatList, KeyboardAvoidingView, Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Change } from "@/domain/breakdown/changes";
 import { standIn } from "@/domain/breakdown/otherFood";
 import type { Source } from "@/domain/breakdown/sources";
 import { sourceWords } from "@/domain/breakdown/sourceText";
-import { distinctNames } from "@/domain/names/distinctNames";
 import { FoodCard } from "@/presentation/components/foods/FoodCard";
 import { SearchField } from "@/presentation/components/search/SearchField";
+import { SearchNote } from "@/presentation/components/search/SearchNote";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { IconButton } from "@/presentation/components/ui/Button";
 import { OVER_WHOLE_SCREEN } from "@/presentation/components/ui/Dialog";
@@ -29,17 +29,14 @@ const useStyles = themedStyles((colors) => ({
   results: { ...layout.stack, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));
 
-/** Search, for a food to try in place of a line. Each result is shown at the amount it would stand in with. */
+/** Search, for a food to try in place of a line. Each result is shown at the amount typed, or else at the line's own. */
 export function FoodPicker({ source, onClose }: Props): ReactNode {
   const [styles, { top, bottom }, { inquiry, trial }] = [
     useStyles(),
     useSafeAreaInsets(),
     useWorkbench(),
   ];
-  const [typed, setTyped] = useState("");
-  const { query, results, recents } = useFoodSearch(typed, "All");
-  const items = query ? results : recents.map(({ item }) => item);
-  const names = distinctNames(items);
+  const search = useFoodSearch();
 
   function pick(change: Change): void {
     trial.add(change);
@@ -55,24 +52,30 @@ export function FoodPicker({ source, onClose }: Props): ReactNode {
             leading={<IconButton label="Close" icon="close" onPress={onClose} />}
           />
           <FlatList
-            data={items}
+            data={search.choices}
+            keyExtractor={({ item }) => item.id}
             keyboardShouldPersistTaps="handled"
             initialNumToRender={5}
             contentContainerStyle={styles.results}
             ListHeaderComponent={
               <View style={layout.tightStack}>
-                <SearchField autoFocus value={typed} onChangeText={setTyped} />
+                <SearchField autoFocus search={search} />
                 <Caption>{`To try instead of ${sourceWords(source).join("")}.`}</Caption>
+                <SearchNote note={search.note} />
               </View>
             }
-            ListEmptyComponent={query ? <Caption>No foods match. Try fewer words.</Caption> : null}
-            renderItem={({ item, index }) => {
-              const { swap, change } = standIn(item, source, inquiry);
+            ListEmptyComponent={
+              search.holds === "results" ? (
+                <Caption>No foods match. Try another name.</Caption>
+              ) : null
+            }
+            renderItem={({ item: choice }) => {
+              const typed = choice.basis === "typed" ? choice.quantity : undefined;
+              const { swap, change } = standIn(choice.item, source, inquiry, typed);
               return (
                 <FoodCard
-                  item={item}
-                  name={names[index]}
-                  quantity={swap.quantity}
+                  choice={{ ...choice, quantity: swap.quantity, basis: "typed" }}
+                  isStale={search.isStale}
                   onOpen={() => pick(change)}
                 />
               );

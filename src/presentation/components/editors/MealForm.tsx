@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
-import type { Meal } from "@/domain/foods/food";
+import type { FoodChoice } from "@/domain/diary/foodChoices";
+import type { Food, Meal } from "@/domain/foods/food";
 import {
   fluidShareIn,
   type MealDraft,
@@ -9,6 +10,7 @@ import {
   newComponent,
   saltChoicesIn,
 } from "@/domain/foods/mealForm";
+import { draftOf } from "@/domain/units/quantityDraft";
 import { Card } from "@/presentation/components/ui/Card";
 import { FormField } from "@/presentation/components/ui/Field";
 import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
@@ -55,6 +57,11 @@ export function MealForm({
     );
   }
 
+  function add(food: Food, { quantity, withoutSalt }: FoodChoice): void {
+    const component = newComponent(food, isDrink, lookup);
+    setComponents([...components, { ...component, quantity: draftOf(quantity), withoutSalt }]);
+  }
+
   async function save(meal: Meal): Promise<void> {
     if (await editor.save(meal)) await rememberSaltChoices(saltChoicesIn(meal, initial, lookup));
   }
@@ -85,9 +92,7 @@ export function MealForm({
           }
         />
       ))}
-      <ComponentSearch
-        onPick={(food) => setComponents([...components, newComponent(food, isDrink, lookup)])}
-      />
+      <ComponentSearch onPick={add} />
       {components.length > 0 && <RunningTotals draft={{ ...initial, servings, components }} />}
     </EditorScreen>
   );

@@ -1,27 +1,40 @@
 import { memo, type ReactNode } from "react";
-import type { FoodAmount } from "@/domain/diary/recents";
+import { View } from "react-native";
+import type { FoodChoice } from "@/domain/diary/foodChoices";
+import { quantityText } from "@/domain/units/quantity";
 import { FoodCard } from "@/presentation/components/foods/FoodCard";
-import { useLogAndReturn } from "@/presentation/hooks/diary/useLogAndReturn";
 import { useRoutes } from "@/presentation/navigation/routes";
+import { layout } from "@/presentation/theme/layout";
 
-interface Props extends FoodAmount {
-  name?: string;
-  isRecent: boolean;
+interface Props {
+  choice: FoodChoice;
+  isStale?: boolean;
+  onLog(choice: FoodChoice): unknown;
+  children?: ReactNode;
 }
 
-export const ResultCard = memo(function ResultCard({
-  name,
-  isRecent,
-  ...foodAmount
-}: Props): ReactNode {
+/** Opens Food Detail on the amount shown, or logs that amount in one tap. */
+export const ResultCard = memo(function ResultCard({ choice, onLog, ...card }: Props): ReactNode {
   const navigation = useRoutes();
-  const log = useLogAndReturn();
+  const { item, name, quantity, basis, withoutSalt, amountNote } = choice;
+  const open = (): void =>
+    navigation.navigate("FoodDetail", {
+      id: item.id,
+      ...(basis !== "serving" && { quantity }),
+      withoutSalt,
+      amountNote,
+    });
+  // The amount shown is then not the one typed, so the user has to choose.
+  const action = amountNote
+    ? { label: "Log…", "aria-label": `Log another amount of ${name}`, onPress: open }
+    : {
+        label: "Log",
+        "aria-label": `Log ${quantityText(quantity)} of ${name}`,
+        onPress: () => onLog(choice),
+      };
   return (
-    <FoodCard
-      {...foodAmount}
-      name={name}
-      onOpen={() => navigation.navigate("FoodDetail", { id: foodAmount.item.id })}
-      onLog={isRecent ? () => log(foodAmount) : undefined}
-    />
+    <View style={layout.listRow}>
+      <FoodCard {...card} choice={choice} onOpen={open} action={action} />
+    </View>
   );
 });

@@ -7,6 +7,7 @@ import { logFood } from "@/presentation/state/diaryActions";
 export function useLogAndReturn(): (food: FoodAmount, slot?: MealSlot) => Promise<void> {
   const navigation = useRoutes();
   return async (food, slot) => {
-    if (await logFood(food, slot)) navigation.popTo("Tabs", { screen: "Today" });
+    const added = await logFood(food, slot);
+    if (added.length > 0) navigation.popTo("Tabs", { screen: "Today" });
   };
 }

@@ -1,6 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import type { Food, Meal } from "@/domain/foods/food";
+import { loggableFood } from "@/domain/foods/loggable";
+import { quantityFor } from "@/domain/foods/saidQuantity";
+import type { SaidAmount } from "@/domain/units/readAmount";
 import { type DraftGuard, useDraftGuard } from "@/presentation/hooks/ui/useDraftGuard";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { deleteOwnItem, saveOwnItem } from "@/presentation/state/foodActions";
@@ -16,11 +19,23 @@ export interface OwnItemEditor {
 }
 
 /** What the Custom Food Editor and the Meal Builder share: the id, the free limit, and where to go next. */
-export function useOwnItemEditor(saved: Food | Meal | undefined, thenLog = false): OwnItemEditor {
+export function useOwnItemEditor(
+  saved: Food | Meal | undefined,
+  thenLog = false,
+  amount?: SaidAmount | null,
+): OwnItemEditor {
   const navigation = useRoutes();
   const guard = useDraftGuard();
   const [id] = useState(() => saved?.id ?? randomUUID());
   const [isOverLimit, setIsOverLimit] = useState(false);
+
+  function openToLog(item: Food | Meal): void {
+    const said = amount && "per100" in item ? quantityFor(loggableFood(item), amount) : undefined;
+    navigation.replace(
+      "FoodDetail",
+      said?.ok ? { id, quantity: said.value } : { id, amountNote: said?.message },
+    );
+  }
 
   return {
     id,
@@ -30,10 +45,7 @@ export function useOwnItemEditor(saved: Food | Meal | undefined, thenLog = false
     async save(item) {
       const outcome = await saveOwnItem(item, saved);
       setIsOverLimit(outcome === "overLimit");
-      if (outcome === "saved")
-        guard.leave(() =>
-          thenLog ? navigation.replace("FoodDetail", { id }) : navigation.goBack(),
-        );
+      if (outcome === "saved") guard.leave(() => (thenLog ? openToLog(item) : navigation.goBack()));
       return outcome === "saved";
     },
     async remove(item) {

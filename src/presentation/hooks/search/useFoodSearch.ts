@@ -1,6 +1,7 @@
 import { sortBy } from "es-toolkit";
-import { useEffect, useMemo, useState } from "react";
-import type { FoodAmount } from "@/domain/diary/recents";
+import { useMemo } from "react";
+import type { LogEntry } from "@/domain/diary/entry";
+import { type FoodChoice, foodChoices } from "@/domain/diary/foodChoices";
 import {
   findLoggables,
   type FoodLookup,
@@ -8,66 +9,82 @@ import {
   type Loggable,
 } from "@/domain/foods/loggable";
 import { type Filter, passesFilter } from "@/domain/search/filters";
+import { findFoods } from "@/domain/search/findFoods";
 import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import { useOwnItems } from "@/presentation/hooks/foods/useOwnFoods";
 import { useStarredIds } from "@/presentation/hooks/foods/useStarredIds";
+import { usePlacement } from "@/presentation/state/calendar";
 import { catalog } from "@/presentation/state/catalog";
 import { useRecents } from "./useRecents";
+import { type SearchText, useSearchText } from "./useSearchText";
 
-const PAUSE_MS = 300;
 export const MOST_RESULTS = 50;
 
-interface FoodSearch {
-  /** The text that the results are for, which trails what is typed. */
-  query: string;
-  results: Loggable[];
-  recents: FoodAmount[];
+interface Listing {
+  /** With nothing typed, the tab's own foods or the recent ones. */
+  choices: FoodChoice[];
+  holds: "results" | "recents" | "tab" | "nothingYet";
+  /** How the results differ from what was typed. */
+  note: string | null;
+  /** The query without its amount. */
+  name: string;
+  /** The last occurrence of the meal being logged to, when recent foods are listed. */
+  toRepeat: LogEntry[];
+}
+
+export interface FoodSearch extends SearchText, Listing {
   lookup: FoodLookup;
 }
 
-export function useFoodSearch(typed: string, filter: Filter): FoodSearch {
-  const [query, setQuery] = useState("");
-  useEffect(() => {
-    const pause = setTimeout(() => setQuery(typed.trim()), typed ? PAUSE_MS : 0);
-    return () => clearTimeout(pause);
-  }, [typed]);
+const EMPTY: Listing = { choices: [], holds: "nothingYet", note: null, name: "", toRepeat: [] };
 
-  const lookup = useFoodLookup();
-  const starred = useStarredIds();
-  const recents = useRecents(lookup);
-  const own = useOwnItems();
+function firstReadyMeals(lookup: FoodLookup, accepts: (id: string) => boolean): Loggable[] {
+  const meals = catalog.meals
+    .ids()
+    .filter(accepts)
+    .flatMap((id) => lookup.meal(id) ?? []);
+  const ids = sortBy(meals, ["name"]).map(({ id }) => id);
+  return findLoggables(lookup, ids.slice(0, MOST_RESULTS));
+}
 
-  const results = useMemo(() => {
-    const itemsOf = (ids: string[]): Loggable[] => findLoggables(lookup, ids);
+/** A search field's text and the foods for it, each at the amount to log. */
+export function useFoodSearch(filter: Filter = "All"): FoodSearch {
+  const text = useSearchText();
+  const [lookup, starred, own] = [useFoodLookup(), useStarredIds(), useOwnItems()];
+  const [{ query }, habits, { date, mealSlot }] = [text, useRecents(), usePlacement()];
+
+  const listing = useMemo((): Listing => {
+    if (!habits) return EMPTY;
+    const { recents, lastQuantity } = habits;
     const accepts = (id: string): boolean => passesFilter(filter, id, lookup, starred);
     const ownIds = own.map(({ id }) => id);
-    if (query) {
-      const familiar = new Set([...ownIds, ...starred, ...recents.map(({ item }) => item.id)]);
-      return itemsOf(catalog.index.search(query, { limit: MOST_RESULTS, accepts, familiar }));
-    }
-    if (filter === "Ready meals") {
-      const meals = catalog.meals
-        .ids()
-        .filter(accepts)
-        .flatMap((id) => lookup.meal(id) ?? []);
-      return itemsOf(
-        sortBy(meals, ["name"])
-          .slice(0, MOST_RESULTS)
-          .map(({ id }) => id),
-      );
-    }
-    return inNameOrder(
-      itemsOf(filter === "Favorites" ? [...starred] : filter === "My foods" ? ownIds : []),
-    );
-  }, [query, filter, lookup, starred, recents, own]);
+    const listOf = (holds: Listing["holds"], items: Loggable[]): Listing => {
+      const foods = items.map((item) => ({ item }));
+      return { ...EMPTY, holds, choices: foodChoices(foods, lastQuantity) };
+    };
 
-  const showsRecents = !query && (filter === "All" || filter === "Ingredients");
-  return {
-    query,
-    results,
-    lookup,
-    recents: showsRecents
-      ? recents.filter(({ item }) => passesFilter(filter, item.id, lookup, starred))
-      : [],
-  };
+    if (query) {
+      const familiar = new Set([...ownIds, ...starred, ...recents.foodIds()]);
+      const options = { index: catalog.index, lookup, limit: MOST_RESULTS, accepts, familiar };
+      const { results, note, name } = findFoods(query, options);
+      return {
+        ...EMPTY,
+        holds: "results",
+        note,
+        name,
+        choices: foodChoices(results, lastQuantity),
+      };
+    }
+    if (filter === "Ready meals") return listOf("tab", firstReadyMeals(lookup, accepts));
+    if (filter === "Favorites" || filter === "My foods") {
+      const ids = filter === "Favorites" ? [...starred] : ownIds;
+      return listOf("tab", inNameOrder(findLoggables(lookup, ids)));
+    }
+    const ids = recents.idsFor({ date, mealSlot }).filter(accepts).slice(0, MOST_RESULTS);
+    const items = ids.flatMap((id) => recents.food(id, lookup) ?? []);
+    const toRepeat = filter === "All" ? recents.toRepeat({ date, mealSlot }) : [];
+    return { ...listOf("recents", items), toRepeat };
+  }, [query, filter, lookup, starred, own, habits, date, mealSlot]);
+
+  return { ...text, ...listing, lookup };
 }

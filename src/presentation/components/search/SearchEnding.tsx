@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Filter } from "@/domain/search/filters";
+import { readAmount } from "@/domain/units/readAmount";
+import { Caption } from "@/presentation/components/ui/AppText";
+import { Button } from "@/presentation/components/ui/Button";
+import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
+import { type FoodSearch, MOST_RESULTS } from "@/presentation/hooks/search/useFoodSearch";
+import { useRoutes } from "@/presentation/navigation/routes";
+import { layout } from "@/presentation/theme/layout";
+
+const NOTHING_TYPED = {
+  title: "What did you have?",
+  hint: "Type a food or drink, with its amount if you like: “3 oz chicken breast”, “half a cup of rice”.",
+};
+
+const notFound = (filter: Filter): typeof NOTHING_TYPED => ({
+  title: "Food not found",
+  hint:
+    filter === "All"
+      ? "No foods match. Try another name, or enter the food from its label."
+      : `No foods match in ${filter}. Try the All tab, or enter the food from its label.`,
+});
+
+/** What follows the results, or stands in their place. */
+export function SearchEnding({
+  search: { choices, holds, name, query, isStale },
+  filter,
+}: {
+  search: FoodSearch;
+  filter: Filter;
+}): ReactNode {
+  const navigation = useRoutes();
+  if (holds === "nothingYet") return null;
+  const isNotFound = holds === "results" && choices.length === 0;
+  return (
+    <View style={layout.listRow}>
+      {choices.length === 0 && (
+        <EmptyCard icon="magnify" {...(isNotFound ? notFound(filter) : NOTHING_TYPED)} />
+      )}
+      {choices.length === MOST_RESULTS && (
+        <Caption>These are the first {MOST_RESULTS}. Type more to find others.</Caption>
+      )}
+      <Button
+        kind={isNotFound ? "main" : "outlined"}
+        label="Create custom food"
+        disabled={isStale}
+        onPress={() =>
+          navigation.navigate("CustomFood", {
+            name,
+            amount: readAmount(query).amount,
+            thenLog: true,
+          })
+        }
+      />
+      <Button
+        kind="outlined"
+        label="Create custom meal"
+        onPress={() => navigation.navigate("MealBuilder", { thenLog: true })}
+      />
+    </View>
+  );
+}
