@@ -35,9 +35,9 @@ export const helpingGrams = ({ entry, part }: Helping): number =>
 const headNoun = (named: LogEntry | Part): string | undefined =>
   everydayName(named)?.split(" ").at(-1);
 
-/** As the rice is in rice with a pinch of salt, and the drumstick in a grilled drumstick with its sauce. */
+/** As the rice is in rice with a pinch of salt, and the drumstick in a grilled drumstick with its sauce. Porridge's water is not. */
 export function isNearlyTheDish({ entry, part }: Helping): boolean {
-  if (!part) return false;
+  if (!part || part.per100.kcal === 0) return false;
   const share = part.grams / sumBy(entry.parts, ({ grams }) => grams);
   return share >= NEARLY_ALL || (share > 0.5 && (headNoun(part) ?? null) === headNoun(entry));
 }

@@ -9,7 +9,14 @@ import { type PerNutrient, perNutrient } from "@/domain/nutrients/nutrientTable"
 import { STAND_INS } from "./everydayFoods";
 import { kindOf } from "./foodKind";
 import { isPackaged, isSaltOptional } from "./homeCooked";
-import { BOUND_TO_THEIR_DISH, GROUPS, type Kind, NEAR_KINDS, NEAR_KINDS_IN_COOKING } from "./kinds";
+import {
+  BOUND_TO_THEIR_DISH,
+  GROUPS,
+  type Kind,
+  NEAR_KINDS,
+  NEAR_KINDS_AS_SERVED,
+  NEAR_KINDS_IN_COOKING,
+} from "./kinds";
 
 /** An everyday food as it would be eaten: without its recipe's salt, if it is cooked at home. */
 interface Candidate {
@@ -34,7 +41,7 @@ function isServedAsItIs(kind: Kind, dish: Food | Meal): boolean {
 
 function nearKindsIn(dish: Food | Meal, kind: Kind): Kind[] | undefined {
   if ("category" in dish && isPackaged(dish)) return undefined;
-  return (isServedAsItIs(kind, dish) ? NEAR_KINDS : NEAR_KINDS_IN_COOKING)[kind];
+  return (isServedAsItIs(kind, dish) ? NEAR_KINDS_AS_SERVED : NEAR_KINDS_IN_COOKING)[kind];
 }
 
 /** The first of each kind, then the second of each, so that three swaps are three different ideas. */

@@ -1,3 +1,5 @@
+import { without } from "es-toolkit";
+
 /** Its type keeps every stand-in inside the group. */
 const group = <Member extends string>(
   nearKinds: Record<Member, NoInfer<Member>[]>,
@@ -38,18 +40,19 @@ export const GROUPS = {
   }),
   meatFishOrEgg: group({
     chicken: ["chicken", "turkey", "fish", "tofu"],
-    turkey: ["turkey", "chicken", "egg", "tofu"],
+    turkey: ["turkey", "chicken", "tofu"],
     beef: ["beef", "chicken", "groundMeat", "tofu"],
     pork: ["pork", "turkey", "chicken", "tofu"],
     groundMeat: ["groundMeat", "chicken", "tofu"],
-    coldCut: ["turkey", "beef", "pork", "egg"],
+    coldCut: ["turkey", "beef", "pork", "chicken", "egg"],
     bacon: ["pork", "groundMeat", "egg"],
     sausage: ["groundMeat", "chicken"],
     fish: ["fish", "shellfish", "chicken"],
     shellfish: ["shellfish", "fish", "chicken"],
     egg: ["egg", "eggWhite"],
     eggWhite: ["eggWhite"],
-    tofu: ["tofu"],
+    meatless: ["tofu"],
+    tofu: [],
   }),
   cheese: group({
     cheese: ["cheese", "softCheese"],
@@ -110,6 +113,13 @@ export type Kind = { [Group in keyof Groups]: keyof Groups[Group] }[keyof Groups
 
 export const NEAR_KINDS: Record<Kind, Kind[]> = Object.assign({}, ...Object.values(GROUPS));
 
+/** An egg can take the place of meat on a plate, but not of the slices in a sandwich. */
+export const NEAR_KINDS_AS_SERVED: Record<Kind, Kind[]> = {
+  ...NEAR_KINDS,
+  coldCut: without(NEAR_KINDS.coldCut, "egg"),
+  bacon: without(NEAR_KINDS.bacon, "egg"),
+};
+
 /** A cooked dish takes fewer stand-ins: no cucumber for a stew's tomato, no pasta in a rice pudding. */
 export const NEAR_KINDS_IN_COOKING: Partial<Record<Kind, Kind[]>> = {
   ...GROUPS.meatFishOrEgg,
@@ -121,7 +131,6 @@ export const NEAR_KINDS_IN_COOKING: Partial<Record<Kind, Kind[]>> = {
   fish: ["fish", "shellfish"],
   shellfish: ["shellfish", "fish"],
   chicken: ["chicken", "turkey", "tofu"],
-  turkey: ["turkey", "chicken", "tofu"],
   grain: ["grain"],
   pasta: ["pasta"],
   bread: ["bread"],

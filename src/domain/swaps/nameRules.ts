@@ -76,7 +76,8 @@ export const LEGUMES_AND_NUTS: NameRules = [
   ],
   [/\bbutter\b/, "nutButter"],
   [/^(nuts|seeds|peanuts)|^soybeans.*roasted/, "nuts"],
-  [/tofu|tempeh|soybean,? curd|meatless|veggie burger|^(?!.*beans).*vegetarian/, "tofu"],
+  [/tofu|soybean,? curd/, "tofu"],
+  [/tempeh|meatless|veggie burger|^(?!.*beans).*vegetarian/, "meatless"],
   [/\braw\b|, dry\b/, null],
   [/bean|peas?\b|lentil/, "beans"],
 ];

@@ -51,6 +51,8 @@ function namesFor(name, key, ingredient) {
     ["Rice, white, cooked, no added fat", "sodiumMg", ["Made without salt"]],
     ["Beef, ground, patty", "sodiumMg", ["Made without salt"]],
     ["Soup, lentil, canned", "sodiumMg", []],
+    ["Soybean curd", "phosphorusMg", []],
+    ["Veggie burger patty, no bun", "sodiumMg", ["Firm tofu"]],
     ["Oats, raw", "phosphorusMg", []],
   ])("offers for %s and its %s: %j", (name, key, expected) => {
     expect(namesFor(name, key)).toEqual(expected);
@@ -62,6 +64,9 @@ function namesFor(name, key, ingredient) {
       "Roast beef",
       "Roast pork",
     ]);
+    expect(
+      namesFor("Salami sandwich on wheat, with cheese", "potassiumMg", /^Salami/),
+    ).not.toContain("Boiled egg");
     expect(namesFor("Soup, split pea", "potassiumMg", /^Peas/)).toEqual([]);
     expect(namesFor("Soup, pumpkin", "potassiumMg", /^Pumpkin/)).toEqual([]);
     expect(namesFor("Cereal, bran flakes, flavored", "potassiumMg", /^Raisins/)).toEqual([]);
