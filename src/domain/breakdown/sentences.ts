@@ -25,6 +25,9 @@ import { foodCountOf, listText, sourceWords } from "./sourceText";
 /** Text with the words that deserve emphasis marked. */
 export type Sentence = (string | { strong: string })[];
 
+export const FIGURE_WITH_UNIT =
+  /([\d.,]*[\d¼½¾⅓⅔] (?:kcal|m?g|mmol|mEq|mL|L|(?:fl )?oz|cups?|tb?sp)\b)/g;
+
 export const plainText = (sentence: Sentence): string =>
   sentence.map((piece) => (typeof piece === "string" ? piece : piece.strong)).join("");
 

@@ -11,6 +11,7 @@ import { Card } from "@/presentation/components/ui/Card";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
+import { unitsKept } from "./unitsKept";
 
 /** Dietitians give this ratio in mg/g, whatever unit phosphorus is shown in. */
 const RATIO = { ...NUTRIENTS.phosphorusMg, unit: "mg/g", decimals: 1 };
@@ -25,7 +26,7 @@ export function FluidCard({ breakdown }: Explained): ReactNode {
       </View>
       {drinkTexts(breakdown, waterMl).map((text, index) => (
         <Caption key={index} color="ink">
-          {text}
+          {unitsKept(text)}
         </Caption>
       ))}
       <Caption>
@@ -46,7 +47,9 @@ export function PhosphorusCard({ breakdown: { totals } }: Explained): ReactNode 
       </View>
       {ratio !== null && (
         <Caption color="ink">
-          {`${tallyText(phosphorusMg, totals.phosphorusMg)} of phosphorus came with ${tallyText(proteinG, totals.proteinG)} of protein. The lower this figure, the less phosphorus comes with each gram of protein.`}
+          {unitsKept(
+            `${tallyText(phosphorusMg, totals.phosphorusMg)} of phosphorus came with ${tallyText(proteinG, totals.proteinG)} of protein. The lower this figure, the less phosphorus comes with each gram of protein.`,
+          )}
         </Caption>
       )}
       <Caption>

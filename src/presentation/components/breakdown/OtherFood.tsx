@@ -11,6 +11,7 @@ import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { useWorkbench } from "./explained";
+import { unitsKept } from "./unitsKept";
 
 const useStyles = themedStyles((colors) => ({
   swap: {
@@ -42,7 +43,7 @@ function SwapRow({ swap, change, nutrient }: Offer & { nutrient: Nutrient }): Re
       <AppText type="label" color={(swap.saves ?? 0) > 0 ? "green" : "ink"}>
         {differenceText(nutrient, swap.saves === null ? null : -swap.saves)}
       </AppText>
-      <Caption style={styles.note}>{swapNote(swap, proteinG)}</Caption>
+      <Caption style={styles.note}>{unitsKept(swapNote(swap, proteinG))}</Caption>
     </Tap>
   );
 }

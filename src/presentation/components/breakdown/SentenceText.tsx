@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { TextProps } from "react-native";
 import type { Sentence } from "@/domain/breakdown/sentences";
 import { AppText } from "@/presentation/components/ui/AppText";
+import { unitsKept } from "./unitsKept";
 
 export function SentenceText({
   sentence,
@@ -13,10 +14,10 @@ export function SentenceText({
     <AppText type={isSmall ? "caption" : "body"} {...props}>
       {sentence.map((piece, index) =>
         typeof piece === "string" ? (
-          piece
+          unitsKept(piece)
         ) : (
           <AppText key={index} type={isSmall ? "label" : "strong"}>
-            {piece.strong}
+            {unitsKept(piece.strong)}
           </AppText>
         ),
       )}

@@ -12,6 +12,7 @@ import { Tap } from "@/presentation/components/ui/Tap";
 import { restoreIngredient } from "@/presentation/state/breakdownActions";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
+import { unitsKept } from "./unitsKept";
 
 interface Props extends Explained {
   source: Source;
@@ -52,7 +53,9 @@ export function SourceLine({
       {hasShare && (
         <Bar share={own.known / whole.known} color={isOneMeal ? entry.mealSlot : "outline"} />
       )}
-      <Caption style={styles.portion}>{sourcePortionText(source, scope, parent)}</Caption>
+      <Caption style={styles.portion}>
+        {unitsKept(sourcePortionText(source, scope, parent))}
+      </Caption>
       <View style={styles.share}>
         <Caption style={layout.shrink}>
           {hasShare ? shareOfText(own, whole, scope.kind) : "Could be any amount"}
@@ -74,7 +77,9 @@ export function LeftOutLine({ nutrient, source }: Pick<Props, "nutrient" | "sour
     <View testID="left-out-row" style={styles.line}>
       <View style={styles.portion}>
         <AppText type="label">{title}</AppText>
-        <Caption>{`Left out · ${tallyText(nutrient, source.totals[nutrient.key])} not counted`}</Caption>
+        <Caption>
+          {unitsKept(`Left out · ${tallyText(nutrient, source.totals[nutrient.key])} not counted`)}
+        </Caption>
       </View>
       <Button
         kind="outlined"

@@ -19,6 +19,7 @@ import { type Explained, useWorkbench } from "./explained";
 import { OtherAmount } from "./OtherAmount";
 import { OtherFood } from "./OtherFood";
 import { LeftOutLine, SourceLine } from "./SourceLine";
+import { unitsKept } from "./unitsKept";
 
 interface Props extends Explained, Line {
   place: number;
@@ -60,10 +61,10 @@ function Detail({
   const explained = { breakdown, nutrient };
   return (
     <View style={styles.detail}>
-      {recipe ? <Caption>{recipe}</Caption> : null}
+      {recipe ? <Caption>{unitsKept(recipe)}</Caption> : null}
       {lines.length > 0 && (
         <View style={styles.inside}>
-          <Caption>{insideText(source)}</Caption>
+          <Caption>{unitsKept(insideText(source))}</Caption>
           {lines.map((line, index) => (
             <SourceRow
               key={`${line.source.id} ${line.isLeftOut}`}
@@ -87,7 +88,7 @@ function Detail({
           <View style={surfaces.ruled}>
             <AppText type="label">As logged</AppText>
             <NutrientGrid totals={source.totals} />
-            <Caption>{workingText(source, nutrient)}</Caption>
+            <Caption>{unitsKept(workingText(source, nutrient))}</Caption>
           </View>
         </>
       )}
