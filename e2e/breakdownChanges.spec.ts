@@ -72,7 +72,7 @@ test("a swap and an amount add up, and are saved for next time with the diary le
   await app.tap("½", "radio");
   await app.expectWords(app.id("preview-table"), "The day with 2 changes");
   const previewed = [
-    ...(await app.id("preview-table").innerText()).matchAll(/(\w+)\n.* → ([\d,.]+)/g),
+    ...(await app.id("preview-table").innerText()).matchAll(/(\w+)\n.* →\s([\d,.]+)/g),
   ];
   expect(previewed).toHaveLength(6);
   await app.tap("Save for next time");
@@ -105,15 +105,16 @@ test("saving for next time stops at the free limit, and keeps the changes", asyn
   await app.expectWords(app.id("preview-table"), "The day with 1 change");
 });
 
-test("a meal that cannot do it alone points to the changes that together would", async ({
+test("a meal that cannot do it alone names the changes that together would", async ({
   app,
   user,
 }) => {
   await openBreakdown(app, user, [...MILK_DAY, [2705956, 97]], "Breakfast");
   await app.tap(/^Phosphorus/, "radio");
   await app.expectWords(app.id("breakdown-summary"), /Day: 52\d mg over/);
-  await app.tap(/this meal alone.*See the whole day/);
   await app.expectWords(app.id("way-back"), /The day would be \d{3} of 800 mg with\n• .*\n• /);
+  await app.expectWords(app.id("way-back"), "the whole milk all day");
+  await app.tab("Day");
   await expect(app.id("source-row").nth(2)).toBeInViewport({ ratio: 1 });
   await app.expectTaps(1, () => app.id("way-back").click());
   await app.expectWords(app.id("preview-table"), /The day with [23] changes/);

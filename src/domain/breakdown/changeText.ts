@@ -1,4 +1,5 @@
-import { SLOT_NAMES } from "@/domain/diary/mealSlots";
+import { uniq } from "es-toolkit";
+import { type MealSlot, SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { definiteName } from "@/domain/names/spokenName";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import { countOf } from "@/domain/numbers/numberText";
@@ -8,7 +9,7 @@ import { amountText, gapText, NOT_LISTED, progressText } from "@/domain/nutrient
 import type { Swap } from "@/domain/swaps/swaps";
 import type { Quantity } from "@/domain/units/quantity";
 import { amountWords } from "./amountWords";
-import type { Breakdown } from "./breakdown";
+import { type Breakdown, isInScope, type Scope } from "./breakdown";
 import {
   type AmountChange,
   type Change,
@@ -25,28 +26,50 @@ import type { WayBack } from "./wayBack";
 const SHARE_WORDS: Record<number, string> = { 0.25: "¼ of", 0.5: "half of", 0.75: "¾ of" };
 const MOST_NAMED = 3;
 const LEAST_PROTEIN_SHOWN_G = 0.05;
+const WHOLE_DAY: Scope = { kind: "day" };
 
-function placeText(source: Source): string {
-  const [{ entry, part }] = source.helpings;
-  if (foodCountOf(source) > 1) return ` in ${countOf(foodCountOf(source), "food")}`;
-  return part ? ` in ${definiteName(entry)}` : "";
+const isWithin = (scope: Scope, { helpings }: Source): boolean =>
+  helpings.every(({ entry }) => isInScope(scope, entry));
+
+/** None where the lines span several meals. */
+function mealOf(sources: Source[]): MealSlot | undefined {
+  const [slot, another] = uniq(sources.flatMap(entriesOf).map(({ mealSlot }) => mealSlot));
+  return another ? undefined : slot;
+}
+
+/** A change that reaches beyond what is on screen says where to. */
+function mealText(source: Source, scope: Scope): string {
+  if (isWithin(scope, source)) return "";
+  const slot = mealOf([source]);
+  return slot ? ` at ${SLOT_NAMES[slot]}` : " all day";
+}
+
+function placeText(source: Source, scope: Scope): string {
+  const [[{ entry, part }], foods] = [source.helpings, foodCountOf(source)];
+  const dish =
+    foods > 1 ? ` in ${countOf(foods, "food")}` : part ? ` in ${definiteName(entry)}` : "";
+  return dish + mealText(source, scope);
 }
 
 /** An entry logged before recipes opened loses its salt by being logged afresh. */
 const isSameFoodUnsalted = (change: Change): boolean =>
   change.kind === "food" && change.item.id === change.source.id && change.item.leftOut.length > 0;
 
-function replacedText({ source, words }: FoodChange): string {
-  return sourceWords(source, [], words).join("") + placeText(source);
+function replacedText({ source, words }: FoodChange, scope: Scope): string {
+  return sourceWords(source, [], words).join("") + placeText(source, scope);
 }
 
-function amountChangeText({ source, share }: AmountChange, all: readonly Change[]): string {
+function amountChangeText(
+  { source, share }: AmountChange,
+  all: readonly Change[],
+  scope: Scope,
+): string {
   const [article, name] = sourceWords(source);
-  if (share === 0) return `no ${name}${placeText(source)}`;
+  if (share === 0) return `no ${name}${placeText(source, scope)}`;
   const { amount, unit } = wholeQuantity(all, source);
   const part = SHARE_WORDS[share] ?? `${amountWords({ amount: amount * share, unit })} of`;
   const swap = changeOn(all, source.helpings, "food");
-  const food = swap ? `the ${swap.words}` : article + name + placeText(source);
+  const food = swap ? `the ${swap.words}` : article + name + placeText(source, scope);
   return `${part} ${food}`.replace(/^half of the/, "half the");
 }
 
@@ -56,9 +79,9 @@ const standInText = (change: FoodChange): string =>
     : change.words;
 
 /** Each reads after "with" or "has". One food in place of two is said once. */
-export const changeTexts = (changes: readonly Change[]): string[] =>
+export const changeTexts = (changes: readonly Change[], scope: Scope): string[] =>
   changes.flatMap((change) => {
-    if (change.kind === "amount") return amountChangeText(change, changes);
+    if (change.kind === "amount") return amountChangeText(change, changes, scope);
     if (isSameFoodUnsalted(change))
       return `no added salt in ${sourceWords(change.source).join("")}`;
     const alike = changes.filter(
@@ -67,7 +90,7 @@ export const changeTexts = (changes: readonly Change[]): string[] =>
     );
     const both = alike.length === 2 ? "both " : "";
     return change === alike[0]
-      ? `${standInText(change)} instead of ${both}${listText(alike.map(replacedText))}`
+      ? `${standInText(change)} instead of ${both}${listText(alike.map((each) => replacedText(each, scope)))}`
       : [];
   });
 
@@ -85,8 +108,8 @@ export const allowanceSentence = (allowance: Quantity, { noun }: Nutrient): Sent
   ` would have kept the day within your ${noun} goal.`,
 ];
 
-function changesText(changes: readonly Change[]): string {
-  const texts = changeTexts(changes);
+function changesText(changes: readonly Change[], scope = WHOLE_DAY): string {
+  const texts = changeTexts(changes, scope);
   const named = texts.slice(0, MOST_NAMED - 1);
   return listText(
     texts.length > MOST_NAMED
@@ -97,22 +120,21 @@ function changesText(changes: readonly Change[]): string {
 
 /** For the message after the diary is rewritten. */
 export function appliedText(changes: readonly Change[]): string {
-  const slots = new Set(
-    changes.flatMap(({ source }) => entriesOf(source).map(({ mealSlot }) => mealSlot)),
-  );
-  const [slot] = slots;
-  return `${slot && slots.size === 1 ? SLOT_NAMES[slot] : "The day"} now has ${changesText(changes)}.`;
+  const slot = mealOf(changes.map(({ source }) => source));
+  return `${slot ? SLOT_NAMES[slot] : "The day"} now has ${changesText(changes)}.`;
 }
 
 /** The sentence before has just named the cause, so a change to it need not name it again. */
-function openingOf(change: Change, cause: Source | undefined): string {
+function openingOf(changes: Change[], cause: Source | undefined, scope: Scope): string {
+  const [change, another] = changes;
+  const inFull = `With ${changesText(changes, scope)}`;
+  if (!change || another) return inFull;
   const { id, helpings } = change.source;
-  const isOfCause = id === cause?.id && helpings.length === cause.helpings.length;
+  const isOfCause =
+    id === cause?.id && helpings.length === cause.helpings.length && isWithin(scope, change.source);
   if (isOfCause && change.kind === "food" && !isSameFoodUnsalted(change))
     return `With ${change.words} instead`;
-  return isOfCause && change.kind === "amount" && change.share === 0
-    ? "Without it"
-    : `With ${changesText([change])}`;
+  return isOfCause && change.kind === "amount" && change.share === 0 ? "Without it" : inFull;
 }
 
 /** Several changes get a line each. */
@@ -124,12 +146,12 @@ export function wayBackSentence(
   const total = {
     strong: progressText(nutrient, dayTotals[nutrient.key], breakdown.goals[nutrient.key]),
   };
-  const [only, second] = changes;
-  if (only && !second) {
-    const opening = openingOf(only, causeOf(breakdown, nutrient.key));
+  const texts = changeTexts(changes, breakdown.scope);
+  if (texts.length === 1) {
+    const opening = openingOf(changes, causeOf(breakdown, nutrient.key), breakdown.scope);
     return [`${opening}, the day would ${isEnough ? "be" : "still be over:"} `, total, "."];
   }
-  const lines = changeTexts(changes).map((text) => `\n• ${text}`);
+  const lines = texts.map((text) => `\n• ${text}`);
   return isEnough
     ? ["The day would be ", total, " with", ...lines]
     : ["Still over at ", total, ", even with", ...lines];

@@ -4,7 +4,9 @@ import type { FoodLookup } from "@/domain/foods/loggable";
 import type { Goals } from "@/domain/goals/goals";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import { type PerNutrient, perNutrient } from "@/domain/nutrients/nutrientTable";
+import { kindOf } from "@/domain/swaps/foodKind";
 import { canLeaveOutSalt } from "@/domain/swaps/homeCooked";
+import { GROUPS } from "@/domain/swaps/kinds";
 import { sourcesBy } from "./breakdown";
 import { type Change, previewOf, stillValid, withChange } from "./changes";
 import { maySuggestShare } from "./otherAmount";
@@ -35,6 +37,13 @@ const isExtra = ({ totals }: Source, goals: Goals): boolean =>
   totals.kcal.known <= goals.kcal * EXTRA.kcal &&
   totals.proteinG.known <= goals.proteinG * EXTRA.proteinG;
 
+/** Light as they are, the vegetables on a plate are no extra. */
+function isVegetable({ helpings }: Source, lookup: FoodLookup): boolean {
+  const food = lookup.food(helpings[0].entry.refId ?? "");
+  const kind = food && kindOf(food);
+  return Boolean(kind && kind !== "pickle" && kind in GROUPS.vegetable);
+}
+
 /** Of a very large amount, even a quarter is a usual serving. */
 function isFourServings({ helpings }: Source, lookup: FoodLookup): boolean {
   const serving = lookup.food(helpings[0].entry.refId ?? "")?.servingG ?? Infinity;
@@ -43,7 +52,8 @@ function isFourServings({ helpings }: Source, lookup: FoodLookup): boolean {
 
 function smallerPortions(source: Source, { breakdown, key, lookup }: Inquiry): Remedy[] {
   const { goals, foods } = breakdown;
-  const mayGoWithout = key !== "waterMl" && foods.length > 1 && isExtra(source, goals);
+  const mayGoWithout =
+    key !== "waterMl" && foods.length > 1 && isExtra(source, goals) && !isVegetable(source, lookup);
   return [
     ...SMALLER_PORTIONS,
     ...(isFourServings(source, lookup) ? [QUARTER] : []),

@@ -9,7 +9,7 @@ import { dayPreview, previewOf } from "./changes";
 import { wayBackSentence } from "./changeText";
 import { allowanceFor } from "./otherAmount";
 import { plainText, unknownsSentence } from "./sentences";
-import { findWayBack } from "./wayBack";
+import { findWayBack, nearestWayBack } from "./wayBack";
 
 const eaten = (name, potassiumMg, { mealSlot = "dinner", ...values } = {}) =>
   entryOf(foodWith({ potassiumMg, kcal: 300, ...values }, { name }), 100, { mealSlot });
@@ -82,6 +82,21 @@ it("goes without an extra, but never without a main dish", () => {
   const withCola = dinnerOf([rest, eaten("Stew", 90), eaten("Cola", 500, { kcal: 100 })]);
   expect(sentenceOf(withCola)).toBe("Without it, the day would be 1,990 of 2,000 mg.");
   expect(wayBackOf(dinnerOf([rest, eaten("Stew", 90), eaten("Pie", 500)])).isEnough).toBe(false);
+});
+
+it("reaches into another meal, and names it, only where this one is not enough", () => {
+  const lunch = eaten("Stew", 2000, { mealSlot: "lunch" });
+  const sentenceFor = (...entries) => {
+    const breakdown = dinnerOf(entries);
+    const wayBack = nearestWayBack({ breakdown, key: "potassiumMg", lookup: lookupOf([]) });
+    return plainText(wayBackSentence(wayBack, breakdown, NUTRIENTS.potassiumMg));
+  };
+  expect(sentenceFor(lunch, eaten("Pie", 100))).toBe(
+    "With ¾ of “Stew” at Lunch, the day would be 1,600 of 2,000 mg.",
+  );
+  expect(sentenceFor(eaten("Stew", 1500, { mealSlot: "lunch" }), eaten("Pie", 900))).toBe(
+    "With half of “Pie”, the day would be 1,950 of 2,000 mg.",
+  );
 });
 
 it("suggests no amount of star fruit but none", () => {

@@ -1,14 +1,15 @@
 import { minBy, sumBy } from "es-toolkit";
 import { isToReach } from "@/domain/goals/goals";
+import { spokenName } from "@/domain/names/spokenName";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import { type PerNutrient, perNutrient } from "@/domain/nutrients/nutrientTable";
 import type { Totals } from "@/domain/nutrients/tally";
 import { fitsDay } from "@/domain/swaps/swaps";
-import { isOverLimit } from "./breakdown";
+import { buildBreakdown, isOverLimit } from "./breakdown";
 import { type Change, previewOf, withChange } from "./changes";
 import type { Inquiry } from "./otherFood";
 import { effectOf, remediesFor, type Remedy, saltRemedy } from "./remedies";
-import { entriesOf } from "./sources";
+import { entriesOf, namesakeOf } from "./sources";
 
 /** The fewest changes that bring the day within its goal or, where three are too few, the three that come closest. */
 export interface WayBack {
@@ -21,6 +22,8 @@ interface Step extends Remedy {
   effect: PerNutrient<number>;
   saves: number;
   entryIds: string[];
+  /** Of the food that it cuts down or replaces. */
+  name: string;
 }
 
 /** The changes that a search starts from, the day with them, and what could follow: largest saving first. */
@@ -45,7 +48,8 @@ function startFrom(changes: Change[], remedies: Remedy[], { breakdown, key }: In
     const effect = effectOf(remedy.change, changes);
     if (!effect || effect[key] >= -TOLERANCE) return [];
     const entryIds = entriesOf(remedy.change.source).map(({ id }) => id);
-    return [{ ...remedy, effect, saves: -effect[key], entryIds }];
+    const name = spokenName(namesakeOf(remedy.change.source));
+    return [{ ...remedy, effect, saves: -effect[key], entryIds, name }];
   });
   steps.sort((one, other) => other.saves - one.saves);
   return [{ changes, dayTotals: preview.value.dayTotals, steps }];
@@ -66,9 +70,20 @@ function obeysRules(route: Route, { breakdown: { dayTotals, goals }, key }: Inqu
   return keepsProtein && fitsDay(dayTotals, after, key, goals);
 }
 
+/** "Half the green beans, and green beans instead of the broccoli" contradicts itself. */
+const bringsBack = ({ change }: Step, other: Step): boolean =>
+  change.kind === "food" &&
+  change.words.endsWith(other.name) &&
+  (other.change.kind === "amount" || other.change.words !== change.words);
+
 /** Steps on different entries add up exactly, so a route is judged without applying it. */
 const isApart = (step: Step, taken: Step[]): boolean =>
-  taken.every(({ entryIds }) => !entryIds.some((id) => step.entryIds.includes(id)));
+  !taken.some(
+    (other) =>
+      other.entryIds.some((id) => step.entryIds.includes(id)) ||
+      bringsBack(step, other) ||
+      bringsBack(other, step),
+  );
 
 const effortOf = ({ steps }: Route): number => sumBy(steps, ({ effort }) => effort);
 
@@ -142,4 +157,14 @@ export function findWayBack(inquiry: Inquiry): WayBack | null {
   if (!preview.ok) return { changes: [], dayTotals, isEnough: false };
   const after = preview.value.dayTotals;
   return { changes, dayTotals: after, isEnough: !isOverLimit(after, goals, inquiry.key) };
+}
+
+/** Reaches into the day's other meals only where that is enough and this one is not. */
+export function nearestWayBack(inquiry: Inquiry): WayBack | null {
+  const { entries, dayEntries, goals } = inquiry.breakdown;
+  const own = findWayBack(inquiry);
+  if (!own || own.isEnough || entries.length === dayEntries.length) return own;
+  const breakdown = buildBreakdown(dayEntries, goals, { kind: "day" });
+  const wider = findWayBack({ ...inquiry, breakdown });
+  return wider?.isEnough ? wider : own;
 }

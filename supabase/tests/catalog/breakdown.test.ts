@@ -1,4 +1,4 @@
-import { groupBy, memoize, sum, sumBy } from "es-toolkit";
+import { groupBy, memoize, range, sum, sumBy } from "es-toolkit";
 import {
   buildBreakdown,
   isOverLimit,
@@ -68,6 +68,28 @@ withUsdaData("the breakdown of USDA's foods", () => {
       isEnough: true,
       changes: [{ kind: "food" }],
     });
+  });
+
+  it("neither drops a vegetable nor brings back one that it cuts down", () => {
+    const entries = [
+      ["fndds-72201211", 150],
+      [usdaItem(2709852).id, 200],
+    ].map(([id, grams]) => entryOf(findLoggable(usdaLookup(), id), grams));
+    const sentences = range(250, 950, 25).map((potassiumMg) => {
+      const day = wholeDay(entries, { ...DEFAULT_GOALS, potassiumMg });
+      return plainText(
+        wayBackSentence(findWayBack(asking(day, "potassiumMg")), day, NUTRIENTS.potassiumMg),
+      );
+    });
+    const odd = /(With|•) no |^(?=.*green beans instead of the broccoli).*the green beans/s;
+    expect(sentences.filter((text) => odd.test(text))).toEqual([]);
+  });
+
+  it("offers another cereal for oatmeal, and not for its water", () => {
+    const bowl = wholeDay([entryOf(findLoggable(usdaLookup(), "fndds-56203056"), 240)]);
+    const water = sourcesInside(bowl.foods[0]).find((line) => /water/i.test(namesakeOf(line).name));
+    expect(offersFor(bowl.foods[0], asking(bowl, "phosphorusMg"))).toHaveLength(1);
+    expect(offersFor(water, asking(bowl, "phosphorusMg"))).toEqual([]);
   });
 
   it.each([2706965, 2706981, 2709383])("opens %d", (fdcId) => {

@@ -85,7 +85,7 @@ export function PreviewCard({ breakdown, trial, isInset, children }: Props): Rea
           onPress={() => trial.replaceAll([])}
         />
       </View>
-      {changeTexts(changes).map((text, index) => (
+      {changeTexts(changes, breakdown.scope).map((text, index) => (
         <Caption key={index} color="green">{`With ${text}`}</Caption>
       ))}
       {preview.ok ? (

@@ -4,7 +4,7 @@ import type { Change } from "@/domain/breakdown/changes";
 import { notAloneText, wayBackSentence } from "@/domain/breakdown/changeText";
 import { isTried } from "@/domain/breakdown/otherFood";
 import { plainText } from "@/domain/breakdown/sentences";
-import { findWayBack } from "@/domain/breakdown/wayBack";
+import { nearestWayBack } from "@/domain/breakdown/wayBack";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Tap } from "@/presentation/components/ui/Tap";
 import { RADIUS } from "@/presentation/theme/layout";
@@ -37,7 +37,7 @@ const useStyles = themedStyles((colors) => ({
 export function WayBackOffer({ breakdown, nutrient, onPreview, onSeeDay }: Props): ReactNode {
   const styles = useStyles();
   const { inquiry, trial } = useWorkbench();
-  const wayBack = useMemo(() => findWayBack(inquiry), [inquiry]);
+  const wayBack = useMemo(() => nearestWayBack(inquiry), [inquiry]);
   if (!wayBack) return null;
 
   const { changes, isEnough } = wayBack;
