@@ -32,7 +32,7 @@ test("an alert leads to the amount that would have kept the day under, with Undo
   await app.fill({ "Amount in g": 143 });
   await app.expectWords(app.id("preview-table"), "Potassium 2,159 (over) → 1,999 mg");
   await app.tap("This is what I ate");
-  await expect(app.text("Dinner now has 143 g of the baked potatoes.")).toBeVisible();
+  await expect(app.text("Dinner now has 143 g of baked potatoes.")).toBeVisible();
   await app.tap("Back");
   await app.expectBar("Potassium", "1,999 of 2,000 mg");
   await expect(app.id("goal-alert")).toHaveCount(0);
@@ -173,7 +173,7 @@ test("soup logged in cups is changed in cups", async ({ app, user }) => {
   await app.tap("Other", "radio");
   await app.fill({ "Amount in cups": "1 1/2" });
   await app.tap("This is what I ate");
-  await expect(app.text("Dinner now has 1.5 cups of the chicken noodle soup.")).toBeVisible();
+  await expect(app.text("Dinner now has 1½ cups of chicken noodle soup.")).toBeVisible();
 });
 
 test("a small phone with large text, two alerts and a message still has a page", async ({

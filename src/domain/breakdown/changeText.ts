@@ -7,8 +7,8 @@ import { goalStatus } from "@/domain/nutrients/goalStatus";
 import type { Nutrient, NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { amountText, gapText, NOT_LISTED, progressText } from "@/domain/nutrients/nutrientText";
 import type { Swap } from "@/domain/swaps/swaps";
-import type { Quantity } from "@/domain/units/quantity";
-import { amountWords } from "./amountWords";
+import { amountPhrase } from "@/domain/units/amountPhrase";
+import { type Quantity, quantityText } from "@/domain/units/quantity";
 import { type Breakdown, isInScope, type Scope } from "./breakdown";
 import {
   type AmountChange,
@@ -20,7 +20,7 @@ import {
 } from "./changes";
 import { causeOf, type Sentence } from "./sentences";
 import { entriesOf, type Source } from "./sources";
-import { foodCountOf, listText, sourceWords } from "./sourceText";
+import { foodCountOf, listText, sourceAmountPhrase, sourceWords } from "./sourceText";
 import type { WayBack } from "./wayBack";
 
 const SHARE_WORDS: Record<number, string> = { 0.25: "¼ of", 0.5: "half of", 0.75: "¾ of" };
@@ -66,17 +66,20 @@ function amountChangeText(
 ): string {
   const [article, name] = sourceWords(source);
   if (share === 0) return `no ${name}${placeText(source, scope)}`;
-  const { amount, unit } = wholeQuantity(all, source);
-  const part = SHARE_WORDS[share] ?? `${amountWords({ amount: amount * share, unit })} of`;
-  const swap = changeOn(all, source.helpings, "food");
+  const [part, swap] = [SHARE_WORDS[share], changeOn(all, source.helpings, "food")];
+  if (!part) {
+    const { amount, unit } = wholeQuantity(all, source);
+    const quantity = { amount: amount * share, unit };
+    return swap
+      ? amountPhrase(quantity, swap.item)
+      : sourceAmountPhrase(quantity, source) + placeText(source, scope);
+  }
   const food = swap ? `the ${swap.words}` : article + name + placeText(source, scope);
   return `${part} ${food}`.replace(/^half of the/, "half the");
 }
 
 const standInText = (change: FoodChange): string =>
-  change.isTyped
-    ? `${amountWords(wholeQuantity([change], change.source))} of ${change.words}`
-    : change.words;
+  change.isTyped ? amountPhrase(wholeQuantity([change], change.source), change.item) : change.words;
 
 /** Each reads after "with" or "has". One food in place of two is said once. */
 export const changeTexts = (changes: readonly Change[], scope: Scope): string[] =>
@@ -104,7 +107,7 @@ export function tryingText(changes: readonly Change[], { helpings }: Source): st
 
 export const allowanceSentence = (allowance: Quantity, { noun }: Nutrient): Sentence => [
   "Up to ",
-  { strong: amountWords(allowance) },
+  { strong: quantityText(allowance) },
   ` would have kept the day within your ${noun} goal.`,
 ];
 
@@ -180,7 +183,7 @@ function proteinText(change: number | null, protein: Nutrient): string {
 
 function basisText(swap: Swap): string {
   if (swap.kind === "withoutSalt") return "Same food";
-  const amount = swap.basis ? `Same ${swap.basis}` : amountWords(swap.quantity);
+  const amount = swap.basis ? `Same ${swap.basis}` : quantityText(swap.quantity);
   return swap.isWithoutSalt ? `${amount}, without salt` : amount;
 }
 

@@ -2,10 +2,10 @@ import { assert, constantFrom, nat, pre, property } from "fast-check";
 import { DEFAULT_GOALS } from "@/domain/goals/goals";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
+import { quantityText } from "@/domain/units/quantity";
 import { anyDay, SEEDED } from "@testing/arbitraries";
 import { wholeDay, withAllInside } from "@testing/breakdowns";
 import { entryOf, foodWith } from "@testing/builders";
-import { amountWords, unitText } from "./amountWords";
 import { previewOf } from "./changes";
 import { allowanceFor, typedAmountChange } from "./otherAmount";
 
@@ -47,11 +47,9 @@ it.each([
 it("speaks in the unit that the food was logged in", () => {
   const cup = { kind: "serving", label: "1 cup", grams: 250 };
   const day = wholeDay([entryOf(foodWith({ sodiumMg: 500 }), { amount: 2, unit: cup })]);
-  expect(amountWords(allowanceFor(day, day.foods[0], "sodiumMg"))).toBe("1.6 cups");
-  expect(unitText(cup)).toBe("cups");
-  expect(typing(day, day.foods[0], "1 1/2").dayEntries).toMatchObject([
-    { amount: 1.5, grams: 375 },
-  ]);
+  expect(quantityText(allowanceFor(day, day.foods[0], "sodiumMg"))).toBe("1.6 cups");
+  for (const text of ["1 1/2", "1.5 cups", "375 g", "24 tbsp"])
+    expect(typing(day, day.foods[0], text).dayEntries).toMatchObject([{ amount: 1.5, grams: 375 }]);
 });
 
 it("saves a typed amount exactly", () => {

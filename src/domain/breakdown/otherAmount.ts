@@ -1,14 +1,15 @@
 import { type Result, success } from "@/core/result";
 import { type Goals, isToReach } from "@/domain/goals/goals";
 import { holdsStarFruit } from "@/domain/names/starFruit";
-import { parseNumber } from "@/domain/numbers/numberText";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { isComplete } from "@/domain/nutrients/tally";
-import type { Quantity } from "@/domain/units/quantity";
+import { including, unitsFor } from "@/domain/units/foodUnits";
+import { gramsOf, type Quantity } from "@/domain/units/quantity";
+import { draftOf, parseQuantity, withText } from "@/domain/units/quantityDraft";
 import { type Breakdown, isOverLimit } from "./breakdown";
-import { type AmountChange, previewOf } from "./changes";
-import { entriesOf, type Source, sourceQuantity } from "./sources";
+import { type AmountChange, type Change, changeOn, previewOf, wholeQuantity } from "./changes";
+import { entriesOf, namesakeOf, type Source, sourceQuantity } from "./sources";
 
 /** Less than this of a food is a bite, not a helping. */
 const LEAST_SHARE_WORTH_NAMING = 0.25;
@@ -22,14 +23,17 @@ export function amountChange(source: Source, share: number): Result<AmountChange
   return preview.ok ? success(change) : preview;
 }
 
-/** The text is an amount in the unit of `whole`. */
+/** The text is an amount in the line's own unit, unless it names another: "8 oz". */
 export function typedAmountChange(
   source: Source,
   text: string,
-  whole = sourceQuantity(source),
+  changes: readonly Change[] = [],
 ): Result<AmountChange> {
-  const amount = parseNumber(text);
-  return amount.ok ? amountChange(source, amount.value / whole.amount) : amount;
+  const whole = wholeQuantity(changes, source);
+  const { density } = changeOn(changes, source.helpings, "food")?.item ?? namesakeOf(source);
+  const units = including(unitsFor({ density, portions: [] }), whole.unit);
+  const typed = parseQuantity(withText(draftOf(whole), text, units));
+  return typed.ok ? amountChange(source, gramsOf(typed.value) / gramsOf(whole)) : typed;
 }
 
 /** Somebody who has to reach a protein goal is never offered a smaller patty, and nobody a little star fruit. */

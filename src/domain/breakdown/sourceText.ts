@@ -4,7 +4,8 @@ import { SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { shownName } from "@/domain/names/shownName";
 import { definiteName, spokenName } from "@/domain/names/spokenName";
 import { countOf } from "@/domain/numbers/numberText";
-import { amountWords } from "./amountWords";
+import { amountPhrase } from "@/domain/units/amountPhrase";
+import { type Quantity, quantityText } from "@/domain/units/quantity";
 import type { Scope } from "./breakdown";
 import {
   entriesOf,
@@ -35,7 +36,7 @@ export function sourceTitle(source: Source, parent?: Source): string {
 export function sourcePortionText(source: Source, scope: Scope, parent?: Source): string {
   const { helpings } = source;
   const [{ entry, part }] = helpings;
-  const amount = amountWords(sourceQuantity(source));
+  const amount = quantityText(sourceQuantity(source));
   if (foodCountOf(source) > 1) return `In ${countOf(foodCountOf(source), "food")} · ${amount}`;
   if (helpings.length > 1) return `${countOf(helpings.length, "time")} · ${amount}`;
   const isMealNamed = scope.kind !== "day" || (parent && (parent.kind === "food" || !part));
@@ -61,3 +62,9 @@ export function sourceWords(
     return ["", `“${shownName(named)}”`];
   return [definiteName(named) === name ? "" : "the ", name];
 }
+
+/** "3 boiled eggs", "1 g of added salt". */
+export const sourceAmountPhrase = (quantity: Quantity, source: Source): string =>
+  isPlainFluid(source) || isAssumedSalt(source)
+    ? `${quantityText(quantity)} of ${sourceWords(source)[1]}`
+    : amountPhrase(quantity, namesakeOf(source));

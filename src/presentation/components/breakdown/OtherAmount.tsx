@@ -1,12 +1,12 @@
 import { isEqual } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import type { Result } from "@/core/result";
-import { unitText } from "@/domain/breakdown/amountWords";
 import { type AmountChange, changeOn, wholeQuantity } from "@/domain/breakdown/changes";
 import { allowanceSentence } from "@/domain/breakdown/changeText";
 import { allowanceFor, amountChange, typedAmountChange } from "@/domain/breakdown/otherAmount";
 import type { Source } from "@/domain/breakdown/sources";
-import { type Quantity } from "@/domain/units/quantity";
+import { readLabel } from "@/domain/units/portionLabel";
+import type { Quantity, Unit } from "@/domain/units/quantity";
 import { draftOf } from "@/domain/units/quantityDraft";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Choices } from "@/presentation/components/ui/Choices";
@@ -24,6 +24,12 @@ interface Attempt {
   share?: number;
   whole?: Quantity;
   refusal?: string;
+}
+
+/** "3 pieces" and "1 medium" name no one thing to count. */
+function unitInPlural({ label }: Unit): string {
+  const { count, many, nouns, measure } = readLabel(label);
+  return count === 1 && (measure || nouns.length > 0) ? many : `portions of ${label}`;
 }
 
 export function OtherAmount({
@@ -68,11 +74,11 @@ export function OtherAmount({
         <Field
           isNumber
           autoFocus={text === ""}
-          label={`Amount in ${unitText(unit)}`}
+          label={`Amount in ${unitInPlural(unit)}`}
           value={text ?? draftOf({ amount: amount * (share ?? 1), unit }).text}
           error={refusal}
           onChangeText={(typed) =>
-            attempt(typed.trim() ? typedAmountChange(source, typed, whole) : null, typed)
+            attempt(typed.trim() ? typedAmountChange(source, typed, trial.changes) : null, typed)
           }
         />
       )}
