@@ -55,6 +55,14 @@ describe("the name on screen", () => {
 describe("the name in a sentence", () => {
   it.each([
     ["Salt, table", "salt"],
+    ["Fish, stick", "fish sticks"],
+    ["Cereal, O's, plain", "cereal"],
+    ["Soup, New England clam chowder", "New England clam chowder"],
+    ["Whopper Jr (Burger King)", "Whopper Jr"],
+    [
+      "Tofu and vegetables excluding carrots, broccoli, and dark-green leafy; no potatoes, with soy-based sauce",
+      "tofu and vegetables",
+    ],
     ["Potato, baked, peel eaten", "baked potato"],
     ["Milk, whole, 3.25% milkfat, with added vitamin D", "whole milk"],
     ["Rice, white, cooked, no added fat", "white rice"],

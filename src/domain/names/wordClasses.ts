@@ -54,4 +54,4 @@ export const KIND_OF_MILK = oneOf(`whole, reduced fat, low ?fat, fat free, nonfa
   sheep, human`);
 
 export const PROPER_WORD =
-  /\b(alfredo|american|asian|boston|brussels|caesar|canadian|chinese|cuban|danish|english|french|german|greek|irish|italian|japanese|korean|mexican|monterey|polish|puerto rican|russian|spanish|swedish|swiss|thai|turkish)\b/g;
+  /\b(alfredo|american|asian|big mac|boston|brussels|caesar|canadian|chinese|cuban|danish|english|french|german|greek|irish|italian|japanese|korean|manhattan|mexican|monterey|new england|polish|puerto rican|quarter pounder|russian|spanish|swedish|swiss|thai|turkish|whopper( jr)?)\b/g;
