@@ -17,3 +17,21 @@ export const missedQueries = (
           .some((name) => new RegExp(wanted, "i").test(name)),
     )
     .map(({ query }) => query);
+
+export interface Phrase {
+  query: string;
+  /** Null where the catalog has nothing fit, which the search must admit. */
+  wanted: string | null;
+}
+
+/** The phrases whose first result is wrong. */
+export const missedPhrases = (
+  phrases: Phrase[],
+  firstFor: (query: string) => { name?: string; note: string | null },
+): string[] =>
+  phrases
+    .filter(({ query, wanted }) => {
+      const { name, note } = firstFor(query);
+      return wanted === null ? name && !note : !new RegExp(wanted, "i").test(name ?? "");
+    })
+    .map(({ query }) => query);

@@ -1,4 +1,4 @@
-import type { SearchCase } from "./relevance";
+import type { Phrase, SearchCase } from "./relevance";
 import queries from "./searchQueries.json";
 import { hasUsdaData, readSharedJson } from "./usdaData";
 
@@ -7,6 +7,9 @@ const casesOf = (patterns: Record<string, string>): SearchCase[] =>
 
 export const SEARCH_CASES: Record<string, SearchCase[]> = {
   ...(hasUsdaData && { everyday: readSharedJson("cases/search.json") }),
-  tuning: casesOf(queries.tuning),
-  "held-out": casesOf(queries.heldOut),
+  "own, first": casesOf(queries.first),
+  "own, second": casesOf(queries.second),
 };
+
+/** Names as other people wrote them. The first result must be right. */
+export const PHRASES: Phrase[] = hasUsdaData ? readSharedJson("cases/phrases.json") : [];

@@ -1,88 +1,91 @@
-import { difference, memoize } from "es-toolkit";
-import SearchableMap from "minisearch/SearchableMap";
+import { difference, minBy, sumBy } from "es-toolkit";
+import { type ClauseTerm, type OtherName, Role } from "./clauses";
+import { Lexicon, type Postings } from "./lexicon";
 import { rankingOf, type Searchable } from "./ranking";
-import { readingsOf } from "./readings";
-import { stem } from "./words";
+import { type WantedWord, WORTH } from "./wantedWords";
+import { phraseKey } from "./words";
 
-interface Indexed {
-  id: string;
-  name: string;
-  base: number;
-  isCurrent: boolean;
-  // Scratch space for the query under way, so that a query allocates nothing per food.
-  pass: number;
-  score: number;
-  gain: number;
+export interface Candidate {
+  readonly id: string;
+  readonly isOwn: boolean;
+  readonly foodGroup: Searchable["foodGroup"];
+  readonly prior: number;
+  // The rest is scratch space for the latest match, so that a query allocates nothing per food.
+  /** How well the name fits the words: at best 0, less its unasked words and the words it lacks. */
+  fit: number;
+  /** One bit for each wanted word that it holds. */
+  held: number;
+  /** One bit for each wanted word that says what this food is. */
+  naming: number;
+  /** USDA takes this food when a person says these words and no more. */
+  isDefault: boolean;
 }
 
-interface Postings {
-  items: Indexed[];
-  gains: number[];
+interface Indexed extends Candidate {
+  readonly debt: number;
+  isCurrent: boolean;
+  pass: number;
+  /** What the latest word earned, and what the words that are only in aliases lost. */
+  gain: number;
+  aliasLoss: number;
 }
 
 interface Match {
-  postings: Postings;
+  postings: Postings<Indexed>;
   penalty: number;
 }
 
-export interface SearchOptions {
-  limit: number;
-  accepts?: (id: string) => boolean;
-  /** The user's own, starred and recent foods, which come first. */
-  familiar?: ReadonlySet<string>;
+const PENALTY = { prefix: 1, prefixOfWholeWord: 9 };
+const OTHER_NAME: Record<OtherName["kind"], number> = { alias: -1, part: 1.5, default: 0 };
+/** With this many foods for "ham", a "hamburger" would not reach the results. */
+const COMMON_WORD = 150;
+/** "Chick" is a word, but far more likely the start of "chicken". */
+const FAR_COMMONER = 25;
+const LONGEST_NAME = 4;
+/** Only the word still being typed may be shorter. */
+const SHORTEST_PREFIX = 3;
+
+function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
+  if (!lists.get(key)?.push(value)) lists.set(key, [value]);
 }
 
-const PENALTY = {
-  prefix: 1,
-  prefixOfWholeWord: 9,
-  typo: 3,
-  otherFirstLetter: 5,
-  otherReading: 1,
-};
-const BONUS = { familiar: 100, wholeName: 30 };
-const SHORTEST_WITH_ONE_TYPO = 4;
-const SHORTEST_WITH_TWO_TYPOS = 5;
-const LONGEST_WITH_TYPOS = 20;
-
-/** MiniSearch's radix tree finds the words, exactly, by prefix or despite typos; ranking.ts orders the foods. */
+/** Finds the foods that hold some words. search.ts chooses the words and orders the foods. */
 export class FoodIndex {
-  private readonly terms = new SearchableMap<Postings>();
-  /** The same postings again: a tree walk for each word of each name would triple the build time. */
-  private readonly exactTerms = new Map<string, Postings>();
+  readonly lexicon = new Lexicon<Indexed>();
   private readonly items = new Map<string, Indexed>();
-  private readonly termOf = memoize(stem);
+  private readonly byName = new Map<string, Indexed[]>();
+  private readonly byOtherName = new Map<string, [Indexed, OtherName["kind"]][]>();
   private ownItems: readonly Searchable[] = [];
   private pass = 0;
 
-  put(item: Searchable): void {
+  put(item: Searchable, isOwn = false): void {
     this.remove(item.id);
-    const { base, gains } = rankingOf(item, this.termOf);
+    const { prior, debt, terms, otherNames } = rankingOf(item, isOwn);
     const indexed: Indexed = {
       id: item.id,
-      name: item.name,
-      base,
+      isOwn,
+      foodGroup: item.foodGroup,
+      prior,
+      debt,
       isCurrent: true,
       pass: 0,
-      score: 0,
+      fit: 0,
+      held: 0,
+      naming: 0,
+      isDefault: false,
       gain: 0,
+      aliasLoss: 0,
     };
     this.items.set(item.id, indexed);
-    gains.forEach((gain, term) => {
-      let postings = this.exactTerms.get(term);
-      if (!postings) {
-        postings = { items: [], gains: [] };
-        this.exactTerms.set(term, postings);
-        this.terms.set(term, postings);
-      }
-      postings.items.push(indexed);
-      postings.gains.push(gain);
-    });
+    terms.forEach((use) => this.lexicon.add(indexed, use));
+    append(this.byName, item.name.trim().toLowerCase(), indexed);
+    for (const { key, kind } of otherNames) append(this.byOtherName, key, [indexed, kind]);
   }
 
   /** Replaces the user's own foods and meals, which are searched together with the catalog. */
   setOwnItems(items: readonly Searchable[]): void {
     for (const item of difference(this.ownItems, items)) this.remove(item.id);
-    for (const item of difference(items, this.ownItems)) this.put(item);
+    for (const item of difference(items, this.ownItems)) this.put(item, true);
     this.ownItems = items;
   }
 
@@ -91,103 +94,114 @@ export class FoodIndex {
     if (indexed) indexed.isCurrent = false;
   }
 
-  /** Ids, best first. */
-  search(query: string, { limit, accepts, familiar }: SearchOptions): string[] {
-    const readings = readingsOf(query, (word) => this.exactTerms.has(stem(word)));
-    const best: { id: string; score: number }[] = [];
-    const typed = query.trim().toLowerCase();
-    let toBeat = -Infinity;
-    let isAnyFound = false;
-
-    const collect = (words: string[], handicap: number, suspectsTypos: boolean): void => {
-      for (const { id, name, score: earned, gain } of this.holdingAll(words, suspectsTypos)) {
-        isAnyFound = true;
-        let score = earned + gain - handicap;
-        if (familiar?.has(id)) score += BONUS.familiar;
-        if (name.length === typed.length && name.toLowerCase() === typed) score += BONUS.wholeName;
-        if (score <= toBeat || (accepts && !accepts(id))) continue;
-        const earlier = handicap > 0 ? best.find((hit) => hit.id === id) : undefined;
-        if (earlier) earlier.score = Math.max(earlier.score, score);
-        else best.push({ id, score });
-        if (best.length >= limit * 2) toBeat = keepBest(best, limit);
-      }
-    };
-
-    readings.forEach((words, index) =>
-      collect(words, index === 0 ? 0 : PENALTY.otherReading, false),
-    );
-    // A typo can be a real word, or the start of one: "chicken beast".
-    if (!isAnyFound && readings[0]) collect(readings[0], 0, true);
-    keepBest(best, limit);
-    return best.map(({ id }) => id);
+  /** The foods whose whole name is this text. */
+  named(text: string): Candidate[] {
+    return this.byName.get(text.trim().toLowerCase())?.filter(({ isCurrent }) => isCurrent) ?? [];
   }
 
-  private matchesOf(word: string, suspectsTypos: boolean): Match[] {
-    const term = stem(word);
-    const exact = this.exactTerms.get(term);
-    const matches: Match[] = exact ? [{ postings: exact, penalty: 0 }] : [];
-    const penalty = exact && word.length > 2 ? PENALTY.prefixOfWholeWord : PENALTY.prefix;
-    for (const postings of this.terms.atPrefix(word).values()) {
-      if (postings !== exact) matches.push({ postings, penalty });
-    }
-    const mayHaveTypos = word.length >= SHORTEST_WITH_ONE_TYPO && word.length <= LONGEST_WITH_TYPOS;
-    return mayHaveTypos && (suspectsTypos || matches.length === 0)
-      ? [...matches, ...this.typoMatchesOf(word)]
-      : matches;
-  }
-
-  private typoMatchesOf(word: string): Match[] {
-    const near = this.terms.fuzzyGet(stem(word), 1);
-    // Two swapped letters are one slip of the finger, though two edits.
-    for (let index = 1; index < word.length; index++) {
-      const swapped = stem(
-        word.slice(0, index - 1) +
-          word.charAt(index) +
-          word.charAt(index - 1) +
-          word.slice(index + 1),
-      );
-      const postings = this.exactTerms.get(swapped);
-      if (postings) near.set(swapped, [postings, 1]);
-    }
-    // People rarely get the first letter wrong, so such a match alone does not end the search.
-    const isSettled =
-      word.length < SHORTEST_WITH_TWO_TYPOS || [...near.keys()].some((term) => term[0] === word[0]);
-    const found = isSettled ? near : this.terms.fuzzyGet(stem(word), 2);
-    return Array.from(found, ([term, [postings, edits]]) => ({
-      postings,
-      penalty: edits * PENALTY.typo + (term[0] === word[0] ? 0 : PENALTY.otherFirstLetter),
+  /** The foods that lack no word worth more than `mayLack`. Their figures last until the next call. */
+  match(words: WantedWord[], mayLack: number): Candidate[] {
+    const wanted = words.map((word, index) => ({
+      word,
+      bit: 1 << index,
+      matches: this.matchesOf(word, words),
     }));
+    const required = wanted.filter(({ word }) => word.isRequired || word.worth > mayLack);
+    const rarest = minBy(required, ({ matches }) =>
+      sumBy(matches, ({ postings }) => postings.items.length),
+    );
+    const found = this.begin(
+      rarest?.matches ?? [],
+      sumBy(words, ({ worth }) => worth),
+    );
+    if (found.length === 0) return found;
+    for (const { word, bit, matches } of wanted)
+      for (const match of matches) this.credit(match, bit, word.worth);
+
+    this.creditOtherNames(words);
+
+    const needed = sumBy(required, ({ bit }) => bit);
+    return required.length === 1 ? found : found.filter(({ held }) => (held & needed) === needed);
   }
 
-  /** Each food returned has `score` for all words but the last, and `gain` for the last. */
-  private holdingAll(words: string[], suspectsTypos: boolean): Indexed[] {
-    let found: Indexed[] = [];
-    for (const [position, word] of words.entries()) {
-      const pass = ++this.pass;
-      found = [];
-      for (const { postings, penalty } of this.matchesOf(word, suspectsTypos)) {
-        const { items, gains } = postings;
-        for (let index = 0; index < items.length; index++) {
-          const item = items[index] as Indexed;
-          const gain = (gains[index] as number) - penalty;
-          if (item.pass === pass) {
-            if (gain > item.gain) item.gain = gain;
-          } else if (position === 0 ? item.isCurrent : item.pass === pass - 1) {
-            item.score = position === 0 ? item.base : item.score + item.gain;
-            item.gain = gain;
-            item.pass = pass;
-            found.push(item);
-          }
+  /** A run of words around the head word may be a food's other name. */
+  private creditOtherNames(words: WantedWord[]): void {
+    const head = words.findIndex(({ isHead }) => isHead);
+    const count = words.filter(({ isAddition }) => !isAddition).length;
+    for (let start = Math.max(0, head - LONGEST_NAME + 1); start <= head; start++) {
+      for (let end = Math.min(count, start + LONGEST_NAME); end > head; end--) {
+        const key = phraseKey(words.slice(start, end));
+        // An alias that is some food's name, as "cheese" is, only tells what is in this one.
+        const isTaken = this.lexicon.get(key)?.role === Role.Noun;
+        const isAlone = words.every(
+          ({ worth }, at) => (at >= start && at < end) || worth === WORTH.incidental,
+        );
+        for (const [item, kind] of this.byOtherName.get(key) ?? []) {
+          if (item.pass !== this.pass || (kind === "default" && !isAlone)) continue;
+          if (kind === "alias" && (isTaken || item.aliasLoss === 0)) continue;
+          item.fit += OTHER_NAME[kind] + (kind === "part" ? 0 : item.aliasLoss);
+          if (kind !== "part") item.aliasLoss = 0;
+          item.naming |= 1 << head;
+          item.isDefault ||= kind === "default";
         }
       }
-      if (found.length === 0) break;
+    }
+  }
+
+  private matchesOf({ word, term, isWhole }: WantedWord, words: WantedWord[]): Match[] {
+    const exact = this.lexicon.get(term);
+    const matches: Match[] = exact ? [{ postings: exact, penalty: 0 }] : [];
+    if (isWhole || (words.at(-1)?.term !== term && word.length < SHORTEST_PREFIX)) return matches;
+    const isWord = exact && exact.role !== Role.Alias && word.length >= SHORTEST_PREFIX;
+    if (isWord && exact.items.length >= COMMON_WORD) return matches;
+    // A letter or two alone would match half the catalog.
+    const weakest = words.length === 1 && word.length < SHORTEST_PREFIX ? Role.Noun : Role.Alias;
+    for (const postings of this.lexicon.startingWith(word)) {
+      if (postings === exact || postings.role < weakest) continue;
+      const isUnlikely = isWord && postings.items.length < exact.items.length * FAR_COMMONER;
+      matches.push({ postings, penalty: isUnlikely ? PENALTY.prefixOfWholeWord : PENALTY.prefix });
+    }
+    return matches;
+  }
+
+  private begin(matches: Match[], worth: number): Indexed[] {
+    const pass = ++this.pass;
+    const found: Indexed[] = [];
+    for (const { postings } of matches) {
+      const { items } = postings;
+      for (let index = 0; index < items.length; index++) {
+        const item = items[index] as Indexed;
+        if (item.pass === pass || !item.isCurrent) continue;
+        item.pass = pass;
+        item.fit = -item.debt - worth;
+        item.held = item.naming = item.aliasLoss = 0;
+        item.isDefault = false;
+        found.push(item);
+      }
     }
     return found;
   }
-}
 
-/** Cuts the hits to the best ones, in order, and returns the lowest score kept. */
-function keepBest(hits: { score: number }[], limit: number): number {
-  hits.sort((one, other) => other.score - one.score).splice(limit);
-  return hits.at(-1)?.score ?? -Infinity;
+  private credit({ postings, penalty }: Match, bit: number, worth: number): void {
+    const { items, uses } = postings;
+    const { pass } = this;
+    // A word that heads no name, such as "latte" or "naan", names the foods that it details.
+    const namingRole = postings.role === Role.Noun ? Role.Noun : Role.Detail;
+    const canName = penalty < PENALTY.prefixOfWholeWord;
+    for (let index = 0; index < items.length; index++) {
+      const item = items[index] as Indexed;
+      if (item.pass !== pass) continue;
+      const use = uses[index] as ClauseTerm;
+      const gain = use.gain - penalty + worth;
+      if (item.held & bit) {
+        if (gain <= item.gain) continue;
+        item.fit -= item.gain;
+      } else if (use.role === Role.Alias && penalty === 0) item.aliasLoss -= use.gain;
+      item.fit += gain;
+      item.gain = gain;
+      item.held |= bit;
+      if (canName && use.role >= namingRole && (use.role === Role.Noun || worth === 0))
+        item.naming |= bit;
+    }
+  }
 }

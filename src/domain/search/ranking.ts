@@ -1,116 +1,154 @@
+import { memoize } from "es-toolkit";
 import type { Food } from "@/domain/foods/food";
-import { FILING_HEAD, FILLER, ORDINARY, UNUSUAL } from "./vocabulary";
-import { wordsOf } from "./words";
+import { isFullyListed, SALT_ID } from "@shared/foodShapes";
+import {
+  aliasTerms,
+  type ClauseTerm,
+  detailTerms,
+  headTerms,
+  type OtherName,
+  Role,
+} from "./clauses";
+import { FILING_HEADS, IMPLIED } from "./tables/nameWords";
+import { phraseKey, plainWordsOf, stem } from "./words";
+
+export type Searchable = Pick<Food, "id" | "name"> &
+  Partial<
+    Pick<
+      Food,
+      "aliases" | "category" | "isDrink" | "foodGroup" | "per100" | "recipe" | "recipeUses"
+    >
+  >;
 
 /**
  * A name starts in debt for each word that narrows it, and a query earns that back for the words it
- * asks for. So the plainest food that holds all the typed words comes first.
+ * asks for. So the plainest food that holds the typed words comes first.
  */
 interface Ranking {
-  base: number;
-  gains: Map<string, number>;
+  /** How ordinary the food is, whatever was typed. */
+  prior: number;
+  debt: number;
+  terms: Map<string, ClauseTerm>;
+  otherNames: OtherName[];
 }
 
-export type Searchable = Pick<Food, "id" | "name"> &
-  Partial<Pick<Food, "aliases" | "foodGroup" | "per100">>;
-
-const COST = {
-  head: 4,
-  filingHead: 0.5,
-  detail: 1,
-  furtherDetail: 0.5,
-  aside: 0.2,
-  ordinary: 0.1,
-  unusual: 3,
-  rawMeat: 3,
-};
-const GAIN = { head: 3, headNoun: 1, detail: 1.5, alias: -1.5, wholeAlias: 1.5, defaultAlias: 3 };
 const PRIOR = {
   asEaten: 2.5,
-  typical: 0.6,
-  rawProduce: 0.6,
+  typical: 1,
+  perDoublingOfUses: 0.2,
   brand: -3,
+  unsaidPowder: -4,
   incomplete: -3,
   plain: 0,
   dish: -1,
   niche: -7,
 };
+const COST = { rawProduce: -0.6, rawMeat: 3, cookedWithoutSalt: 0.5, implied: 1, unsaidSalt: 2.5 };
 /** Raw foods above either figure are meat, fish, grain and dry beans, which people eat cooked. */
 const MOST_IN_PRODUCE = { proteinG: 9, kcal: 300 };
+/** Per 100 g. The second allows for eggs and meat; above it, some ingredient comes salted. */
+const MOST_SODIUM_MG = { withNoSalt: 35, withSaltLeftOut: 160 };
+const SODIUM_MG_PER_G_OF_SALT = 388;
 
-const BRAND = /\b(?!NFS|USDA)[A-Z]{3,}/;
-const TYPICAL = /\bNFS\b|\bNS as to/;
-/** As in "tea, NS as to type": USDA takes this food when a person says no more than that. */
-const DEFAULT_ALIAS = /^(\w+)(?: \w+)?, (?:NFS|NS as to type)$/;
+const BRAND = /\b(?!NFS|USDA)[A-Z]{3,}|\((?!Includes)[A-Z]/;
+const MAKER = /^(?:Mc)?[A-Z'&. -]+,/;
+const TYPICAL = /\bNFS\b|\bNS as to (?!fat|form)/;
+const HOME_COOKED = /\b(?:cooked|baked|boiled)\b/;
 const ASIDE = /\([^)]*\)/g;
-/** Clauses that say nothing was added or specified. */
-const EMPTY_CLAUSE =
-  /^(ns as to|no added fat|without (added )?salt|all commercial|year round|dry heat)/;
-const ADDITION = / (?:with|on|in|from|made) .*/;
+/** Lists that span clauses, and tell how USDA filed a food. */
+const FILING_LIST =
+  /(?:in|ex)cluding +carror?ts, broccoli,? and(?:\/or)? dark.green leafy|ns as to (?:fresh, smoked or cured|light, heavy, or half and half)|\(includes foods for[^)]*\)| products(?=, canned)/;
 
-function priorOf({ id, name, foodGroup = "plain", per100 }: Searchable): number {
+/** Some of USDA's beverages are powders, though their names do not say so. */
+const isUnsaidPowder = ({ name, category, isDrink }: Searchable): boolean =>
+  category === "Beverages" && !isDrink && !/powder|dry|mix|concentrate/i.test(name);
+
+function priorOf(item: Searchable): number {
+  const { id, name, foodGroup = "plain", per100, recipeUses = 0 } = item;
   return (
     PRIOR[foodGroup] +
+    PRIOR.perDoublingOfUses * Math.log2(1 + recipeUses) +
     (id.startsWith("fndds") ? PRIOR.asEaten : 0) +
     (TYPICAL.test(name) ? PRIOR.typical : 0) +
+    (isUnsaidPowder(item) ? PRIOR.unsaidPowder : 0) +
     (BRAND.test(name) ? PRIOR.brand : 0) +
-    (per100 && Object.values(per100).includes(null) ? PRIOR.incomplete : 0)
+    (per100 && !isFullyListed(per100) ? PRIOR.incomplete : 0)
   );
 }
 
-export function rankingOf(item: Searchable, termOf: (word: string) => string): Ranking {
-  const gains = new Map<string, number>();
-  let base = priorOf(item);
+const unsaid = (word: string, cost: number): ClauseTerm => ({
+  word,
+  term: stem(word),
+  cost: 0,
+  gain: -cost,
+  role: Role.Alias,
+});
+
+const impliedBy = memoize((term: string): ClauseTerm[] =>
+  (IMPLIED.get(term) ?? []).map((other) => unsaid(other, COST.implied)),
+);
+const UNSALTED = unsaid("no_salt", COST.unsaidSalt);
+const SALTED = unsaid("salted", COST.unsaidSalt);
+
+/** A food is unsalted if it has next to no sodium, or would have little without its recipe's salt. */
+function saltTerms({ recipe, per100 }: Searchable): ClauseTerm[] {
+  const sodiumMg = per100?.sodiumMg ?? Infinity;
+  const salt = recipe?.find(({ foodId }) => foodId === SALT_ID);
+  if (!salt) return sodiumMg <= MOST_SODIUM_MG.withNoSalt ? [UNSALTED] : [];
+  const leftMg = sodiumMg - salt.grams * SODIUM_MG_PER_G_OF_SALT;
+  return leftMg <= MOST_SODIUM_MG.withSaltLeftOut ? [UNSALTED, SALTED] : [SALTED];
+}
+
+/** Two words cost more or less according to the food that they describe. */
+function inContext(use: ClauseTerm, { name, per100 }: Searchable): ClauseTerm {
+  const at = (cost: number): ClauseTerm => ({ ...use, cost, gain: cost });
+  if (use.term === "no_salt" && HOME_COOKED.test(name)) return at(COST.cookedWithoutSalt);
+  if (use.term !== "raw") return use;
   const isEatenCooked =
-    (item.per100?.proteinG ?? 0) > MOST_IN_PRODUCE.proteinG ||
-    (item.per100?.kcal ?? 0) > MOST_IN_PRODUCE.kcal;
+    (per100?.proteinG ?? 0) > MOST_IN_PRODUCE.proteinG ||
+    (per100?.kcal ?? 0) > MOST_IN_PRODUCE.kcal;
+  return at(isEatenCooked ? COST.rawMeat : COST.rawProduce);
+}
 
-  function costOf(term: string, usualCost: number): number {
-    if (usualCost === 0 || FILLER.has(term)) return 0;
-    if (term === "raw") return isEatenCooked ? COST.rawMeat : -PRIOR.rawProduce;
-    if (UNUSUAL.has(term)) return COST.unusual;
-    return ORDINARY.has(term) && usualCost < COST.head ? COST.ordinary : usualCost;
-  }
+/** "Fish" files "Fish, salmon" and a maker files its products, but "Fish, tofu, and vegetables" is a dish. */
+function isFiledUnder(head: string, { name, foodGroup }: Searchable): boolean {
+  if (MAKER.test(name) || head === "fast foods") return true;
+  return foodGroup !== "dish" && FILING_HEADS.has(head);
+}
 
-  function count(text: string, usualCost: number, gain: number, noun?: string): void {
-    let nextCost = usualCost;
-    for (const word of wordsOf(text)) {
-      const term = termOf(word);
-      if (gains.has(term)) continue;
-      const cost = costOf(term, nextCost);
-      // A detail of several words still narrows the food only once.
-      if (cost === COST.detail) nextCost = COST.furtherDetail;
-      base -= cost;
-      gains.set(term, cost + gain + (word === noun ? GAIN.headNoun : 0));
+export function rankingOf(item: Searchable, isOwn: boolean): Ranking {
+  const terms = new Map<string, ClauseTerm>();
+  let debt = 0;
+  function count(clause: ClauseTerm[]): void {
+    for (const each of clause) {
+      if (terms.has(each.term)) continue;
+      const counted = inContext(each, item);
+      terms.set(each.term, counted);
+      debt += counted.cost;
     }
   }
 
-  const name = item.name.toLowerCase();
-  const clauses = name.replace(ASIDE, "").split(/ ?, ?/);
-  const isFiled =
-    clauses.length > 1 && item.foodGroup !== "dish" && FILING_HEAD.test(clauses[0] ?? "");
-  const headIndex = isFiled ? 1 : 0;
-  clauses.forEach((clause, index) => {
-    if (clause === "nfs" || EMPTY_CLAUSE.test(clause)) count(clause, 0, GAIN.alias);
-    else if (index < headIndex) count(clause, COST.filingHead, GAIN.head + GAIN.headNoun);
-    else if (index > headIndex) count(clause, COST.detail, GAIN.detail);
-    // The last word says what a thing is: chocolate milk is milk, a milk shake is not.
-    else
-      count(
-        clause,
-        headIndex === 0 ? COST.head : COST.detail,
-        GAIN.head,
-        wordsOf(clause.replace(ADDITION, "")).pop(),
-      );
-  });
-  for (const aside of name.match(ASIDE) ?? [])
-    count(aside, aside.startsWith("(includes") ? 0 : COST.aside, GAIN.detail);
-  for (const alias of item.aliases ? item.aliases.split(";") : []) {
-    const isName = !alias.includes(" ") && !alias.endsWith("ed");
-    count(alias, 0, isName ? GAIN.wholeAlias : GAIN.alias);
-    const said = DEFAULT_ALIAS.exec(alias)?.[1];
-    const term = said && termOf(said.toLowerCase());
-    if (term) gains.set(term, (gains.get(term) ?? 0) + GAIN.defaultAlias);
-  }
-  return { base, gains };
+  const name = item.name.toLowerCase().replace(FILING_LIST, "");
+  const [head = "", ...details] = name.replace(ASIDE, "").split(/ ?[,;] ?/);
+  const filed = isFiledUnder(head, item) ? details.shift() : undefined;
+  const naming = filed === undefined ? headTerms.alone(head) : headTerms.filed(filed);
+  if (filed !== undefined) count(headTerms.filing(head));
+  count(naming);
+  const clauses = details.map((detail) => detailTerms.clause(detail));
+  clauses.forEach(count);
+  for (const aside of name.match(ASIDE) ?? []) count(detailTerms.aside(aside));
+
+  for (const term of terms.keys())
+    if (IMPLIED.has(term) && terms.get(term)?.cost) count(impliedBy(term));
+  if (!terms.has("salted")) count(saltTerms(item));
+  // "No salt bread" must be found by "salt" too, as its owner may remember any word of it.
+  if (isOwn) count(plainWordsOf(name).map((word) => unsaid(word, 0)));
+
+  const aliases = item.aliases ? item.aliases.split(";").map((alias) => aliasTerms(alias)) : [];
+  for (const alias of aliases) count(alias.terms);
+  const otherNames = aliases.flatMap(({ names }) => names);
+  // A name's end or its first detail can be a name too: "Fried onion rings", "Potato, hash brown".
+  for (const part of [naming.at(-1)?.role === Role.Noun ? naming.slice(-2) : [], clauses[0] ?? []])
+    if (part.length > 1) otherNames.push({ key: phraseKey(part), kind: "part" });
+  return { prior: priorOf(item), debt, terms, otherNames };
 }

@@ -1,53 +1,123 @@
-import { FILLER, INCIDENTAL, USDA_WORDING } from "./vocabulary";
-import { stem, wordsOf } from "./words";
+import type { FoodIndex } from "./foodIndex";
+import { reworded, type Rewording, withUsualKind } from "./phrasebook";
+import { FORMS } from "./tables/typedWords";
+import {
+  headOf,
+  mayName,
+  queryWord,
+  type QueryWord,
+  wantedWords,
+  type WantedWord,
+} from "./wantedWords";
+import { stem } from "./words";
 
-const LONGEST_QUERY = 300;
-const MOST_WORDS = 32;
-const SHORTEST_HALF = 3;
-const AMOUNT = /^\d+(g|oz|ml)?$/;
-/** A longer query is a pasted name, which needs no second guess. */
-const MOST_WORDS_TO_REREAD = 6;
-
-function withoutFiller(words: string[]): string[] {
-  const meaningful = words.filter((word) => !FILLER.has(stem(word)));
-  return [...new Set(meaningful.length > 0 ? meaningful : words)];
+/** One way to understand what was typed. */
+export interface Reading {
+  words: WantedWord[];
+  /** Added to the score of each food that it finds. */
+  bonus: number;
+  kind: "typed" | "respelled" | Rewording["kind"];
+  /** What it looks for, less the words of the food's usual kind. */
+  name: QueryWord[];
+  isUnsalted: boolean;
 }
 
-/** The query as typed, then its other readings: without "a cup of", in USDA's words, "corn bread" joined, "meatloaf" split. */
-export function readingsOf(query: string, isKnown: (word: string) => boolean): string[][] {
-  const typed = query
-    .trim()
-    .slice(0, LONGEST_QUERY)
-    .replace(/ ?(%|percent)/i, "%");
-  const words = wordsOf(typed).slice(0, MOST_WORDS);
-  if (words.length === 0) return [];
-  const readings = [words];
-  if (words.length > MOST_WORDS_TO_REREAD) return readings.map(withoutFiller);
+type Lexicon = FoodIndex["lexicon"];
 
-  const essential = words.filter((word) => !INCIDENTAL.has(stem(word)) && !AMOUNT.test(word));
-  const isShorter =
-    essential.length < words.length && essential.some((word) => !FILLER.has(stem(word)));
-  if (isShorter) readings.push(essential);
+const BONUS = {
+  knownName: 4,
+  usualKind: 4,
+  spacing: -0.5,
+  respelled: -1,
+  closestWord: -2,
+  unsalted: -8,
+  form: -1,
+};
+const SHORTEST_HALF = 3;
+/** A longer query is a pasted name, which needs no second guess. */
+const MOST_WORDS_TO_REREAD = 8;
+const LONGEST_TO_SPLIT = 20;
 
-  const text = (isShorter ? essential : words).join(" ");
-  const reworded = USDA_WORDING.reduce(
-    (result, [everyday, usda]) => result.replace(everyday, usda),
-    text,
-  );
-  if (reworded !== text) readings.push(reworded.split(" "));
-
-  words.forEach((word, index) => {
-    const replacing = (count: number, ...others: string[]): string[] => [
+/** "Corn bread" joined, and "meatloaf" split. */
+function respacings(words: QueryWord[], lexicon: Lexicon): QueryWord[][] {
+  const isKnown = (word: string): boolean => lexicon.get(stem(word)) !== undefined;
+  return words.flatMap(({ word }, index) => {
+    const replacing = (count: number, ...others: string[]): QueryWord[] => [
       ...words.slice(0, index),
-      ...others,
+      ...others.map((other) => ({ ...queryWord(other), isWhole: true, isRequired: true })),
       ...words.slice(index + count),
     ];
-    const next = words[index + 1];
-    if (next && isKnown(word + next)) readings.push(replacing(2, word + next));
-    for (let cut = SHORTEST_HALF; cut <= word.length - SHORTEST_HALF; cut++) {
-      const halves = [word.slice(0, cut), word.slice(cut)];
-      if (halves.every(isKnown)) readings.push(replacing(1, ...halves));
+    const next = words[index + 1]?.word;
+    const found = next && isKnown(word + next) ? [replacing(2, word + next)] : [];
+    const lastCut = word.length > LONGEST_TO_SPLIT ? 0 : word.length - SHORTEST_HALF;
+    for (let cut = SHORTEST_HALF; cut <= lastCut; cut++) {
+      const [first, second] = [word.slice(0, cut), word.slice(cut)];
+      if (isKnown(first) && isKnown(second)) found.push(replacing(1, first, second));
     }
+    return found;
   });
-  return readings.map(withoutFiller);
+}
+
+function respelled(words: QueryWord[], lexicon: Lexicon): QueryWord[] | null {
+  const mended = words.map((typed) => {
+    const meant = !typed.isWhole && mayName(typed) && lexicon.respell(typed.word);
+    return meant ? { ...queryWord(meant), isWhole: true } : typed;
+  });
+  return mended.some((word, index) => word !== words[index]) ? mended : null;
+}
+
+/** "Pumpkin puree" as pumpkin, which is nearer than another puree. */
+function asForm(words: QueryWord[]): QueryWord[] | null {
+  const head = headOf(words);
+  if (!head || !FORMS.has(head.term) || words.find(mayName) === head) return null;
+  return words.map((word) => (word === head ? { ...word, isForm: true } : word));
+}
+
+/** Where USDA has no low-sodium kind of a food, the nearest is one made without salt. */
+const asUnsalted = (words: QueryWord[]): QueryWord[] | null =>
+  words.some(({ term }) => term === "low_sodium")
+    ? words.map((word) => (word.term === "low_sodium" ? queryWord("no_salt") : word))
+    : null;
+
+/** The words as they stand, and as the food's usual kind. */
+function readAs(kind: Reading["kind"], words: QueryWord[], bonus: number): Reading[] {
+  const reading = (each: QueryWord[], earned: number): Reading => ({
+    words: wantedWords(each, earned),
+    bonus: earned,
+    kind,
+    name: words,
+    isUnsalted: words.some(({ term }) => term === "no_salt"),
+  });
+  const usual = kind === "unlisted" ? null : withUsualKind(words);
+  return [...(usual ? [reading(usual, bonus + BONUS.usualKind)] : []), reading(words, bonus)];
+}
+
+function bonusOf({ kind, isComplete }: Rewording): number {
+  if (isComplete) return BONUS.knownName;
+  return kind === "closest" ? BONUS.closestWord : BONUS.spacing;
+}
+
+export function readingsOf(typed: QueryWord[], lexicon: Lexicon): Reading[] {
+  if (typed.length > MOST_WORDS_TO_REREAD) return readAs("typed", typed, 0);
+  const known = reworded(typed);
+  // A real food that USDA lacks is never taken for another.
+  if (known?.kind === "unlisted") return readAs("unlisted", known.words, 0);
+
+  const mended = respelled(known?.words ?? typed, lexicon);
+  const mendedKnown = mended && !known ? reworded(mended) : null;
+  if (mendedKnown?.kind === "unlisted") return readAs("unlisted", mendedKnown.words, 0);
+  const unsalted = asUnsalted(known?.words ?? typed);
+  const form = asForm(known?.words ?? typed);
+  const mendedKind = (known ?? mendedKnown)?.kind === "closest" ? "closest" : "respelled";
+  return [
+    ...readAs("typed", typed, 0),
+    ...(known ? readAs(known.kind, known.words, bonusOf(known)) : []),
+    ...respacings(typed, lexicon).flatMap((words) => readAs("typed", words, BONUS.spacing)),
+    ...(unsalted ? readAs("closest", unsalted, BONUS.unsalted) : []),
+    ...(form ? readAs(known?.kind ?? "typed", form, BONUS.form) : []),
+    ...(mended ? readAs(known ? mendedKind : "respelled", mended, BONUS.respelled) : []),
+    ...(mendedKnown
+      ? readAs(mendedKind, mendedKnown.words, BONUS.respelled + bonusOf(mendedKnown))
+      : []),
+  ];
 }

@@ -1,5 +1,6 @@
 import { Catalog } from "@/data/catalog/catalog";
 import { findLoggable } from "@/domain/foods/loggable";
+import { searchText } from "@/domain/search/findFoods";
 import { storageOver } from "@testing/memoryDisk";
 
 /** The catalog as a phone holds it after a launch and a sync. */
@@ -16,5 +17,9 @@ export const itemIn = ({ foods, meals }, id, ownMeal) =>
     id,
   );
 
-export const namesFor = ({ index, foods }, query) =>
-  index.search(query, { limit: 50 }).map((id) => foods.get(id).name);
+export const namesFor = ({ index, foods, meals }, query) =>
+  searchText(query, {
+    index,
+    lookup: { food: (id) => foods.get(id), meal: (id) => meals.get(id) },
+    limit: 50,
+  }).foods.map(({ id }) => foods.get(id).name);
