@@ -1,8 +1,10 @@
 import { sumBy } from "es-toolkit";
 import { now } from "@/core/clock";
 import type { DiaryChange } from "@/data/diary/diaryRepository";
+import { dayOf } from "@/domain/diary/days";
 import { type LogEntry, newFluidEntry } from "@/domain/diary/entry";
-import { type MealSlot, SLOT_NAMES, slotAt } from "@/domain/diary/mealSlots";
+import { placeText } from "@/domain/diary/logText";
+import { type MealSlot, slotAt } from "@/domain/diary/mealSlots";
 import { nutrientsShownIn } from "@/domain/nutrients/nutrientTable";
 import { amountText } from "@/domain/nutrients/nutrientText";
 import type { Quantity } from "@/domain/units/quantity";
@@ -33,7 +35,7 @@ export async function logFluid(
     sumBy(change, ({ after }) => after?.fluidMl ?? 0),
   );
   const message = {
-    text: `Added ${amount} of water to ${SLOT_NAMES[mealSlot]}.`,
+    text: `Added ${amount} of water to ${placeText(entry, dayOf(now()))}.`,
     actions: [
       undoAction(change),
       ...(isAnother ? [] : [{ label: "Change amount", onPress: () => onChangeAmount(entry) }]),
