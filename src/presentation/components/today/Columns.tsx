@@ -7,7 +7,7 @@ import {
   type PerNutrient,
 } from "@/domain/nutrients/nutrientTable";
 import { atLeast, figureText, NOT_LISTED } from "@/domain/nutrients/nutrientText";
-import type { Totals } from "@/domain/nutrients/tally";
+import { isComplete, type Totals } from "@/domain/nutrients/tally";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { GUTTER, WIDEST_PAGE } from "@/presentation/theme/layout";
@@ -39,6 +39,8 @@ const cells = StyleSheet.create(
 const styles = StyleSheet.create({
   // By their feet, so that "at least" over one figure leaves it in line with the others.
   line: { flexDirection: "row", alignItems: "flex-end" },
+  // Breaks the words in two before they would touch the next column's.
+  words: { paddingLeft: 8, textAlign: "right" },
   headings: { paddingTop: 4 },
 });
 
@@ -68,9 +70,6 @@ export function ColumnHeadings(): ReactNode {
   );
 }
 
-/** A word a line, so that the words of neighbouring columns do not run together. */
-const stacked = (words: string): string => words.replaceAll(" ", "\n");
-
 interface FigureProps {
   totals: Totals;
   type?: "body" | "label";
@@ -83,22 +82,28 @@ export function FigureColumns({ totals, type = "body", over }: FigureProps): Rea
   return (
     <View style={styles.line}>
       {NUTRIENT_KEYS.map((key) => {
-        const { known, coverage } = totals[key];
+        const tally = totals[key];
         const color = over?.includes(key) ? "red" : "ink";
+        const figure = figureText(nutrients[key], tally.known);
+        if (isComplete(tally)) {
+          return (
+            <AppText key={key} type={type} color={color} style={cells[key]}>
+              {figure}
+            </AppText>
+          );
+        }
+        const isListed = tally.coverage !== "none";
         return (
-          <AppText
-            key={key}
-            type={coverage === "none" ? "column" : type}
-            color={color}
-            style={cells[key]}
-          >
-            {coverage === "partial" && (
-              <AppText type="column" color={color}>
-                {stacked(atLeast(totals[key]))}
+          <View key={key} style={{ flex: WIDTHS[key], alignItems: "flex-end" }}>
+            <AppText type="column" color={color} style={styles.words}>
+              {isListed ? atLeast(tally).trim() : NOT_LISTED}
+            </AppText>
+            {isListed && (
+              <AppText type={type} color={color}>
+                {figure}
               </AppText>
             )}
-            {coverage === "none" ? stacked(NOT_LISTED) : figureText(nutrients[key], known)}
-          </AppText>
+          </View>
         );
       })}
     </View>
