@@ -24,7 +24,6 @@ interface DaySum {
 
 interface DiaryDay extends Readiness, DaySum {
   goals: Goals;
-  hasArrived: boolean;
 }
 
 export const useMissingEntries = (days: Day[]): { hasArrived: boolean; unreadableCount: number } =>
@@ -62,7 +61,6 @@ export function useDay(day: Day): DiaryDay {
   const { entries, totals } = useAccount(({ diary }) => summed(diary.entriesOn(day)));
   return {
     ...readiness,
-    hasArrived: readiness.isWhole,
     entries,
     totals: readiness.isWhole ? totals : asLowerBound(totals),
     goals: useGoals(day),
