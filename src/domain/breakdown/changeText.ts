@@ -157,7 +157,7 @@ export function wayBackSentence(
   const lines = texts.map((text) => `\n• ${text}`);
   return isEnough
     ? ["The day would be ", total, " with", ...lines]
-    : ["Still over at ", total, ", even with", ...lines];
+    : ["Still over, ", total, ", even with", ...lines];
 }
 
 /** For a meal or a dish in which no way back was found. */

@@ -108,7 +108,7 @@ it("suggests no amount of star fruit but none", () => {
 it("says how close three changes come where they are too few", () => {
   const day = wholeDay(["A", "B", "C", "D"].map((name, place) => eaten(name, 2000 - place * 100)));
   expect(sentenceOf(day)).toBe(
-    "Still over at 4,550 of 2,000 mg, even with\n• half of “A”\n• half of “B”\n• half of “C”",
+    "Still over, 4,550 of 2,000 mg, even with\n• half of “A”\n• half of “B”\n• half of “C”",
   );
 });
 

@@ -11,6 +11,7 @@ import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
 import { GoalRing } from "./GoalRing";
 import { SentenceText } from "./SentenceText";
+import { unitsKept } from "./unitsKept";
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: 10, gap: 6 },
@@ -40,7 +41,7 @@ export function AnswerCard({
         <View style={layout.shrink}>
           <AppText color="softInk">{nutrient.label}</AppText>
           <Amount nutrient={nutrient} tally={total} type="title" />
-          <StatusLine status={day.status} text={`Day: ${day.balanceText}`} />
+          <StatusLine status={day.status} text={unitsKept(`Day: ${day.balanceText}`)} />
         </View>
       </View>
       <SentenceText aria-live="polite" sentence={causeSentence(breakdown, nutrient)} />

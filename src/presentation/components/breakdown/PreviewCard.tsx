@@ -18,6 +18,7 @@ import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import type { Trial } from "@/presentation/hooks/breakdown/useTrial";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
+import { unitsKept } from "./unitsKept";
 
 interface Props {
   breakdown: Breakdown;
@@ -62,7 +63,7 @@ function BeforeAndAfter({
       </View>
       {status !== "within" && (
         <View style={styles.status}>
-          <StatusLine status={status} text={balanceText} />
+          <StatusLine status={status} text={unitsKept(balanceText)} />
         </View>
       )}
     </View>
@@ -86,7 +87,9 @@ export function PreviewCard({ breakdown, trial, isInset, children }: Props): Rea
         />
       </View>
       {changeTexts(changes, breakdown.scope).map((text, index) => (
-        <Caption key={index} color="green">{`With ${text}`}</Caption>
+        <Caption key={index} color="green">
+          {unitsKept(`With ${text}`)}
+        </Caption>
       ))}
       {preview.ok ? (
         <>

@@ -9,6 +9,7 @@ import { Button } from "@/presentation/components/ui/Button";
 import { rewriteDiary, saveForNextTime } from "@/presentation/state/breakdownActions";
 import { layout } from "@/presentation/theme/layout";
 import { type Explained, useWorkbench } from "./explained";
+import { unitsKept } from "./unitsKept";
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 2 } });
 
@@ -47,7 +48,7 @@ export function TrialActions({
       <View aria-live="polite">
         <StatusLine
           status={day.status}
-          text={`${difference}${nutrient.label} for the day: ${day.balanceText}`}
+          text={unitsKept(`${difference}${nutrient.label} for the day: ${day.balanceText}`)}
         />
       </View>
       <View style={layout.wrap}>

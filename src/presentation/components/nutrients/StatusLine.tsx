@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 4, maxWidth: "100%" },
 });
 
-export function StatusLine({ status, text }: { status: GoalStatus; text: string }): ReactNode {
+export function StatusLine({ status, text }: { status: GoalStatus; text: ReactNode }): ReactNode {
   const { icon, ink } = STATUS_LOOK[status];
   return (
     <View style={styles.line}>
