@@ -120,7 +120,6 @@ const idsOf = (...names) =>
     ["toast with butter", /^Bread, .*toasted/],
     ["coffee with cream and sugar", /^Coffee/],
     ["bagel with cream cheese", /^Bagel$/],
-    ["tea with lemon", /^Tea, /],
     ["low sodium rice", /^Rice, cooked/],
   ])("gives %j with a note", (text, name) => {
     expect(first(text)).toMatchObject({
@@ -142,6 +141,10 @@ const idsOf = (...names) =>
       expect(entryOf(usual.item, 100).snapshot.sodiumMg).toBeGreaterThan(200);
     },
   );
+
+  it("gives a drink before a powder whose name does not say that it is one", () => {
+    expect(first("tea with lemon").item.isDrink).toBe(true);
+  });
 
   it("lets being recent decide only among equal matches", () => {
     const familiar = idsOf(
