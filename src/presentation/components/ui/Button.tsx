@@ -5,6 +5,7 @@ import { RADIUS } from "@/presentation/theme/layout";
 import { themedStyles, useColors } from "@/presentation/theme/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { useRevealError } from "./PageErrors";
 import { Tap, type TapProps } from "./Tap";
 
 const INKS = {
@@ -54,17 +55,26 @@ export function Button({
   isBusy,
   style,
   disabled,
+  onPress,
   ...props
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const ink = INKS[kind];
+  const revealError = useRevealError();
+
+  async function press(): Promise<void> {
+    await onPress();
+    if (kind === "main") revealError();
+  }
+
   return (
     <Tap
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       style={[styles.button, styles[kind], style]}
+      onPress={press}
       {...props}
     >
       {isBusy ? (

@@ -3,17 +3,24 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
-import { TYPE } from "@/presentation/theme/typography";
+import { TYPE, useTextScale } from "@/presentation/theme/typography";
 import { AppText, Caption } from "./AppText";
 import { Icon } from "./Icon";
+import { useErrorSpot } from "./PageErrors";
 
 interface Props extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
   isNumber?: boolean;
+  /** On the input's own line. */
+  beside?: ReactNode;
+  /** Between the input and its error. */
+  below?: ReactNode;
   ref?: Ref<TextInput>;
 }
+
+const NARROWEST_INPUT = 76;
 
 // The decimal pads lack the slash and the space that fractions need.
 const NUMBER_INPUT: TextInputProps = {
@@ -30,6 +37,8 @@ const NUMBER_INPUT: TextInputProps = {
 const useStyles = themedStyles((colors) => ({
   input: {
     ...TYPE.body.style,
+    flex: 1,
+    minWidth: 0,
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: 8,
@@ -50,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
 
 export function InlineError({ message }: { message: string }): ReactNode {
   return (
-    <View role="alert" aria-live="polite" style={layout.row}>
+    <View ref={useErrorSpot(true)} role="alert" aria-live="polite" style={layout.row}>
       <Icon name="alert-circle" color="red" size={18} />
       <AppText type="caption" color="red" style={layout.shrink}>
         {message}
@@ -59,22 +68,32 @@ export function InlineError({ message }: { message: string }): ReactNode {
   );
 }
 
-export function Field({ label, hint, error, isNumber, ...props }: Props): ReactNode {
+export function Field({ label, hint, error, isNumber, beside, below, ...props }: Props): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRoom = { minWidth: NARROWEST_INPUT * useTextScale() };
   return (
-    <View style={layout.tightStack}>
+    <View ref={useErrorSpot(Boolean(error))} collapsable={false} style={layout.tightStack}>
       <AppText type="label">{label}</AppText>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        accessibilityHint={error ?? hint}
-        style={[styles.input, isFocused && styles.focused, Boolean(error) && styles.invalid]}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        {...(isNumber && NUMBER_INPUT)}
-        {...props}
-      />
+      <View style={layout.wrap}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          style={[
+            styles.input,
+            Boolean(beside) && inputRoom,
+            isFocused && styles.focused,
+            Boolean(error) && styles.invalid,
+          ]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          {...(isNumber && NUMBER_INPUT)}
+          {...props}
+        />
+        {beside}
+      </View>
+      {below}
       {error ? <InlineError message={error} /> : null}
       {hint ? <Caption>{hint}</Caption> : null}
     </View>

@@ -21,6 +21,7 @@ import { isEdgeToEdge } from "react-native-is-edge-to-edge";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, layout, WIDEST_PAGE } from "@/presentation/theme/layout";
 import { MessageBar } from "./MessageBar";
+import { PageErrors } from "./PageErrors";
 
 interface FrameProps {
   header?: ReactNode;
@@ -83,13 +84,19 @@ export function Screen({
 }: FrameProps & { scrollRef?: RefObject<ScrollView | null> }): ReactNode {
   const ownRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? ownRef;
+  const content = useRef<View>(null);
+  const scrollTo = (y: number): void => ref.current?.scrollTo({ y, animated: false });
   return (
-    <Frame {...frame}>
-      <ScrollView ref={ref} {...SCROLLING} contentContainerStyle={[styles.body, layout.stack]}>
-        <Banner reveal={() => ref.current?.scrollTo({ y: 0, animated: false })} />
-        {children}
-      </ScrollView>
-    </Frame>
+    <PageErrors content={content} scrollTo={scrollTo}>
+      <Frame {...frame}>
+        <ScrollView ref={ref} {...SCROLLING}>
+          <View ref={content} collapsable={false} style={[styles.body, layout.stack]}>
+            <Banner reveal={() => scrollTo(0)} />
+            {children}
+          </View>
+        </ScrollView>
+      </Frame>
+    </PageErrors>
   );
 }
 
