@@ -46,20 +46,53 @@ export const MEASURES = {
   quart: row("volume", 4 * CUP_ML, "qt"),
   gallon: row("volume", 16 * CUP_ML, "gal"),
   kcal: row("energy", 1, "calorie", "kilocalorie", "cal"),
+  kJ: row("energy", 1 / 4.184, "kilojoule"),
 };
 
 export type Measure = keyof typeof MEASURES;
 
-const BY_SPELLING = new Map(
-  (Object.keys(MEASURES) as Measure[]).flatMap((measure) =>
-    [measure.toLowerCase(), ...MEASURES[measure].spellings].flatMap(
-      (spelling): [string, Measure][] => [
-        [spelling, measure],
-        [`${spelling}s`, measure],
-      ],
-    ),
+interface MineralRow {
+  /** The mg in one of it, for each mineral that it can measure. */
+  sizes: Partial<Record<string, number>>;
+  spellings: string[];
+}
+
+const mineralRow = (sizes: MineralRow["sizes"], ...spellings: string[]): MineralRow => ({
+  sizes,
+  spellings,
+});
+
+/** Phosphate's charge varies, so only these have a fixed weight per mEq. */
+const SINGLY_CHARGED = { sodiumMg: 22.99, potassiumMg: 39.1 };
+
+export const MINERAL_MEASURES = {
+  mmol: mineralRow({ ...SINGLY_CHARGED, phosphorusMg: 30.97 }, "millimole", "millimol", "mmole"),
+  mEq: mineralRow(SINGLY_CHARGED, "milliequivalent"),
+  "g salt": mineralRow({ sodiumMg: 400 }),
+  "% DV": mineralRow(
+    { sodiumMg: 2300 / 100, potassiumMg: 4700 / 100, phosphorusMg: 1250 / 100 },
+    "%",
+    "% daily value",
+    "percent",
   ),
-);
+};
+
+export type MineralMeasure = keyof typeof MINERAL_MEASURES;
+
+const bySpelling = <Name extends string>(
+  table: Record<Name, { spellings: string[] }>,
+): Map<string, Name> =>
+  new Map(
+    (Object.keys(table) as Name[]).flatMap((name) =>
+      [name.toLowerCase(), ...table[name].spellings].flatMap((spelling): [string, Name][] => [
+        [spelling, name],
+        [`${spelling}s`, name],
+      ]),
+    ),
+  );
+
+const BY_SPELLING = bySpelling(MEASURES);
+const MINERAL_BY_SPELLING = bySpelling(MINERAL_MEASURES);
 
 /** Every spelling, longest first, as alternatives for a regular expression. */
 export const MEASURE_PATTERN = [...BY_SPELLING.keys()]
@@ -67,13 +100,17 @@ export const MEASURE_PATTERN = [...BY_SPELLING.keys()]
   .map((spelling) => spelling.replace(" ", "[. ]+"))
   .join("|");
 
+const plainSpelling = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/[.\s]+/g, " ")
+    .trim();
+
 export const measureSpelled = (text: string): Measure | undefined =>
-  BY_SPELLING.get(
-    text
-      .toLowerCase()
-      .replace(/[.\s]+/g, " ")
-      .trim(),
-  );
+  BY_SPELLING.get(plainSpelling(text));
+
+export const mineralMeasureSpelled = (text: string): MineralMeasure | undefined =>
+  MINERAL_BY_SPELLING.get(plainSpelling(text.replace("%", "% ")));
 
 export const isVolume = (measure: Measure | undefined): boolean =>
   measure !== undefined && MEASURES[measure].dimension === "volume";
