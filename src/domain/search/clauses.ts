@@ -27,7 +27,7 @@ const COST = {
   head: 4,
   unusual: 4,
   altered: 3,
-  addition: 3,
+  addition: 2,
   classWord: 2.5,
   filedName: 2,
   preserved: 1.8,
@@ -94,6 +94,7 @@ function namingTerms(clause: string, usual: number): ClauseTerm[] {
   return termsOf(
     words,
     (word, index) => {
+      if (index > last + 2) return costOf(word, COST.furtherDetail);
       if (index > last) return costOf(word, Math.min(usual, addedCost));
       return costOf(word, index === last && endsInClass ? Math.min(usual, COST.classWord) : usual);
     },

@@ -120,4 +120,10 @@ canned = tinned, tin
 chili powder = chilli powder, chile powder
 chili con carne = chilli con carne
 savory = savoury
+tartar sauce = tartare sauce
+beef = ox
+cornsalad = lambs lettuce, mache
+rice flour = ground rice
+squab = wood pigeon
+pigs feet = trotter, pig trotter
 `;

@@ -104,4 +104,6 @@ parsley = fresh herb
 beef stock = lamb stock, veal stock, game stock, pork stock, ham stock, bone broth
 chicken stock = turkey stock, duck stock, turkey broth
 sweet and sour sauce = sweet chilli sauce, sweet chili sauce
+potato flour = potato starch
+granulated sugar = vanilla sugar
 `;

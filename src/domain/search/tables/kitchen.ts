@@ -146,4 +146,15 @@ veal liver = calf liver, calves liver
 egg sandwich = breakfast sandwich
 chili powder = ancho powder, ancho chile powder, chipotle powder
 non dairy = nondairy
+pearl tapioca = tapioca starch, tapioca flour
+white chocolate = white chocolate chip
+half and half = half and half creamer
+fruit cocktail = fruit cup
+beans with meat = ham and beans
+frozen potato wedges = potato wedge
+mozzarella sticks = cheese stick
+caramel topping = caramel sauce, butterscotch sauce, toffee sauce
+chocolate topping = chocolate sauce, fudge sauce
+cheese steak = cheesesteak, philly cheesesteak, philly cheese steak
+chicken garden salad with cheese = chef salad
 `;

@@ -30,7 +30,7 @@ const COOKING = `raw cooked uncooked baked boiled steamed grilled broiled roaste
   poached braised stewed toasted seared blackened barbecued microwaved mashed pureed blanched pan
   deep oven air stir charred caramelized caramelised wilted ground dried dry frozen iced hot
   instant quick active prepared ready rolled brewed cooking process processed smoked whipped spiced seasoned marinated`;
-const KINDS = `plain whole baby young new mature aged mild sharp strong sweet spicy soft hard firm
+const KINDS = `plain whole baby young new mature aged mild sharp strong sweet spicy tender soft hard firm
   crisp crispy crunchy creamy smooth chunky crusty stale lean wild mixed seedless flat curly long
   short unsweetened flakes root meat skin peel shell style flavored flavoured flavor flavour`;
 const PLACES = `english french italian spanish greek mexican chinese japanese thai indian asian
@@ -52,7 +52,8 @@ export const DESCRIBING = stemsOf([COLOURS, COOKING, KINDS, PLACES, MAKERS].join
 /** After a food's name these may only give its class or shape: "chayote squash", "pumpkin puree". */
 export const FORMS = stemsOf(`
   squash fruit melon nut berry herb grain fish seed spice crumb puree paste pulp flesh tail steak loin joint
-  leg shank claw top tip heart ring strip bit ball bar round medallion escalope loaf shoot drink`);
+  leg shank claw top tip heart ring strip bit ball bar round medallion escalope loaf shoot drink
+  cap cheek breast thigh wing neck shoulder rump saddle belly rib chop knuckle tentacle bud husk`);
 
 /** These say nothing without the word before them: one powder is no stand-in for another. */
 export const SHAPES = stemsOf("powder paste puree dough crumb extract mix tail ball bit");

@@ -83,4 +83,7 @@ turkey light meat = turkey breast, turkey crown, white meat turkey
 brioche = brioche bun, brioche roll
 hard cider = dry cider, scrumpy
 lamb foreshank = lamb shank
+cantaloupe = charentais, charentais melon, muskmelon
+honeydew = galia, galia melon
+dried cherries = dried sour cherry, dried tart cherry
 `;
