@@ -24,21 +24,21 @@ export interface ClauseTerm {
 }
 
 const COST = {
-  head: 4,
-  unusual: 4,
-  altered: 3,
-  addition: 2,
-  classWord: 2.5,
-  filedName: 2,
-  preserved: 1.8,
-  detail: 1,
-  furtherDetail: 0.5,
-  filingHead: 0.5,
-  aside: 0.2,
-  ordinary: 0.1,
-  alias: 5.5,
+  head: 400,
+  unusual: 400,
+  altered: 300,
+  addition: 200,
+  classWord: 250,
+  filedName: 200,
+  preserved: 180,
+  detail: 100,
+  furtherDetail: 50,
+  filingHead: 50,
+  aside: 20,
+  ordinary: 10,
+  alias: 550,
   /** A "hamburger bun" is less likely a hamburger on a bun than a bun. */
-  servedWith: 1.5,
+  servedWith: 150,
 };
 
 const UNSPECIFIED = /^ns as to /;

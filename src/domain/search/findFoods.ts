@@ -8,7 +8,7 @@ import type { FoodIndex } from "./foodIndex";
 import type { SearchOptions } from "./hits";
 import { type Matches, searchName } from "./search";
 
-export interface FoundFood {
+interface FoundFood {
   item: Loggable;
   /** The text asked for no salt, so `item` is without the salt of its recipe. */
   withoutSalt: boolean;
@@ -16,7 +16,7 @@ export interface FoundFood {
   said: Result<Quantity> | null;
 }
 
-export interface FoodsFound {
+interface FoodsFound {
   results: FoundFood[];
   /** How the results differ from what was typed. */
   note: string | null;

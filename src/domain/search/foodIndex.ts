@@ -35,8 +35,8 @@ interface Match {
   penalty: number;
 }
 
-const PENALTY = { prefix: 1, prefixOfWholeWord: 9 };
-const OTHER_NAME: Record<OtherName["kind"], number> = { alias: -1, part: 1.5, default: 0 };
+const PENALTY = { prefix: 100, prefixOfWholeWord: 900 };
+const OTHER_NAME: Record<OtherName["kind"], number> = { alias: -100, part: 150, default: 0 };
 /** With this many foods for "ham", a "hamburger" would not reach the results. */
 const COMMON_WORD = 150;
 /** "Chick" is a word, but far more likely the start of "chicken". */
@@ -173,7 +173,7 @@ export class FoodIndex {
         const item = items[index] as Indexed;
         if (item.pass === pass || !item.isCurrent) continue;
         item.pass = pass;
-        item.fit = -item.debt - worth;
+        item.fit = 0 - item.debt - worth;
         item.held = item.naming = item.aliasLoss = 0;
         item.isDefault = false;
         found.push(item);

@@ -29,12 +29,11 @@ export interface Hit {
 }
 
 /** "Milk chocolate" names chocolate by its head word, and chocolate milk by another. */
-const NAMED_BY = { head: 5, otherWord: 3 };
+const NAMED_BY = { head: 500, otherWord: 300 };
 
-const USDA_DEFAULT = 5;
+const USDA_DEFAULT = 500;
 /** Less than any word that makes another food, or an altered one, costs a name. */
-const EQUAL_FIT = 2.4;
-const SCORE_STEPS = 1000;
+const EQUAL_FIT = 240;
 const PLACES = 2 ** 20;
 
 const bitsOf = (words: WantedWord[], has: (word: WantedWord) => boolean): number =>
@@ -68,7 +67,7 @@ function rankedPlaces(foods: Candidate[], { words, bonus, kind }: Reading): Floa
     if (food.naming & nouns) score += food.naming & head ? NAMED_BY.head : NAMED_BY.otherWord;
     // A food that merely mentions the head word will do only if it holds the other words too.
     else if ((food.held & strong) !== strong || (mustBeNamed && !food.isOwn)) continue;
-    ranks[count++] = ((-score * SCORE_STEPS) | 0) * PLACES + place;
+    ranks[count++] = place - score * PLACES;
   }
   return ranks.subarray(0, count).sort();
 }
@@ -105,7 +104,7 @@ export function hitsOf(
       needed = held & bitsOf(reading.words, ({ worth }) => worth > WORTH.incidental);
       leastEqualFit = fit - EQUAL_FIT;
     }
-    const score = reading.bonus - (rank - place) / PLACES / SCORE_STEPS;
+    const score = reading.bonus - (rank - place) / PLACES;
     const isNamed = (food.naming & nouns) !== 0;
     hits.push({ food, reading, score, fit, held, isNamed, fitsAsWell: fit >= leastEqualFit });
   }

@@ -5,7 +5,7 @@ import { textOf } from "./words";
 
 const LONGEST_QUOTE = 60;
 /** "Beef, steak, sirloin" fits "sirloin" this well; a name with another food at its head does not. */
-const NEAR_FIT = -3;
+const NEAR_FIT = -300;
 
 const quoted = (text: string): string =>
   `“${text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text}”`;

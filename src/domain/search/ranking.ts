@@ -22,7 +22,8 @@ export type Searchable = Pick<Food, "id" | "name"> &
 
 /**
  * A name starts in debt for each word that narrows it, and a query earns that back for the words it
- * asks for. So the plainest food that holds the typed words comes first.
+ * asks for. So the plainest food that holds the typed words comes first. Points are whole numbers
+ * (and never -0), which an engine without a JIT adds without allocating.
  */
 interface Ranking {
   /** How ordinary the food is, whatever was typed. */
@@ -33,17 +34,23 @@ interface Ranking {
 }
 
 const PRIOR = {
-  asEaten: 2.5,
-  typical: 1,
-  perDoublingOfUses: 0.2,
-  brand: -3,
-  unsaidPowder: -4,
-  incomplete: -3,
+  asEaten: 250,
+  typical: 100,
+  perDoublingOfUses: 20,
+  brand: -300,
+  unsaidPowder: -400,
+  incomplete: -300,
   plain: 0,
-  dish: -1,
-  niche: -7,
+  dish: -100,
+  niche: -700,
 };
-const COST = { rawProduce: -0.6, rawMeat: 3, cookedWithoutSalt: 0.5, implied: 1, unsaidSalt: 2.5 };
+const COST = {
+  rawProduce: -60,
+  rawMeat: 300,
+  cookedWithoutSalt: 50,
+  implied: 100,
+  unsaidSalt: 250,
+};
 /** Raw foods above either figure are meat, fish, grain and dry beans, which people eat cooked. */
 const MOST_IN_PRODUCE = { proteinG: 9, kcal: 300 };
 /** Per 100 g. The second allows for eggs and meat; above it, some ingredient comes salted. */
@@ -67,7 +74,7 @@ function priorOf(item: Searchable): number {
   const { id, name, foodGroup = "plain", per100, recipeUses = 0 } = item;
   return (
     PRIOR[foodGroup] +
-    PRIOR.perDoublingOfUses * Math.log2(1 + recipeUses) +
+    Math.round(PRIOR.perDoublingOfUses * Math.log2(1 + recipeUses)) +
     (id.startsWith("fndds") ? PRIOR.asEaten : 0) +
     (TYPICAL.test(name) ? PRIOR.typical : 0) +
     (isUnsaidPowder(item) ? PRIOR.unsaidPowder : 0) +
@@ -80,7 +87,7 @@ const unsaid = (word: string, cost: number): ClauseTerm => ({
   word,
   term: stem(word),
   cost: 0,
-  gain: -cost,
+  gain: 0 - cost,
   role: Role.Alias,
 });
 
@@ -88,7 +95,7 @@ const impliedBy = memoize((term: string): ClauseTerm[] =>
   (IMPLIED.get(term) ?? []).map((other) => unsaid(other, COST.implied)),
 );
 const UNSALTED = unsaid("no_salt", COST.unsaidSalt);
-const SALTED = unsaid("salted", COST.unsaidSalt);
+const SALTED = unsaid("with_salt", COST.unsaidSalt);
 
 /** A food is unsalted if it has next to no sodium, or would have little without its recipe's salt. */
 function saltTerms({ recipe, per100 }: Searchable): ClauseTerm[] {

@@ -25,13 +25,13 @@ export interface Reading {
 type Lexicon = FoodIndex["lexicon"];
 
 const BONUS = {
-  knownName: 4,
-  usualKind: 4,
-  spacing: -0.5,
-  respelled: -1,
-  closestWord: -2,
-  unsalted: -8,
-  form: -1,
+  knownName: 400,
+  usualKind: 400,
+  spacing: -50,
+  respelled: -100,
+  closestWord: -200,
+  unsalted: -800,
+  form: -100,
 };
 const SHORTEST_HALF = 3;
 /** A longer query is a pasted name, which needs no second guess. */

@@ -22,7 +22,7 @@ export interface WantedWord extends QueryWord {
   worth: number;
 }
 
-export const WORTH = { incidental: 1.5, describing: 7.5, other: 14 };
+export const WORTH = { incidental: 150, describing: 750, other: 1400 };
 
 /** "2%", "low_fat" */
 const FIGURE_OR_QUALITY = /^[\d.]+%?$|_/;

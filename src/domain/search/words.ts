@@ -14,7 +14,7 @@ const QUALITIES: [RegExp, string][] = [
   [/\b(?:unsalted|saltless|(?:salt|sodium) free|not salted)\b/g, "no_salt"],
   [/\b(?:no|without) (?:added |any )?(?:salt|sodium)(?: added)?\b/g, "no_salt"],
   [/\b(?:low|lower|less|reduced) (?:in )?(?:salt|sod[ium]*)\b/g, "low_sodium"],
-  [/\b(?:with (?:added )?salt(?: added)?|salt added)\b/g, "salted"],
+  [/\b(?:with (?:added )?salt(?: added)?|salt added)\b/g, "with_salt"],
   [/\b(?:no|without) (?:added fat|fat added)\b/g, "no_added_fat"],
   [/\b(?:skinless|skinned|peeled|(?:skin|peel) not eaten|meat only)\b/g, "no_skin"],
   [/\b(?:no|without) peel\b/g, "no_skin"],

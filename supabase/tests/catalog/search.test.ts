@@ -98,6 +98,7 @@ const idsOf = (...names) =>
     ["hamburger bun", /^Roll, white, hamburger bun/],
     ["skinless chicken breast", /^Chicken breast, .*skin not eaten/],
     ["unsalted butter", /^Butter, without salt/],
+    ["salted cod", /^Fish, cod, .*dried and salted/],
     ["low sodium bread", /^Bread, white, .*low sodium/],
     ["chicken broth", /^Soup, chicken broth, ready-to-serve/],
   ])("gives %j with no note", (text, name) => {

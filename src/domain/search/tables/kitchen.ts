@@ -157,4 +157,6 @@ caramel topping = caramel sauce, butterscotch sauce, toffee sauce
 chocolate topping = chocolate sauce, fudge sauce
 cheese steak = cheesesteak, philly cheesesteak, philly cheese steak
 chicken garden salad with cheese = chef salad
+salted cod = salt cod, saltfish, salt fish, bacalao
+corned beef = salt beef
 `;

@@ -18,7 +18,7 @@ export const ALTERED = stemsOf(`
   frosted instant evaporated malted human syrup imported vegetarian solution calorie leaves`);
 
 /** Kept in a can or a freezer, which fresh food comes before. */
-export const PRESERVED = stemsOf("canned frozen salted bottled");
+export const PRESERVED = stemsOf("canned frozen salted with_salt bottled");
 
 /** Not as people eat it, not the real thing, or with far other minerals. */
 export const UNUSUAL = stemsOf(`
@@ -44,6 +44,8 @@ export const IMPLIED = new Map(
     steamed: "cooked",
     stewed: "cooked boiled braised poached",
     braised: "cooked stewed",
+    salted: "with_salt",
+    with_salt: "salted",
     toasted: "toast",
     reduced_fat: "low_fat light lite",
     low_fat: "reduced_fat light lite",

@@ -4,7 +4,7 @@ import { stemsOf } from "@/domain/search/words";
 
 /** They change the minerals, so a food without them is never the food meant. */
 export const BINDING = stemsOf(`
-  no_salt low_sodium salt sodium salted brined pickled substitute imitation lite potassium
+  no_salt low_sodium salt sodium salted with_salt brined pickled substitute imitation lite potassium
   phosphorus low_potassium low_phosphorus low_protein reduced_potassium reduced_phosphorus
   reduced_protein no_potassium no_phosphorus no_phosphate`);
 

@@ -86,4 +86,5 @@ lamb foreshank = lamb shank
 cantaloupe = charentais, charentais melon, muskmelon
 honeydew = galia, galia melon
 dried cherries = dried sour cherry, dried tart cherry
+flavored potato chips = salt and vinegar chip, salt and vinegar crisp
 `;
