@@ -176,7 +176,9 @@ test("a food without potassium is named and ranked nowhere", async ({ app, user 
     "Potassium",
     "at least 400 of 2,000 mg, at least 20%, some values not known, at most 1,600 mg left",
   );
-  await app.expectWords(app.id("entry").last(), "Sodium 0 mg · Potassium Not listed");
+  await expect(app.id("entry").last()).toHaveAccessibleName(
+    /Sodium 0 milligrams. Potassium Not listed/,
+  );
   await app.tap("Dinner breakdown");
   await app.expectWords(app.id("breakdown-summary"), "at least 400 mg");
   await app.expectWords(app.id("breakdown-summary"), "Potassium is not listed for Mystery bar");
