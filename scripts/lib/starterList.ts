@@ -38,6 +38,12 @@ const PLAIN_FOODS = [
   "sr-16236", // SILK Vanilla, soymilk
   "sr-14091", // Beverages, almond milk, unsweetened, shelf stable
   "fndds-28520010", // Gravy, NFS
+  "fndds-64105400", // Cranberry juice, 100%, not a blend
+  "fndds-64100200", // Cranberry juice blend, 100% juice
+  "fndds-51000300", // Roll, hard, NS as to major flour
+  "fndds-83106000", // Italian dressing, made with vinegar and oil
+  "fndds-11100000", // Milk, NFS
+  "sr-9040", // Bananas, raw
   "sr-2047", // Salt, table
 ];
 

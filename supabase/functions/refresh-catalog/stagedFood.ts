@@ -75,7 +75,7 @@ export function stageFood(usda: UsdaFood): StagedFood {
       recipe: null,
       recipeUses: 0,
       isDrink: consistency !== "solid",
-      ...surveyServing(usda.foodMeasures, consistency),
+      ...surveyServing(usda, consistency),
     },
     code,
     wweia,
