@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { asItIsNow } from "@/domain/diary/recents";
 import { findLoggable } from "@/domain/foods/loggable";
 import { LogForm } from "@/presentation/components/foods/LogForm";
 import { Button, IconButton } from "@/presentation/components/ui/Button";
@@ -29,7 +30,7 @@ export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail"
       key={JSON.stringify(item.units)}
       header={header}
       item={item}
-      quantity={quantity ?? item.serving}
+      quantity={quantity ? asItIsNow(quantity, item) : item.serving}
       {...asked}
     >
       {item.isOwn && (
@@ -37,11 +38,9 @@ export function FoodDetailScreen({ route, navigation }: ScreenProps<"FoodDetail"
           kind="outlined"
           icon="pencil-outline"
           label={`Edit ${item.refType}`}
-          onPress={() => {
-            // The amount that this screen opened on is in a serving that the edit may change.
-            navigation.setParams({ quantity: undefined });
-            navigation.navigate(item.refType === "meal" ? "MealBuilder" : "CustomFood", { id });
-          }}
+          onPress={() =>
+            navigation.navigate(item.refType === "meal" ? "MealBuilder" : "CustomFood", { id })
+          }
         />
       )}
       {!item.isOwn && item.refType === "meal" && (

@@ -1,3 +1,5 @@
+import { once } from "es-toolkit";
+import { oncePerObject } from "@/core/oncePerObject";
 import { portionQuantity, unitsFor } from "@/domain/units/foodUnits";
 import { GRAM, type Quantity, type Unit } from "@/domain/units/quantity";
 import type { Portion } from "@shared/foodShapes";
@@ -9,7 +11,7 @@ export interface Measures {
   units: Unit[];
 }
 
-export function measuresOf({ fdcId, density, portions }: Food | Meal, serving: Portion): Measures {
+function measure({ fdcId, density, portions }: Food | Meal, serving: Portion): Measures {
   const others = portions.filter(({ label }) => label !== serving.label);
   // Where USDA has no household portion, people type grams: "30" must not mean thirty times 100 g.
   if (fdcId !== null && others.length === portions.length)
@@ -22,3 +24,11 @@ export function measuresOf({ fdcId, density, portions }: Food | Meal, serving: P
     units: unitsFor({ density, portions: [serving, ...others] }),
   };
 }
+
+/** Search asks again for every result of every query. An item's serving follows from the item. */
+const measurerOf = oncePerObject((item: Food | Meal) =>
+  once((serving: Portion) => measure(item, serving)),
+);
+
+export const measuresOf = (item: Food | Meal, serving: Portion): Measures =>
+  measurerOf(item)(serving);

@@ -1,7 +1,6 @@
-import pluralize from "pluralize";
 import type { Named } from "@/domain/names/named";
 import { everydayName, spokenName } from "@/domain/names/spokenName";
-import { readLabel, singular } from "./portionLabel";
+import { plural, readLabel, singular } from "./portionLabel";
 import { type Quantity, quantityWords } from "./quantity";
 import { WHOLE_ITEM } from "./spokenWords";
 
@@ -25,6 +24,6 @@ export function amountPhrase(quantity: Quantity, named: Named): string {
   const sizes = name
     .split(" ")
     .filter((word) => ![...nouns, "or", ...kind.split(" ")].includes(singular(word.toLowerCase())));
-  const counted = isPlural ? pluralize.plural(thing) : singular(thing);
+  const counted = isPlural ? plural(thing) : singular(thing);
   return [number, ...sizes, `${kind}${counted}${rest}`].join(" ");
 }

@@ -99,7 +99,7 @@ export function unitsFor({
   const poured = density ? [unitOf("fl oz", density), unitOf("mL", density)] : [];
   const known = [...listed, ...poured];
   const spoons = [volumeAmong(known, "tbsp"), volumeAmong(known, "tsp")];
-  const [usual] = listed;
+  const [[usual], cup] = [listed, volumeAmong(known, "cup")];
   const isSpooned = spoons.some((spoon) => spoon && listed.includes(spoon));
   return uniqBy(
     compact([
@@ -107,10 +107,10 @@ export function unitsFor({
       ...poured,
       ...(isSpooned ? spoons : []),
       ...listed.filter(isPortion),
-      ...(density ? [volumeAmong(known, "cup")] : []),
+      ...(density ? [cup] : []),
       GRAM,
       unitOf("oz"),
-      volumeAmong(known, "cup"),
+      cup,
       ...spoons,
     ]),
     unitName,

@@ -11,7 +11,7 @@ export interface PortionLabel {
   /** "large slice" */
   one: string;
   /** "large slices" */
-  many: string;
+  readonly many: string;
   /** ", toasted" */
   note: string;
   /** "slice", and any alternatives to it. None where the label gives only a size. */
@@ -24,8 +24,15 @@ export interface PortionLabel {
   isBare: boolean;
 }
 
-export const singular: (word: string) => string = memoize((word: string) =>
-  pluralize.singular(word),
+pluralize.addSingularRule(/(us|quiche|kolache|brioche|mousse|rutabaga)s?$/i, "$1");
+
+// The library tries its rules one by one, which is slow without a JIT.
+const singularOnce = memoize((word: string) => pluralize.singular(word));
+
+export const singular = (word: string): string => (word.endsWith("s") ? singularOnce(word) : word);
+
+export const plural: (word: string) => string = memoize((word: string) =>
+  pluralize.plural(singular(word)),
 );
 
 /** USDA's shorthand, and labels that earlier entries hold, as a count followed by a name. */
@@ -33,11 +40,13 @@ const REWRITES: [RegExp, string][] = [
   [/\s+/g, " "],
   [/^one |^1-(?=\d ring)/, "1 "],
   [/^[^a-z]+ (g|mL)$/, "1 serving ($&)"],
+  [/^1 (\S+" dia)\b/, "1 piece ($1)"],
+  [/^1 (?!.*bite)[^,]* size$/, "$& pack"],
   [/^Guideline amount|^Topping(?= per)|^Quantity not specified/, "1 helping"],
   [/^(Juice|Skin|Topping) (?:of|from) (1 [^(]*[^( ])/, "$2, $1 only"],
   [/^(\d+ inch|\d+") (\w+)/, "1 $2 ($1)"],
   [/^1 ([\d.]+[ -](?:fl oz|oz|calorie|inch|ring)) ([^,(]*[^,( ])/, "1 $2 ($1)"],
-  [/,? \(?(NFS|NS as to [^,)]*|any size|no ice)\)?(?=$|,| \()|NLEA (?=serving)/gi, ""],
+  [/,? \(?(NFS|NLEA|NS as to [^,)]*|any size|no ice)\)?(?=$|,| \()|NLEA (?=serving)/gi, ""],
   [/ \(with ice\)/, " with ice"],
   [/^(1 oz),? yields$/, "$1, raw"],
   [/,? yields?(?= \(|$)|bite size\/(?=nugget)/, ""],
@@ -123,7 +132,9 @@ export const readLabel: (label: string) => PortionLabel = memoize((label: string
         : rest
     }`,
     one: count > 1 && !measure ? inflected(singular) : inflected(String),
-    many: isAbbreviation ? name : inflected(pluralize.plural),
+    get many() {
+      return isAbbreviation ? name : inflected(plural);
+    },
     note: remarks && `${` ${remarks}`.search(REMARK) === 0 ? "" : ","} ${remarks}`,
     nouns: nouns.map((noun) => singular(noun.toLowerCase())),
     words: (written.toLowerCase().match(/(?:extra[ -])?[a-z]+/g) ?? []).map((word) =>
