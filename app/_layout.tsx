@@ -15,6 +15,7 @@ import { COLORS } from "@/presentation/theme/colors";
 import { layout } from "@/presentation/theme/layout";
 import { SchemeContext, useColors } from "@/presentation/theme/theme";
 import { SignInLayout } from "./(auth)/_layout";
+import { NewPasswordScreen } from "./(auth)/new-password";
 import { FirstRunLayout } from "./(onboarding)/_layout";
 import { DiaryStack } from "./_stack";
 
@@ -22,7 +23,10 @@ void preventAutoHideAsync();
 
 function SignedIn(): ReactNode {
   useAccountUpkeep();
-  return useHasGoals() ? <DiaryStack /> : <FirstRunLayout />;
+  const hasGoals = useHasGoals();
+  const isChoosingPassword = useSession((state) => state.isChoosingPassword);
+  if (isChoosingPassword) return <NewPasswordScreen />;
+  return hasGoals ? <DiaryStack /> : <FirstRunLayout />;
 }
 
 function Launched(): ReactNode {

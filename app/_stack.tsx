@@ -5,6 +5,7 @@ import type { Routes } from "@/presentation/navigation/routes";
 import { useStackOptions } from "@/presentation/navigation/screenOptions";
 import { TabsLayout } from "./(tabs)/_layout";
 import { BreakdownScreen } from "./breakdown";
+import { ChangePasswordScreen } from "./change-password";
 import { CustomFoodScreen } from "./custom-food";
 import { EditEntryScreen } from "./edit-entry";
 import { FoodDetailScreen } from "./food-detail";
@@ -28,6 +29,7 @@ export function DiaryStack(): ReactNode {
       <Stack.Screen name="MealBuilder" component={MealBuilderScreen} />
       <Stack.Screen name="Goals" component={EditGoalsScreen} />
       <Stack.Screen name="Glass" component={GlassScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Upgrade" component={UpgradeScreen} />
     </Stack.Navigator>
   );

@@ -14,6 +14,7 @@ import { testEmulator } from "../scripts/lib/testEmulator";
 import { REALTIME } from "./backend";
 import { SOME_DAY } from "./builders";
 import { storageOver } from "./memoryDisk";
+import { PhoneStore } from "./phoneStore";
 
 /** Decides what becomes of a request; `send` passes it on to the emulator. */
 type Network = (
@@ -34,6 +35,7 @@ export class Phone {
   writesUntilKill = Infinity;
   readonly errors: { during: string; error: unknown }[] = [];
   readonly crossings: Crossing[] = [];
+  readonly billing = new PhoneStore();
   catalogHead: CatalogHead | undefined;
   session: Session;
   private launches = 0;
@@ -136,6 +138,7 @@ export class Phone {
         storage,
         now: () => new Date(this.time),
         newId: randomUUID,
+        billingFor: () => this.billing,
         onChange: () => undefined,
         onEdited: () => undefined,
         onError: (during, error) => this.errors.push({ during, error }),

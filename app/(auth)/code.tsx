@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { codeSchema } from "@/domain/account/credentials";
-import { AppText } from "@/presentation/components/ui/AppText";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
 import { FormField } from "@/presentation/components/ui/Field";
@@ -14,19 +14,31 @@ import { useSignIn } from "@/presentation/hooks/auth/useSignIn";
 import type { AuthRoutes } from "@/presentation/navigation/routes";
 
 export function CodeScreen({ route }: NativeStackScreenProps<AuthRoutes, "Code">): ReactNode {
-  const { email } = route.params;
+  const { email, kind } = route.params;
   const [wasResent, setWasResent] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(codeSchema),
     defaultValues: { code: "" },
   });
-  const { send, error, busyWith } = useSignIn(() => setWasResent(true));
-  const verify = handleSubmit(({ code }) => send({ method: "verify", email, code }));
+  const { send, error, clearError, stateOf } = useSignIn();
+  const verify = handleSubmit(({ code }) => send({ method: "verify", kind, email, code }));
+  const sent = wasResent ? "a new code" : "a code";
+
+  async function sendAgain(): Promise<void> {
+    if (!(await send({ method: kind, email }))) return;
+    setWasResent(true);
+    reset();
+  }
 
   return (
     <Screen header={<BackBar title="Check your email" />}>
       <Card>
-        <AppText aria-live="polite">{`We sent a ${wasResent ? "new code" : "code"} to ${email}.`}</AppText>
+        <AppText aria-live="polite">
+          {/* Auth does not say whether it knows an address that asks for a new password. */}
+          {kind === "recovery"
+            ? `If ${email} has an account, we sent it ${sent}. Enter it to choose a new password.`
+            : `We sent ${sent} to ${email}.`}
+        </AppText>
         <FormField
           autoFocus
           control={control}
@@ -34,16 +46,13 @@ export function CodeScreen({ route }: NativeStackScreenProps<AuthRoutes, "Code">
           label="Code"
           inputMode="numeric"
           autoComplete="one-time-code"
+          onChange={clearError}
           onSubmitEditing={() => verify()}
         />
         {error ? <Notice isError text={error} /> : null}
-        <Button label="Verify" isBusy={busyWith === "verify"} onPress={verify} />
-        <Button
-          kind="link"
-          label="Send again"
-          isBusy={busyWith === "code"}
-          onPress={() => send({ method: "code", email, password: "" })}
-        />
+        <Button label="Verify" {...stateOf("verify")} onPress={verify} />
+        <Caption>Nothing came? Look in your spam folder, or go back and check the address.</Caption>
+        <Button kind="link" label="Send again" {...stateOf(kind)} onPress={sendAgain} />
       </Card>
     </Screen>
   );

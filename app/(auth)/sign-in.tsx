@@ -2,17 +2,18 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import {
+  codeSentBy,
   type Credentials,
   credentialsSchema,
   type SignInMethod,
 } from "@/domain/account/credentials";
 import { Masthead } from "@/presentation/components/auth/Masthead";
+import { PasswordField } from "@/presentation/components/auth/PasswordField";
 import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
 import { FormField } from "@/presentation/components/ui/Field";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
-import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
 import { useSignIn } from "@/presentation/hooks/auth/useSignIn";
 import type { AuthRoutes } from "@/presentation/navigation/routes";
 import { useSession } from "@/presentation/state/session";
@@ -20,6 +21,8 @@ import { useSession } from "@/presentation/state/session";
 const ENDINGS = {
   signedOut: "You were signed out. Sign in again to send any changes that are waiting.",
   deleted: "The account and its data were deleted.",
+  likelyDeleted:
+    "The account was most likely deleted, as you asked. If you can still sign in, delete it again.",
 };
 
 export function SignInScreen({
@@ -27,20 +30,32 @@ export function SignInScreen({
 }: NativeStackScreenProps<AuthRoutes, "SignIn">): ReactNode {
   const endedBy = useSession((state) => state.endedBy);
   const [isNew, setIsNew] = useState(false);
-  const [showsPassword, setShowsPassword] = useState(false);
   const { control, getValues, setError, clearErrors } = useForm<Credentials>({
     defaultValues: { email: "", password: "" },
   });
-  const { send, error, busyWith } = useSignIn((email) => navigation.navigate("Code", { email }));
+  const { send, error, clearError, isBusy, stateOf } = useSignIn();
   const mainMethod = isNew ? "signUp" : "password";
 
+  /** The server's error, and one field's or both. */
+  function forgetErrors(field?: keyof Credentials): void {
+    clearError();
+    clearErrors(field);
+  }
+
+  function switchForm(): void {
+    forgetErrors();
+    setIsNew(!isNew);
+  }
+
   // Each button has its own rules for the same two fields.
-  function submit(method: SignInMethod): void {
-    clearErrors();
-    const credentials = credentialsSchema(method).safeParse(getValues());
-    if (credentials.success) void send({ method, ...credentials.data });
-    for (const { path, message } of credentials.error?.issues ?? [])
-      setError(path[0] as keyof Credentials, { message });
+  async function submit(method: SignInMethod): Promise<void> {
+    forgetErrors();
+    const typed = credentialsSchema(method).safeParse(getValues());
+    typed.error?.issues.forEach(({ path, message }, index) =>
+      setError(path[0] as keyof Credentials, { message }, { shouldFocus: index === 0 }),
+    );
+    if (typed.success && (await send({ method, ...typed.data })))
+      navigation.navigate("Code", { email: typed.data.email, kind: codeSentBy(method) });
   }
 
   return (
@@ -56,34 +71,43 @@ export function SignInScreen({
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
+          onChange={() => forgetErrors("email")}
         />
-        <FormField
+        <PasswordField
           control={control}
           name="password"
           label="Password"
-          secureTextEntry={!showsPassword}
           autoComplete={isNew ? "new-password" : "current-password"}
-          autoCapitalize="none"
-          autoCorrect={false}
+          onChange={() => forgetErrors("password")}
           onSubmitEditing={() => submit(mainMethod)}
         />
-        <SwitchRow label="Show what I type" isOn={showsPassword} onChange={setShowsPassword} />
         {error ? <Notice isError text={error} /> : null}
         <Button
           label={isNew ? "Create account" : "Sign in"}
-          isBusy={busyWith === mainMethod}
+          {...stateOf(mainMethod)}
           onPress={() => submit(mainMethod)}
         />
+        {!isNew && (
+          <Button
+            kind="link"
+            label="Forgot password?"
+            // Named by its text, so that only the field is labelled as a password.
+            aria-label={undefined}
+            {...stateOf("recovery")}
+            onPress={() => submit("recovery")}
+          />
+        )}
         <Button
           kind="outlined"
           label="Send me a one-time code"
-          isBusy={busyWith === "code"}
+          {...stateOf("code")}
           onPress={() => submit("code")}
         />
         <Button
           kind="link"
           label={isNew ? "I already have an account" : "New here? Sign up"}
-          onPress={() => setIsNew(!isNew)}
+          disabled={isBusy}
+          onPress={switchForm}
         />
       </Card>
     </Screen>

@@ -48,6 +48,7 @@ function copyProject(): void {
     USDA_API_URL: `http://${host}:${TEST_PORTS.usda}/fdc/v1`,
     ALLOW_LOCAL_PURCHASES: "true",
     APPLE_API_URL: stores,
+    APPLE_SANDBOX_API_URL: `${stores}/sandbox`,
     APPLE_BUNDLE_ID: TEST_APP_ID,
     APPLE_ISSUER_ID: "issuer",
     APPLE_KEY_ID: "key",

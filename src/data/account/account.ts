@@ -3,6 +3,8 @@ import { ignoreFullDisk } from "@/core/storage/jsonFolder";
 import type { KeyValueStorage } from "@/core/storage/keyValue";
 import { AlertTracker, type Crossing } from "@/data/alerts/alertTracker";
 import type { Identity } from "@/data/auth/signIn";
+import type { Billing } from "@/data/billing/billing";
+import { PremiumRepository } from "@/data/billing/premiumRepository";
 import { DiaryRepository } from "@/data/diary/diaryRepository";
 import { LastAmounts } from "@/data/diary/lastAmounts";
 import { FavoritesRepository } from "@/data/foods/favoritesRepository";
@@ -19,6 +21,7 @@ export interface Host {
   storage: KeyValueStorage;
   now(): Date;
   newId(): string;
+  billingFor(userId: string): Billing;
   onChange(): void;
   /** The user changed something, which is now ready to send. */
   onEdited(): void;
@@ -36,6 +39,7 @@ export interface Repositories {
   ownFoods: OwnFoodsRepository;
   favorites: FavoritesRepository;
   account: AccountRepository;
+  premium: PremiumRepository;
   alerts: AlertTracker;
 }
 
@@ -76,20 +80,23 @@ export async function openAccount(
     onEntries: (entries) => lastAmounts.note(entries),
     onPulled(catalog) {
       host.onCatalogHead(catalog);
+      void premium.review();
       return alerts.reviewAfterPull();
     },
   });
   const account = new AccountRepository(store, sync, goals, host.onChange);
+  const premium = new PremiumRepository(host.billingFor(identity.id), client, store, sync, host);
 
   await store.open(today);
   goals.open();
-  await Promise.all([alerts.open(), account.open()]);
+  await Promise.all([alerts.open(), account.open(), premium.open()]);
   return {
     identity,
     store,
     sync,
     alerts,
     account,
+    premium,
     diary: new DiaryRepository(store, host.newId, onWritten),
     lastAmounts,
     goals,

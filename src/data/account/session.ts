@@ -1,17 +1,17 @@
 import type { SupabaseClient } from "@supabase/supabase-js";
-import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
 import { JsonFolder } from "@/core/storage/jsonFolder";
 import { migrated } from "@/core/storage/migrate";
+import { isDeletionUnanswered, requestDeletion } from "@/data/auth/deletion";
 import {
   type Identity,
   identitySchema,
   requestSignIn,
+  savePassword,
   type SignInRequest,
 } from "@/data/auth/signIn";
-import { callFunction } from "@/data/supabase/callFunction";
 import { connect, type ConnectionOptions, SESSION_KEY } from "@/data/supabase/connection";
-import { type PurchaseStatus, purchaseStatusSchema, type Receipt } from "@shared/purchaseShapes";
+import type { Credentials } from "@/domain/account/credentials";
 import { type Account, type Host, openAccount } from "./account";
 import { ACCOUNT_MIGRATIONS } from "./migrations";
 
@@ -20,12 +20,15 @@ const IDENTITY = "identity";
 /** Who is signed in on this phone, and every way in and out. */
 export class Session {
   account: Account | null = null;
-  /** Set when the user did not choose to leave. */
-  endedBy: "signedOut" | "deleted" | null = null;
+  /** Set unless the user simply signed out. */
+  endedBy: "signedOut" | "deleted" | "likelyDeleted" | null = null;
+  /** The user came in by a code, and has yet to choose a password or put that off. */
+  isChoosingPassword = false;
   readonly client: SupabaseClient;
   private readonly host: Host;
   private readonly device: JsonFolder;
   private leaving: Promise<unknown> = Promise.resolve();
+  private unconfirmedSignUp: Credentials | null = null;
 
   constructor(
     private readonly connection: ConnectionOptions,
@@ -47,10 +50,25 @@ export class Session {
     await this.leaving;
     const result = await requestSignIn(this.client, request);
     if (!result.ok) return result;
-    if (!result.value) return success("codeSent");
+    if (!result.value) {
+      if (request.method === "signUp") this.unconfirmedSignUp = request;
+      return success("codeSent");
+    }
+    const isRecovering = request.method === "verify" && request.kind === "recovery";
+    this.isChoosingPassword = isRecovering || !(await this.finishSignUp(request)).ok;
+    this.unconfirmedSignUp = null;
     await this.device.write({ [IDENTITY]: result.value });
     await this.enter(result.value);
     return success("signedIn");
+  }
+
+  changePassword(password: string): Promise<Result> {
+    return savePassword(this.client, password);
+  }
+
+  stopChoosingPassword(): void {
+    this.isChoosingPassword = false;
+    this.host.onChange();
   }
 
   /** On this phone only. Unsent changes stay for this user's return. */
@@ -59,43 +77,44 @@ export class Session {
   }
 
   /** The phone is wiped only once the server has deleted the account. */
-  async deleteAccount(): Promise<Result<unknown>> {
-    const result = await callFunction(
-      this.client,
-      "delete-account",
-      {},
-      z.object({ deleted: z.literal(true) }),
-    ).catch((error) => this.reportBug("deleting the account", error));
+  async deleteAccount(): Promise<Result> {
+    if (!this.account) throw new Error("Nobody is signed in.");
+    const result = await requestDeletion(this.client, this.account.store, this.host.now()).catch(
+      (error) => {
+        this.host.onError("deleting the account", error);
+        return failure("Something went wrong in the app. Please try again.");
+      },
+    );
     if (result.ok) await this.leave("deleted");
     return result;
   }
 
-  async verifyPurchase(receipt: Receipt): Promise<Result<{ status: PurchaseStatus }>> {
-    const result = await callFunction(
-      this.client,
-      "verify-purchase",
-      receipt,
-      z.object({ status: purchaseStatusSchema }),
-    ).catch((error) => this.reportBug("verifying a purchase", error));
-    if (result.ok) await this.account?.sync.run();
-    return result;
-  }
-
-  private reportBug(during: string, error: unknown): Result<never> {
-    this.host.onError(during, error);
-    return failure("Something went wrong in the app. Please try again.");
+  /** Auth keeps the password of an address's first sign-up, so the one typed last is saved once the code proves the address. */
+  private async finishSignUp({ method, email }: SignInRequest): Promise<Result> {
+    const signUp = this.unconfirmedSignUp;
+    return method === "verify" && signUp?.email === email
+      ? this.changePassword(signUp.password)
+      : success(undefined);
   }
 
   private async enter(identity: Identity): Promise<void> {
-    this.account = await openAccount(identity, this.client, this.host, (how) => this.leave(how));
+    this.account = await openAccount(identity, this.client, this.host, (how) => this.end(how));
     this.endedBy = null;
     this.host.onChange();
+  }
+
+  private async end(how: "signedOut" | "deleted"): Promise<void> {
+    const { account } = this;
+    const isLikelyDeleted =
+      how === "signedOut" && account !== null && (await isDeletionUnanswered(account.store));
+    await this.leave(isLikelyDeleted ? "likelyDeleted" : how);
   }
 
   private async leave(endedBy: Session["endedBy"]): Promise<void> {
     const { account } = this;
     if (!account) return;
     account.sync.stop();
+    account.premium.close();
     this.account = null;
     this.endedBy = endedBy;
     this.host.onChange();

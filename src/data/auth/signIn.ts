@@ -1,39 +1,24 @@
-import {
-  type AuthError,
-  isAuthRetryableFetchError,
-  type Session,
-  type SupabaseClient,
-} from "@supabase/supabase-js";
+import type { AuthError, Session, SupabaseClient, User } from "@supabase/supabase-js";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
-import { UNREACHABLE } from "@/data/supabase/callFunction";
-import type { Credentials, SignInMethod } from "@/domain/account/credentials";
+import type { CodeKind, Credentials, SignInMethod } from "@/domain/account/credentials";
+import { ALREADY_REGISTERED, messageFor } from "./authMessages";
 
 export const identitySchema = z.object({ id: z.string(), email: z.string().default("") });
 
 export type Identity = z.infer<typeof identitySchema>;
 
 export type SignInRequest =
-  ({ method: SignInMethod } & Credentials) | { method: "verify"; email: string; code: string };
+  | ({ method: SignInMethod } & Credentials)
+  | { method: CodeKind; email: string }
+  | { method: "verify"; kind: CodeKind; email: string; code: string };
 
-const ALREADY_REGISTERED = "This email already has an account. Sign in instead.";
-const MESSAGES: Record<string, string> = {
-  invalid_credentials: "The email or password is wrong. Check them and try again.",
-  user_already_exists: ALREADY_REGISTERED,
-  email_exists: ALREADY_REGISTERED,
-  otp_expired: "That code is wrong or has expired. Try again, or send a new code.",
-};
-
-function messageFor(error: AuthError): string {
-  if (error.status === 429) return "Too many tries. Wait a minute, then try again.";
-  if (isAuthRetryableFetchError(error) || !error.status || error.status >= 500) return UNREACHABLE;
-  return MESSAGES[error.code ?? ""] ?? `${error.message.replace(/\.$/, "")}. Please try again.`;
+interface Answer {
+  data: { session?: Session | null; user?: User | null } | null;
+  error: AuthError | null;
 }
 
-function send(
-  { auth }: SupabaseClient,
-  request: SignInRequest,
-): Promise<{ data: { session: Session | null }; error: AuthError | null }> {
+function send({ auth }: SupabaseClient, request: SignInRequest): Promise<Answer> {
   const { email } = request;
   switch (request.method) {
     case "password":
@@ -42,8 +27,17 @@ function send(
       return auth.signUp({ email, password: request.password });
     case "code":
       return auth.signInWithOtp({ email });
+    case "confirmation":
+      // A one-time code would confirm the address too, but Auth then erases the chosen password.
+      return auth.resend({ email, type: "signup" });
+    case "recovery":
+      return auth.resetPasswordForEmail(email);
     case "verify":
-      return auth.verifyOtp({ email, token: request.code, type: "email" });
+      return auth.verifyOtp({
+        email,
+        token: request.code,
+        type: request.kind === "recovery" ? "recovery" : "email",
+      });
   }
 }
 
@@ -53,9 +47,16 @@ export async function requestSignIn(
   request: SignInRequest,
 ): Promise<Result<Identity | null>> {
   const { data, error } = await send(client, request);
-  if (error?.code === "email_not_confirmed" && request.method === "password") {
-    return requestSignIn(client, { ...request, method: "code" });
-  }
+  if (error?.code === "email_not_confirmed" && request.method === "password")
+    return requestSignIn(client, { method: "confirmation", email: request.email });
   if (error) return failure(messageFor(error));
-  return success(data.session ? identitySchema.parse(data.session.user) : null);
+  if (data?.session) return success(identitySchema.parse(data.session.user));
+  // With confirmation on, Auth answers a taken address with a made-up user, and mails nothing.
+  return data?.user?.identities?.length === 0 ? failure(ALREADY_REGISTERED) : success(null);
+}
+
+/** The password that the account already has counts as saved, so a lost reply can be retried. */
+export async function savePassword({ auth }: SupabaseClient, password: string): Promise<Result> {
+  const { error } = await auth.updateUser({ password });
+  return error && error.code !== "same_password" ? failure(messageFor(error)) : success(undefined);
 }

@@ -1,10 +1,13 @@
 import { z } from "zod";
 
-const SHORTEST_PASSWORD = 8;
+export const SHORTEST_PASSWORD = 8;
 // The limit of bcrypt, which Supabase Auth uses.
 const LONGEST_PASSWORD = 72;
 
-export type SignInMethod = "password" | "signUp" | "code";
+/** What a mailed code is for: signing in, confirming a sign-up, or replacing a forgotten password. */
+export type CodeKind = "code" | "confirmation" | "recovery";
+
+export type SignInMethod = "password" | "signUp" | CodeKind;
 
 const email = z
   .string()
@@ -13,13 +16,14 @@ const email = z
   .max(254, "That email address is too long.")
   .pipe(z.email("Enter an email address, like name@example.com."));
 
-const PASSWORD_RULES: Record<SignInMethod, z.ZodString> = {
+const newPassword = z
+  .string()
+  .min(SHORTEST_PASSWORD, `Choose a password of at least ${SHORTEST_PASSWORD} characters.`)
+  .max(LONGEST_PASSWORD, `A password can have at most ${LONGEST_PASSWORD} characters.`);
+
+const PASSWORD_RULES: Partial<Record<SignInMethod, z.ZodString>> = {
   password: z.string().min(1, "Enter your password."),
-  signUp: z
-    .string()
-    .min(SHORTEST_PASSWORD, `Choose a password of at least ${SHORTEST_PASSWORD} characters.`)
-    .max(LONGEST_PASSWORD, `A password can have at most ${LONGEST_PASSWORD} characters.`),
-  code: z.string(),
+  signUp: newPassword,
 };
 
 export interface Credentials {
@@ -28,7 +32,13 @@ export interface Credentials {
 }
 
 export const credentialsSchema = (method: SignInMethod): z.ZodType<Credentials, Credentials> =>
-  z.object({ email, password: PASSWORD_RULES[method] });
+  z.object({ email, password: PASSWORD_RULES[method] ?? z.string() });
+
+export const newPasswordSchema = z.object({ password: newPassword });
+
+/** A password leads to a code only while its address is unconfirmed. */
+export const codeSentBy = (method: SignInMethod): CodeKind =>
+  method === "password" || method === "signUp" ? "confirmation" : method;
 
 export const codeSchema = z.object({
   code: z

@@ -7,7 +7,7 @@ export const planSchema = z.object({
   premiumExpiresAt: z.string().nullable(),
 });
 
-type Plan = z.infer<typeof planSchema>;
+export type Plan = z.infer<typeof planSchema>;
 
 export const hasPremium = ({ premium, premiumExpiresAt }: Plan, now: Date): boolean =>
   premium && (premiumExpiresAt === null || new Date(premiumExpiresAt) > now);

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
+import type { CodeKind } from "@/domain/account/credentials";
 import type { Scope } from "@/domain/breakdown/breakdown";
 import type { Day } from "@/domain/diary/days";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
@@ -11,7 +12,7 @@ import type { SaidAmount } from "@/domain/units/readAmount";
 
 export type TabRoutes = Record<"Today" | "Favorites" | "Trends" | "Settings", undefined>;
 
-export type AuthRoutes = { SignIn: undefined; Code: { email: string } };
+export type AuthRoutes = { SignIn: undefined; Code: { email: string; kind: CodeKind } };
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
@@ -25,6 +26,7 @@ export type Routes = {
   MealBuilder: { id?: string; thenLog?: boolean };
   Glass: undefined;
   Goals: undefined;
+  ChangePassword: undefined;
   Upgrade: undefined;
 };
 

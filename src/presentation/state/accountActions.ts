@@ -1,6 +1,8 @@
 import { failure, type Result } from "@/core/result";
 import type { Preferences } from "@/data/account/preferences";
+import { useConnection } from "./connection";
 import { explainError, trySaving } from "./errors";
+import { showMessage } from "./message";
 import { currentAccount, session } from "./session";
 
 export const changePreferences = (change: Partial<Preferences>): Promise<Result> =>
@@ -12,12 +14,33 @@ export const dismissAlerts = (): Promise<Result> =>
 export const acknowledgeUnreadable = (): Promise<Result> =>
   trySaving(() => currentAccount().account.acknowledgeUnreadable());
 
-/** Gives unsent changes a moment to go out, and counts those that did not. */
-export const sendUnsent = (): Promise<number> => currentAccount().account.sendUnsent();
+export interface SignOutRisks {
+  unsentCount: number;
+  isOffline: boolean;
+}
+
+/** Gives unsent changes a moment to go out. Null when signing out would cost nothing. */
+export async function prepareSignOut(): Promise<SignOutRisks | null> {
+  const { account } = currentAccount();
+  const unsentCount = await account.sendUnsent();
+  const isOffline =
+    !useConnection.getState().isOnline || account.syncStatus().outcome === "unreachable";
+  return unsentCount > 0 || isOffline ? { unsentCount, isOffline } : null;
+}
 
 export const signOut = (): Promise<Result> => trySaving(() => session().signOut());
 
-export const deleteAccount = (): Promise<Result<unknown>> =>
+export async function changePassword(password: string): Promise<Result> {
+  const result = await session()
+    .changePassword(password)
+    .catch((error) => failure(explainError("changing the password", error)));
+  if (result.ok) showMessage({ text: "Your new password is saved." });
+  return result;
+}
+
+export const stopChoosingPassword = (): void => session().stopChoosingPassword();
+
+export const deleteAccount = (): Promise<Result> =>
   session()
     .deleteAccount()
     .catch((error) => failure(explainError("deleting the account", error)));

@@ -8,6 +8,7 @@ import { supabaseSettings } from "@/core/settings";
 import { deviceStorage } from "@/core/storage/deviceStorage";
 import type { Account, Repositories } from "@/data/account/account";
 import { Session } from "@/data/account/session";
+import { localBilling } from "@/data/billing/localBilling";
 import { announceCrossing } from "./announceCrossing";
 import { catalog, indexOwnItems } from "./catalog";
 import { logError } from "./errors";
@@ -17,6 +18,7 @@ type SignedInAccount = Repositories & Pick<Account, "identity">;
 interface SessionState {
   isSignedIn: boolean;
   endedBy: Session["endedBy"];
+  isChoosingPassword: boolean;
   /** Kept after sign-out, for the screens that are still on their way out. */
   latestAccount: SignedInAccount | null;
 }
@@ -27,6 +29,7 @@ const SYNC_DELAY_MS = 250;
 export const useSession = create<SessionState>(() => ({
   isSignedIn: false,
   endedBy: null,
+  isChoosingPassword: false,
   latestAccount: null,
 }));
 
@@ -35,11 +38,12 @@ export const syncNow = async (): Promise<void> => session().account?.account.syn
 export const syncSoon = debounce(() => void syncNow(), SYNC_DELAY_MS);
 
 function onChange(): void {
-  const { account, endedBy } = session();
+  const { account, endedBy, isChoosingPassword } = session();
   indexOwnItems(account?.ownFoods);
   useSession.setState({
     isSignedIn: account !== null,
     endedBy,
+    isChoosingPassword,
     ...(account && { latestAccount: account }),
   });
 }
@@ -57,6 +61,7 @@ export function session(): Session {
       storage: deviceStorage,
       now,
       newId: randomUUID,
+      billingFor: (userId) => localBilling(deviceStorage, userId),
       onChange,
       onEdited: syncSoon,
       onError: logError,

@@ -1,4 +1,8 @@
-import { createClient, type SupabaseClient } from "@supabase/supabase-js";
+import {
+  createClient,
+  isAuthRetryableFetchError,
+  type SupabaseClient,
+} from "@supabase/supabase-js";
 import { Refusal } from "./refusal.ts";
 
 const CORS = {
@@ -42,7 +46,9 @@ export function servePost(
 
 export async function callerId(request: Request, database: SupabaseClient): Promise<string> {
   const bearer = request.headers.get("authorization")?.replace(/^Bearer /i, "");
-  const { data } = await database.auth.getUser(bearer);
+  const { data, error } = await database.auth.getUser(bearer);
+  // Auth being down is no reason to sign in again.
+  if (isAuthRetryableFetchError(error)) throw error;
   if (!data.user) throw new Refusal(401, "Sign in again, then retry.");
   return data.user.id;
 }

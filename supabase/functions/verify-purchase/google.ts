@@ -1,9 +1,10 @@
-import { importPKCS8, SignJWT } from "jose";
+import { SignJWT } from "jose";
 import { z } from "zod";
 import { PREMIUM_PRODUCT_ID } from "../_shared/purchaseShapes.ts";
 import { Refusal } from "../_shared/refusal.ts";
 import { requiredSecret } from "../_shared/server.ts";
-import { askStore, callStore, unknownReceipt, type Verdict, verdictOf } from "./verdict.ts";
+import { answerOf, callStore, privateKey, storeFailed } from "./storeApi.ts";
+import { unknownReceipt, type Verdict, verdictOf } from "./verdict.ts";
 
 const API_URL = "https://androidpublisher.googleapis.com";
 const TOKEN_URL = "https://oauth2.googleapis.com/token";
@@ -12,6 +13,7 @@ const ENTITLED = /^SUBSCRIPTION_STATE_(ACTIVE|IN_GRACE_PERIOD|CANCELED)$/;
 
 const subscriptionSchema = z.object({
   subscriptionState: z.string(),
+  acknowledgementState: z.string().optional(),
   lineItems: z.array(
     z.object({
       productId: z.string(),
@@ -21,6 +23,8 @@ const subscriptionSchema = z.object({
   ),
 });
 
+const orderSchema = z.object({ state: z.string() });
+
 async function accessToken(): Promise<string> {
   const assertion = await new SignJWT({ scope: "https://www.googleapis.com/auth/androidpublisher" })
     .setProtectedHeader({ alg: "RS256", typ: "JWT" })
@@ -28,7 +32,7 @@ async function accessToken(): Promise<string> {
     .setAudience(TOKEN_URL)
     .setIssuedAt()
     .setExpirationTime("5m")
-    .sign(await importPKCS8(requiredSecret("GOOGLE_PRIVATE_KEY"), "RS256"));
+    .sign(await privateKey("GOOGLE_PRIVATE_KEY", "RS256"));
   const response = await callStore(Deno.env.get("GOOGLE_TOKEN_URL") ?? TOKEN_URL, {
     method: "POST",
     body: new URLSearchParams({
@@ -43,24 +47,36 @@ async function accessToken(): Promise<string> {
 export async function verifyWithGoogle(purchaseToken: string): Promise<Verdict> {
   // The package name in the path is what ties the token to this app.
   const app = `${Deno.env.get("GOOGLE_API_URL") ?? API_URL}/androidpublisher/v3/applications/${requiredSecret("GOOGLE_PACKAGE_NAME")}`;
-  const bearer = await accessToken();
-  const subscription = await askStore(
-    `${app}/purchases/subscriptionsv2/tokens/${purchaseToken}`,
-    bearer,
+  const headers = { authorization: `Bearer ${await accessToken()}` };
+  const ask = async <Answer>(path: string, schema: z.ZodType<Answer>): Promise<Answer> =>
+    answerOf(await callStore(`${app}/${path}`, { headers }), schema);
+
+  async function acknowledge(): Promise<void> {
+    const response = await callStore(
+      `${app}/purchases/subscriptions/${PREMIUM_PRODUCT_ID}/tokens/${purchaseToken}:acknowledge`,
+      { method: "POST", headers: { ...headers, "content-type": "application/json" }, body: "{}" },
+    );
+    if (!response.ok) throw storeFailed();
+  }
+
+  const subscription = await ask(
+    `purchases/subscriptionsv2/tokens/${purchaseToken}`,
     subscriptionSchema,
   );
   const premium = subscription.lineItems.find((item) => item.productId === PREMIUM_PRODUCT_ID);
   if (!premium) throw unknownReceipt();
-  if (!premium.expiryTime)
-    throw new Refusal(402, "The payment is still pending. Try Restore later.");
+  if (subscription.subscriptionState === "SUBSCRIPTION_STATE_PENDING")
+    throw new Refusal(402, "The payment is still pending.");
+  if (!premium.expiryTime) throw new Refusal(410, "That purchase was never paid for.");
 
   // A subscription does not say that it was refunded; its order does.
   const orderId = premium.latestSuccessfulOrderId;
-  const order = orderId
-    ? await askStore(`${app}/orders/${orderId}`, bearer, z.object({ state: z.string() }))
-    : null;
-  return verdictOf(purchaseToken, new Date(premium.expiryTime), {
+  const order = orderId ? await ask(`orders/${orderId}`, orderSchema) : null;
+  const verdict = verdictOf(purchaseToken, new Date(premium.expiryTime), {
     isEntitled: ENTITLED.test(subscription.subscriptionState),
     isRefunded: order?.state === "REFUNDED",
   });
+  // Google refunds a purchase that is not acknowledged within three days. A renewal needs none.
+  const isAwaited = subscription.acknowledgementState === "ACKNOWLEDGEMENT_STATE_PENDING";
+  return isAwaited && verdict.status === "active" ? { ...verdict, acknowledge } : verdict;
 }

@@ -15,10 +15,12 @@ servePost(async (request, database) => {
     throw new Refusal(400, "That is not a receipt for Premium.");
 
   const { store, productId, token } = receipt.data;
-  const verdict = await VERIFIERS[store](token);
+  const { acknowledge, ...verdict } = await VERIFIERS[store](token);
   const { data: isRecorded } = await database
     .rpc("record_purchase", { purchase: toColumns({ userId, productId, store, ...verdict }) })
     .throwOnError();
   if (!isRecorded) throw new Refusal(409, "This purchase belongs to another account.");
-  return { status: verdict.status };
+  // Only what was granted is acknowledged. If this fails, the app sends the receipt again.
+  await acknowledge?.();
+  return { status: verdict.status, expiresAt: verdict.expiresAt };
 });

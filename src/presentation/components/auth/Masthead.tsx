@@ -13,7 +13,7 @@ export function Masthead({ title }: { title: string }): ReactNode {
     <View style={styles.masthead}>
       <Image aria-hidden source={require("../../../../assets/icon.png")} style={styles.logo} />
       <Caption style={layout.centered}>Kidney Nutrient Tracker</Caption>
-      <AppText role="heading" type="title" style={layout.centered}>
+      <AppText role="heading" aria-level={1} type="title" style={layout.centered}>
         {title}
       </AppText>
       <AppText color="softInk" style={layout.centered}>

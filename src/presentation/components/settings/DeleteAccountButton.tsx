@@ -33,6 +33,9 @@ export function DeleteAccountButton(): ReactNode {
           }}
           onCancel={() => setQuestion(null)}
         >
+          {question.isBusy && (
+            <Notice text="Deleting your account. This can no longer be stopped." />
+          )}
           {question.error ? <Notice isError text={question.error} /> : null}
         </Dialog>
       )}

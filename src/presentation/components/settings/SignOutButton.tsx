@@ -1,37 +1,53 @@
 import { type ReactNode, useState } from "react";
 import { countOf } from "@/domain/numbers/numberText";
-import { Button } from "@/presentation/components/ui/Button";
+import { AppText } from "@/presentation/components/ui/AppText";
+import { Button, type ButtonProps } from "@/presentation/components/ui/Button";
 import { Dialog } from "@/presentation/components/ui/Dialog";
-import { sendUnsent, signOut } from "@/presentation/state/accountActions";
+import { prepareSignOut, signOut, type SignOutRisks } from "@/presentation/state/accountActions";
 
-export function SignOutButton(): ReactNode {
+export function SignOutButton({
+  label = "Sign out",
+  kind = "outlined",
+}: Partial<Pick<ButtonProps, "label" | "kind">>): ReactNode {
   const [isPushing, setIsPushing] = useState(false);
-  const [unsent, setUnsent] = useState(0);
+  const [risks, setRisks] = useState<SignOutRisks | null>(null);
 
   async function pushThenSignOut(): Promise<void> {
     setIsPushing(true);
-    const count = await sendUnsent();
+    const found = await prepareSignOut();
     setIsPushing(false);
-    if (count > 0) setUnsent(count);
+    if (found) setRisks(found);
     else await signOut();
   }
 
   return (
     <>
       <Button
-        kind="outlined"
+        kind={kind}
         icon="logout"
-        label="Sign out"
+        label={label}
         isBusy={isPushing}
         onPress={pushThenSignOut}
       />
-      {unsent > 0 && (
+      {risks && (
         <Dialog
-          title={`${countOf(unsent, "change")} not synced`}
-          text="Unsynced changes stay on this phone, and are sent the next time you sign in here."
+          title={
+            risks.unsentCount > 0
+              ? `${countOf(risks.unsentCount, "change")} not synced`
+              : "Sign out while offline?"
+          }
           confirm={{ label: "Sign out anyway", kind: "danger", onPress: signOut }}
-          onCancel={() => setUnsent(0)}
-        />
+          onCancel={() => setRisks(null)}
+        >
+          {risks.isOffline && (
+            <AppText>You cannot sign in again, or log anything, until you are connected.</AppText>
+          )}
+          {risks.unsentCount > 0 && (
+            <AppText>
+              Unsynced changes stay on this phone, and are sent the next time you sign in here.
+            </AppText>
+          )}
+        </Dialog>
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import type { ReactNode } from "react";
 import { Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -38,7 +39,7 @@ const useStyles = themedStyles((colors) => ({
   content: { padding: DIALOG_PADDING, gap: BLOCK_GAP },
 }));
 
-/** Our own, because Alert.alert does nothing in a browser. */
+/** Our own, because Alert.alert does nothing in a browser. Once the confirmed work runs, it offers no Cancel. */
 export function Dialog({
   title,
   text,
@@ -50,14 +51,18 @@ export function Dialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal {...OVER_WHOLE_SCREEN} aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      {...OVER_WHOLE_SCREEN}
+      aria-label={title}
+      onRequestClose={confirm.isBusy ? noop : onCancel}
+    >
       <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Heading>{title}</Heading>
           {text ? <AppText>{text}</AppText> : null}
           {children}
           <Button {...confirm} />
-          <Button kind="outlined" label={cancelLabel} onPress={onCancel} />
+          {!confirm.isBusy && <Button kind="outlined" label={cancelLabel} onPress={onCancel} />}
         </ScrollView>
       </View>
       <TapShield />

@@ -36,6 +36,7 @@ export function TitleBar({ title, eyebrow, isCentered, leading, trailing }: Prop
           {!isTight && eyebrowLine}
           <AppText
             role="heading"
+            aria-level={1}
             type={isTight && trailing ? "tightTitle" : "title"}
             style={alignment}
           >

@@ -4,18 +4,25 @@ import type { SignInRequest } from "@/data/auth/signIn";
 import { explainError } from "@/presentation/state/errors";
 import { session } from "@/presentation/state/session";
 
+type Method = SignInRequest["method"];
+
 interface SignIn {
   error: string | null;
-  /** The method under way. */
-  busyWith: SignInRequest["method"] | null;
-  send(request: SignInRequest): Promise<void>;
+  clearError(): void;
+  isBusy: boolean;
+  /** For a method's button: it spins while that method runs, and waits while another does. */
+  stateOf(method: Method): { isBusy: boolean; disabled: boolean };
+  /** True when a code was mailed. */
+  send(request: SignInRequest): Promise<boolean>;
 }
 
-export function useSignIn(onCodeSent: (email: string) => void): SignIn {
+export function useSignIn(): SignIn {
   const [error, setError] = useState<string | null>(null);
-  const [busyWith, setBusyWith] = useState<SignIn["busyWith"]>(null);
+  const [busyWith, setBusyWith] = useState<Method | null>(null);
+  const isBusy = busyWith !== null;
 
-  async function send(request: SignInRequest): Promise<void> {
+  async function send(request: SignInRequest): Promise<boolean> {
+    if (isBusy) return false;
     setError(null);
     setBusyWith(request.method);
     const result = await session()
@@ -23,8 +30,14 @@ export function useSignIn(onCodeSent: (email: string) => void): SignIn {
       .catch((cause) => failure(explainError("signing in", cause)));
     setBusyWith(null);
     if (!result.ok) setError(result.message);
-    else if (result.value === "codeSent") onCodeSent(request.email);
+    return result.ok && result.value === "codeSent";
   }
 
-  return { error, busyWith, send };
+  return {
+    error,
+    clearError: () => setError(null),
+    isBusy,
+    stateOf: (method) => ({ isBusy: busyWith === method, disabled: isBusy }),
+    send,
+  };
 }

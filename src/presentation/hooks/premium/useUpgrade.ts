@@ -1,66 +1,46 @@
-import { useCallback, useEffect, useState } from "react";
-import { deviceStorage } from "@/core/storage/deviceStorage";
+import { useEffect, useState } from "react";
+import { failure, type Result } from "@/core/result";
 import type { Product } from "@/data/billing/billing";
-import { localBilling } from "@/data/billing/localBilling";
-import { currentAccount, session } from "@/presentation/state/session";
-import type { PurchaseStatus, Receipt } from "@shared/purchaseShapes";
+import type { Standing } from "@/domain/premium/standing";
+import { explainError } from "@/presentation/state/errors";
+import { useAccount } from "@/presentation/state/session";
+import { useStanding } from "./useStanding";
 
-interface Upgrade {
+interface Upgrade extends Standing {
   product: Product | undefined;
   isTestStore: boolean;
-  isBusy: boolean;
+  busyWith: "buy" | "restore" | null;
   problem: string | null;
-  buy(): void;
-  restore(): void;
-}
-
-const PROBLEMS: Record<PurchaseStatus, string | null> = {
-  active: null,
-  expired: "That subscription has ended.",
-  refunded: "That purchase was refunded.",
-};
-
-/** Null as soon as one receipt grants Premium. */
-async function problemWith(receipts: Receipt[]): Promise<string | null> {
-  let problem: string | null = "The store has no purchase to restore.";
-  for (const receipt of receipts) {
-    const result = await session().verifyPurchase(receipt);
-    problem = result.ok ? PROBLEMS[result.value.status] : result.message;
-    if (!problem) break;
-  }
-  return problem;
+  buy(): unknown;
+  restore(): unknown;
 }
 
 export function useUpgrade(): Upgrade {
-  const [billing] = useState(() => localBilling(deviceStorage, currentAccount().identity.id));
-  const [product, setProduct] = useState<Product>();
-  const [state, setState] = useState<Pick<Upgrade, "isBusy" | "problem">>({
-    isBusy: false,
-    problem: null,
-  });
-  const finish = useCallback((problem: string | null) => setState({ isBusy: false, problem }), []);
+  const premium = useAccount((account) => account.premium);
+  const standing = useStanding();
+  const [products, setProducts] = useState<Result<Product[]>>();
+  const [busyWith, setBusyWith] = useState<Upgrade["busyWith"]>(null);
+  const [last, setLast] = useState<{ result: Result; stage: Standing["stage"] }>();
+  useEffect(() => void premium.products().then(setProducts), [premium]);
 
-  useEffect(() => {
-    billing.getProducts().then(
-      ([first]) => setProduct(first),
-      (error: Error) => finish(error.message),
-    );
-    return billing.onPurchase((event) => {
-      if (event.kind === "purchased") void problemWith([event.receipt]).then(finish);
-      else finish(event.kind === "failed" ? event.message : null);
-    });
-  }, [billing, finish]);
-
-  function start(work: () => Promise<void>): void {
-    setState({ isBusy: true, problem: null });
-    work().catch((error: Error) => finish(error.message));
+  async function run(action: Upgrade["busyWith"], work: Promise<Result>): Promise<void> {
+    setBusyWith(action);
+    setLast(undefined);
+    const result = await work.catch((error) => failure(explainError("checking Premium", error)));
+    setLast({ result, stage: premium.standing().stage });
+    setBusyWith(null);
   }
 
+  const product = products?.ok ? products.value[0] : undefined;
+  // A failure is out of date once a check behind the screen has moved things on.
+  const latest = last?.stage === standing.stage ? last.result : products;
   return {
-    ...state,
+    ...standing,
     product,
-    isTestStore: billing.isTestStore,
-    buy: () => product && start(() => billing.buy(product.id)),
-    restore: () => start(() => billing.restore().then(problemWith).then(finish)),
+    isTestStore: premium.isTestStore,
+    busyWith,
+    problem: latest?.ok === false ? latest.message : null,
+    buy: () => product && run("buy", premium.buy(product.id)),
+    restore: () => run("restore", premium.restore()),
   };
 }
