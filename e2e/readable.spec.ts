@@ -67,6 +67,9 @@ inEveryLook((check, textScale) => {
       await app.tab(tab);
       await check(app, tab.toLowerCase());
     }
+    await app.tap("Change password");
+    await check(app, "change-password");
+    await app.tap("Back");
     await app.tap("Delete account");
     await check(app, "delete-account");
     await app.tap("Cancel");

@@ -2,22 +2,22 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { goalText } from "@/domain/nutrients/nutrientText";
 import { AppText } from "@/presentation/components/ui/AppText";
-import { Button } from "@/presentation/components/ui/Button";
-import { Card } from "@/presentation/components/ui/Card";
+import { useSurfaces } from "@/presentation/components/ui/Card";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { useGoals } from "@/presentation/hooks/goals/useGoals";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { useToday } from "@/presentation/state/calendar";
 import { layout } from "@/presentation/theme/layout";
+import { LinkRow, SettingGroup } from "./SettingRows";
 
-export function GoalsCard(): ReactNode {
+export function GoalSettings(): ReactNode {
   const navigation = useRoutes();
   const nutrients = useNutrients();
   const goals = useGoals(useToday());
 
   return (
-    <Card title="Daily goals">
-      <View style={layout.tightStack}>
+    <SettingGroup title="Daily goals">
+      <View style={useSurfaces().smallCard}>
         {Object.values(nutrients).map((nutrient) => (
           <View key={nutrient.key} accessible style={layout.spread}>
             <AppText>{nutrient.label}</AppText>
@@ -25,12 +25,11 @@ export function GoalsCard(): ReactNode {
           </View>
         ))}
       </View>
-      <Button
-        kind="outlined"
+      <LinkRow
         icon="pencil-outline"
         label="Edit goals"
         onPress={() => navigation.navigate("Goals")}
       />
-    </Card>
+    </SettingGroup>
   );
 }
