@@ -21,6 +21,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.greenTint,
   },
 }));
