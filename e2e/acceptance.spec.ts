@@ -106,6 +106,7 @@ test("editing a custom food leaves yesterday, and later edits of its entry, alon
   await app.tap("Edit food");
   await app.fill({ "Potassium (mg)": 400 });
   await app.tap("Save");
+  await app.tap("1 serving (50 g)", "radio");
   await app.expectWords(app.id("impact-table"), "Potassium 400 mg");
   await app.logShown();
   await app.tap("Previous day");
