@@ -16,10 +16,14 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    // The device store holds the diary and the sign-in. On iOS, AsyncStorage keeps it out of iCloud.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: FOREST },
   },
   web: { favicon: "./assets/icon.png" },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle does not launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-font",
     "expo-status-bar",
     ["expo-notifications", { icon: "./assets/notification.png", color: FOREST }],
