@@ -4,6 +4,7 @@ import {
   type SupabaseClient,
 } from "@supabase/supabase-js";
 import { Refusal } from "./refusal.ts";
+import { defaultSecretKey } from "./secretKey.ts";
 
 const CORS = {
   "access-control-allow-origin": "*",
@@ -30,7 +31,8 @@ export function servePost(
     try {
       const database = createClient(
         requiredSecret("SUPABASE_URL"),
-        requiredSecret("SUPABASE_SERVICE_ROLE_KEY"),
+        defaultSecretKey(Deno.env.get("SUPABASE_SECRET_KEYS")) ??
+          requiredSecret("SUPABASE_SERVICE_ROLE_KEY"),
         {
           auth: { persistSession: false, autoRefreshToken: false },
         },
