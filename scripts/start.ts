@@ -1,10 +1,10 @@
 import { refreshCatalog } from "./lib/catalogRefresh";
 import { type Environment, main, run } from "./lib/commands";
 import { startLocalProject } from "./lib/localProject";
-import { lanAddress, offerOnAddress } from "./lib/phoneAccess";
+import { describeReach, openToPhones, startOptions } from "./lib/phoneAccess";
 import { appSettings, projectIn, readSettings } from "./lib/settings";
 
-async function emulatorSettings(settings: Environment): Promise<Environment> {
+async function emulatorSettings(settings: Environment, isForPhone: boolean): Promise<Environment> {
   const emulator = await startLocalProject(settings);
   console.log(`Supabase is at ${emulator.url}. Sign-in codes arrive in ${emulator.mail}`);
 
@@ -20,18 +20,25 @@ async function emulatorSettings(settings: Environment): Promise<Environment> {
     );
   }
 
-  const address = lanAddress();
-  const phoneUrl = address && (await offerOnAddress(emulator.url, address)).url;
-  if (phoneUrl) console.log(`Phones on this network reach it at ${phoneUrl}`);
-  return { ...appSettings(emulator), EXPO_PUBLIC_SUPABASE_PHONE_URL: phoneUrl };
+  if (!isForPhone) {
+    console.log(await describeReach(emulator.url));
+    return appSettings(emulator);
+  }
+  const { url, warning } = await openToPhones(emulator.url);
+  console.warn(warning);
+  return { ...appSettings(emulator), EXPO_PUBLIC_SUPABASE_PHONE_URL: url };
 }
 
 main(async () => {
+  const { isForPhone, expoFlags } = startOptions(process.argv.slice(2));
   const settings = readSettings();
   const project = projectIn(settings);
-  await run(
-    "expo",
-    ["start", ...process.argv.slice(2)],
-    project ? appSettings(project) : await emulatorSettings(settings),
+  const environment = project ? appSettings(project) : await emulatorSettings(settings, isForPhone);
+  console.log(
+    isForPhone
+      ? "Expo's development server, with the app's source, is open to this network. " +
+          "A phone needs Expo Go for SDK 57 or a build of your own: see docs/deploying.md."
+      : "To use a phone, run: npm start -- --phone",
   );
+  await run("expo", ["start", ...expoFlags], environment);
 });

@@ -1,10 +1,11 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage } from "node:http";
 import { text } from "node:stream/consumers";
+import { offerToFunctions } from "../scripts/lib/testEmulator";
 
 export type Answer = [status: number, body: unknown];
 
-/** Answers in JSON on loopback. Gives the function that stops it. */
+/** Answers the functions in JSON, on loopback. Gives the function that stops it. */
 export async function serveStandIn(
   port: number,
   answer: (request: IncomingMessage, body: string) => Answer | Promise<Answer>,
@@ -16,5 +17,9 @@ export async function serveStandIn(
       .end(JSON.stringify(body));
   }).listen(port, "127.0.0.1");
   await once(server, "listening");
-  return async () => void (await once(server.close(), "close"));
+  const relay = await offerToFunctions(port);
+  return async () => {
+    relay?.close();
+    await once(server.close(), "close");
+  };
 }

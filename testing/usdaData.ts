@@ -4,7 +4,12 @@ import { existsSync, readFileSync } from "node:fs";
 import { resolve } from "node:path";
 import { gunzipSync } from "node:zlib";
 import { refreshCatalog } from "../scripts/lib/catalogRefresh";
-import { TEST_PORTS, TEST_REFRESH_SECRET, testEmulator } from "../scripts/lib/testEmulator";
+import {
+  offerToFunctions,
+  TEST_PORTS,
+  TEST_REFRESH_SECRET,
+  testEmulator,
+} from "../scripts/lib/testEmulator";
 
 const sharedPath = (path: string): string => resolve("../shared", path);
 
@@ -38,9 +43,11 @@ export async function refreshFromUsdaData(...flags: string[]): Promise<string> {
     ...flags,
   ]);
   await once(standIn.stdout, "data");
+  const relay = await offerToFunctions(TEST_PORTS.usda);
   try {
     return await refreshTestCatalog();
   } finally {
+    relay?.close();
     standIn.kill();
     await once(standIn, "exit");
   }

@@ -44,7 +44,7 @@ export function projectIn(settings: Environment): Project | null {
 export const appSettings = ({ url, key }: Project): Environment => ({
   EXPO_PUBLIC_SUPABASE_URL: url,
   EXPO_PUBLIC_SUPABASE_KEY: key,
-  // Expo's own servers play no part in running or building the app.
-  EXPO_OFFLINE: "1",
+  // Not EXPO_OFFLINE, which hides the Expo account that Expo Go on an iPhone asks for.
+  EXPO_NO_DEPENDENCY_VALIDATION: "1",
   EXPO_NO_TELEMETRY: "1",
 });

@@ -1,10 +1,20 @@
 import { generateKeyPairSync, type KeyObject } from "node:crypto";
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import type { Server } from "node:net";
 import { basename, join } from "node:path";
-import { type Emulator, startEmulator, supabaseCli } from "./emulator";
+import { type Bridge, bridgeOf, offerOnBridge } from "./dockerNetwork";
+import {
+  type Emulator,
+  type Instance,
+  MAIN_INSTANCE,
+  startEmulator,
+  supabaseCli,
+  usesDocker,
+} from "./emulator";
 import { FUNCTION_SECRETS_FILE, writeEnvFile } from "./settings";
 
 const WORKDIR = ".tmp/emulator";
+const PROJECT_ID = `${MAIN_INSTANCE.projectId}-test`;
 const STATUS_FILE = join(WORKDIR, "status.json");
 const MIGRATIONS = "supabase/migrations";
 const DEFAULT_API_PORT = 54321;
@@ -18,13 +28,12 @@ export const TEST_APP_ID = "app.under.test";
 const pem = ({ privateKey }: { privateKey: KeyObject }): string =>
   privateKey.export({ type: "pkcs8", format: "pem" }).toString().replaceAll("\n", "");
 
-/** The Docker CLI takes its ports from config.toml; the light emulator takes --port. */
-const takesPortFlag = (): boolean => supabaseCli(["--help"]).includes("--port");
-const instanceFlags = (): string[] => [
-  "--workdir",
-  WORKDIR,
-  ...(takesPortFlag() ? ["--port", String(API_PORT)] : []),
-];
+const instance = (): Instance => ({
+  projectId: PROJECT_ID,
+  flags: ["--workdir", WORKDIR, ...(usesDocker() ? [] : ["--port", String(API_PORT)])],
+  // A developer's own value would beat config.toml, and the tests would wipe that stack.
+  environment: { SUPABASE_PROJECT_ID: PROJECT_ID },
+});
 
 function copyProject(): void {
   rmSync(WORKDIR, { recursive: true, force: true });
@@ -33,14 +42,14 @@ function copyProject(): void {
     filter: (path) => !/^(\.|tests$)|\.test\.ts$/.test(basename(path)),
   });
   const config = readFileSync("supabase/config.toml", "utf8")
-    .replace(/^project_id = "(.*)"/, 'project_id = "$1-test"')
+    .replace(/^project_id = ".*"/, `project_id = "${PROJECT_ID}"`)
     .replace(
       /port = (\d+)/g,
       (_, port: string) => `port = ${Number(port) - DEFAULT_API_PORT + API_PORT}`,
     );
   writeFileSync(join(WORKDIR, "supabase/config.toml"), config);
 
-  const host = takesPortFlag() ? "127.0.0.1" : "host.docker.internal";
+  const host = usesDocker() ? "host.docker.internal" : "127.0.0.1";
   const stores = `http://${host}:${TEST_PORTS.stores}`;
   writeEnvFile(join(WORKDIR, FUNCTION_SECRETS_FILE), {
     CATALOG_REFRESH_SECRET: TEST_REFRESH_SECRET,
@@ -63,20 +72,18 @@ function copyProject(): void {
 
 export const TEST_SECRETS_FILE = join(WORKDIR, FUNCTION_SECRETS_FILE);
 
-const resetDatabase = (): void => void supabaseCli(["db", "reset", ...instanceFlags()]);
-
-export const stopTestEmulator = (): void => void supabaseCli(["stop", ...instanceFlags()]);
+export const stopTestEmulator = (): void => void supabaseCli(["stop"], instance());
 
 /** Functions read their secrets when they start. */
 export async function restartTestEmulator(): Promise<void> {
   stopTestEmulator();
-  await startEmulator(instanceFlags());
+  await startEmulator(instance());
 }
 
 /** Brings a database that was started at an earlier migration up to date. */
 export function migrateTestDatabase(): void {
   cpSync(MIGRATIONS, join(WORKDIR, MIGRATIONS), { recursive: true });
-  supabaseCli(["migration", "up", ...instanceFlags()]);
+  supabaseCli(["migration", "up"], instance());
 }
 
 function rewindProject(lastMigration: number): void {
@@ -90,12 +97,19 @@ function rewindProject(lastMigration: number): void {
 export async function startTestEmulator(lastMigration?: number): Promise<void> {
   copyProject();
   if (lastMigration) rewindProject(lastMigration);
-  // The Docker CLI resets only a running instance; the light one would first apply migrations to old data.
-  if (takesPortFlag()) resetDatabase();
-  const emulator = await startEmulator(instanceFlags());
-  if (!takesPortFlag()) resetDatabase();
-  writeFileSync(STATUS_FILE, JSON.stringify(emulator));
+  // Containers are made anew: running ones would keep the replaced functions folder mounted.
+  supabaseCli(usesDocker() ? ["stop", "--no-backup"] : ["db", "reset"], instance());
+  const emulator = await startEmulator(instance());
+  const bridge = usesDocker() ? bridgeOf(PROJECT_ID) : undefined;
+  writeFileSync(STATUS_FILE, JSON.stringify({ ...emulator, bridge }));
 }
 
 /** The running test instance, for the test processes. */
-export const testEmulator = (): Emulator => JSON.parse(readFileSync(STATUS_FILE, "utf8"));
+export const testEmulator = (): Emulator & { bridge?: Bridge } =>
+  JSON.parse(readFileSync(STATUS_FILE, "utf8"));
+
+/** Lets the functions call a stand-in on loopback. Close what it gives along with the stand-in. */
+export async function offerToFunctions(port: number): Promise<Server | null> {
+  const { bridge } = testEmulator();
+  return bridge ? offerOnBridge(port, bridge) : null;
+}

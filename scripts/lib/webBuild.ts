@@ -13,6 +13,7 @@ export const WEB_URL = `http://127.0.0.1:${TEST_PORTS.web}`;
 export const testAppSettings = (): Environment => ({
   ...appSettings(testEmulator()),
   EXPO_NO_DOTENV: "1",
+  EXPO_OFFLINE: "1",
 });
 
 export const buildWeb = (): Promise<void> =>
