@@ -22,23 +22,29 @@ function permissionOf({
   return canAskAgain ? "unasked" : "denied";
 }
 
+/** Null where ours cannot be made, as is reported of Expo Go. The library then uses its own. */
+async function openChannel(): Promise<Notifications.ChannelAwareTriggerInput | null> {
+  if (Platform.OS !== "android") return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: "Goal alerts",
+    importance: Notifications.AndroidImportance.HIGH,
+  }).then(
+    () => ({ channelId: CHANNEL_ID }),
+    () => null,
+  );
+}
+
 export const localNotifier: Notifier = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async ask() {
-    // Android shows its question only once a channel exists.
-    if (Platform.OS === "android") {
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: "Goal alerts",
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
     const current = await this.permission();
-    return current === "unasked"
-      ? permissionOf(await Notifications.requestPermissionsAsync())
-      : current;
+    if (current !== "unasked") return current;
+    // Android shows its question only once a channel exists.
+    await openChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
   },
   async show(title, body) {
-    const trigger = Platform.OS === "android" ? { channelId: CHANNEL_ID } : null;
+    const trigger = await openChannel();
     await Notifications.scheduleNotificationAsync({ content: { title, body }, trigger });
   },
 };

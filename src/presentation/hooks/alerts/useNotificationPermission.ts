@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { localNotifier } from "@/data/notifications/localNotifier";
 import type { NotificationPermission } from "@/data/notifications/notifier";
+import { logError, showError } from "@/presentation/state/errors";
 
 export function useNotificationPermission(): {
   permission?: NotificationPermission;
@@ -9,11 +10,18 @@ export function useNotificationPermission(): {
 } {
   const [permission, setPermission] = useState<NotificationPermission>();
   useEffect(() => {
-    const check = (): void => void localNotifier.permission().then(setPermission);
+    const check = (): void =>
+      void localNotifier
+        .permission()
+        .then(setPermission, (error) => logError("reading the notification permission", error));
     check();
     // The user may be coming back from the phone's settings.
     const focus = AppState.addEventListener("change", check);
     return () => focus.remove();
   }, []);
-  return { permission, ask: () => localNotifier.ask().then(setPermission) };
+  return {
+    permission,
+    ask: () =>
+      localNotifier.ask().then(setPermission, (error) => showError("asking to notify", error)),
+  };
 }
