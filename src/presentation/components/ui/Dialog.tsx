@@ -1,6 +1,6 @@
 import { noop } from "es-toolkit";
 import type { ReactNode } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, type ModalProps, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BLOCK_GAP, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
@@ -23,7 +23,9 @@ export const OVER_WHOLE_SCREEN = {
   transparent: true,
   statusBarTranslucent: true,
   navigationBarTranslucent: true,
-};
+  // Or an iPhone held sideways flips upright.
+  supportedOrientations: ["portrait", "portrait-upside-down", "landscape"],
+} satisfies ModalProps;
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: colors.scrim },
