@@ -5,6 +5,8 @@ import type { KeyValueStorage } from "./keyValue";
 
 /** Starts every key for good: a migration rewrites only the keys whose shape changed. */
 const ROOT = "v1";
+/** Stands for a value that the disk holds and cannot give. It is not JSON. */
+const WITHHELD = "withheld by the disk";
 
 /** The disk refused a write or a removal. */
 export class StorageWriteError extends Error {}
@@ -37,12 +39,12 @@ export class JsonFolder {
 
   async readMany<Value>(names: string[], schema: z.ZodType<Value>): Promise<(Value | undefined)[]> {
     if (names.length === 0) return [];
-    const texts = await this.storage.read(names.map((name) => this.prefix + name));
+    const texts = await this.readTexts(names.map((name) => this.prefix + name));
     const values: (Value | undefined)[] = [];
     for (const [index, name] of names.entries()) {
       const text = texts[index] ?? null;
       const [error, value] = attempt(() => (text === null ? null : schema.parse(JSON.parse(text))));
-      if (error) await this.setAside(name, String(text)).then(() => this.remove([name]));
+      if (error) await this.setAside(name, String(text), () => this.remove([name]));
       values.push(value ?? undefined);
     }
     return values;
@@ -68,13 +70,25 @@ export class JsonFolder {
   /** Sets aside a value that is damaged in part, and keeps what is left of it. */
   async salvage(name: string, rest: unknown): Promise<void> {
     const [text] = await this.storage.read([this.prefix + name]);
-    await this.setAside(name, String(text));
-    await this.write({ [name]: rest });
+    await this.setAside(name, String(text), () => this.write({ [name]: rest }));
   }
 
   /** Refuses further writes, so that a late reply cannot refill a folder that was wiped. */
   seal(): void {
     this.isSealed = true;
+  }
+
+  /** One key that the disk cannot give fails its whole batch, so each is asked for again alone. */
+  private async readTexts(keys: string[]): Promise<(string | null)[]> {
+    try {
+      return await this.storage.read(keys);
+    } catch {
+      if (keys.length > 1)
+        return (await Promise.all(keys.map((key) => this.readTexts([key])))).flat();
+      // Throws in turn if it is the whole disk that fails.
+      await this.storage.keys(this.prefix);
+      return [WITHHELD];
+    }
   }
 
   private async writeTexts(pairs: [string, string][]): Promise<void> {
@@ -85,8 +99,15 @@ export class JsonFolder {
       .catch(throwAsFullDisk);
   }
 
-  private async setAside(name: string, text: string): Promise<void> {
-    await this.writeTexts([[`unreadable/${name}/${now().getTime()}`, text]]);
-    await this.onUnreadable?.(name);
+  /** A value stays where it is unless both its copy and the news of it have been stored. */
+  private async setAside(name: string, text: string, replace: () => Promise<void>): Promise<void> {
+    const copy: [string, string][] =
+      text === WITHHELD ? [] : [[`unreadable/${name}/${now().getTime()}`, text]];
+    try {
+      await this.writeTexts(copy).finally(() => this.onUnreadable?.(name));
+      if (copy.length > 0) await replace();
+    } catch (error) {
+      ignoreFullDisk(error);
+    }
   }
 }
