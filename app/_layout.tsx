@@ -5,6 +5,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { OtherTabScreen } from "@/presentation/components/sync/OtherTabScreen";
 import { ScreenGuard } from "@/presentation/components/ui/ScreenGuard";
 import { TapShield } from "@/presentation/components/ui/TapShield";
 import { useAccountUpkeep } from "@/presentation/hooks/app/useAccountUpkeep";
@@ -30,7 +31,8 @@ function SignedIn(): ReactNode {
 }
 
 function Launched(): ReactNode {
-  const isReady = useLaunch();
+  const launch = useLaunch();
+  const isReady = launch === "ready";
   const isSignedIn = useSession((state) => state.isSignedIn);
   const { page } = useColors();
   const theme = useMemo(
@@ -41,6 +43,7 @@ function Launched(): ReactNode {
     if (isReady) hide();
   }, [isReady]);
 
+  if (launch === "inAnotherTab") return <OtherTabScreen />;
   return (
     isReady && (
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

@@ -4,3 +4,6 @@ export interface KeyValueStorage {
   remove(keys: string[]): Promise<void>;
   keys(prefix: string): Promise<string[]>;
 }
+
+/** Resolves once this copy of the app is the only one that uses the storage. */
+export type ClaimStorage = (onWaiting: () => void) => Promise<void>;
