@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { countOf } from "@/domain/numbers/numberText";
@@ -16,6 +17,7 @@ import { ListScreen } from "@/presentation/components/ui/Screen";
 import { BackBar } from "@/presentation/components/ui/TitleBar";
 import { useFoodSearch } from "@/presentation/hooks/search/useFoodSearch";
 import { useMealLogging } from "@/presentation/hooks/search/useMealLogging";
+import { useRoomForResults } from "@/presentation/hooks/search/useRoomForResults";
 import type { ScreenProps } from "@/presentation/navigation/routes";
 import { usePlacement, useToday } from "@/presentation/state/calendar";
 
@@ -24,6 +26,7 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
   const [filter, setFilter] = useState<Filter>("All");
   const search = useFoodSearch(filter);
   const { fieldRef, listRef, addedCount, log, repeat } = useMealLogging(search);
+  const { showsDone, showsTabs, onFieldLayout } = useRoomForResults(search, listRef);
   const { choices, query, isStale } = search;
   const added = addedCount > 0 ? `${countOf(addedCount, "food")} added` : undefined;
 
@@ -33,13 +36,15 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
         <BackBar title="Add food" eyebrow={`${dayTitle(date, today)} · ${SLOT_NAMES[mealSlot]}`} />
       }
       footer={
-        <Button
-          kind={added ? "main" : "outlined"}
-          label={added ? `Done · ${added}` : "Done"}
-          aria-label="Done"
-          accessibilityHint={added}
-          onPress={navigation.goBack}
-        />
+        showsDone && (
+          <Button
+            kind={added ? "main" : "outlined"}
+            label={added ? `Done · ${added}` : "Done"}
+            aria-label="Done"
+            accessibilityHint={added}
+            onPress={navigation.goBack}
+          />
+        )
       }
       listRef={listRef}
       data={choices}
@@ -48,14 +53,18 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
       renderItem={({ item }) => <ResultCard choice={item} isStale={isStale} onLog={log} />}
       ListFooterComponent={<SearchEnding search={search} filter={filter} />}
     >
-      <SearchField ref={fieldRef} autoFocus search={search} />
-      <Choices
-        role="tab"
-        label="Kind of food"
-        options={FILTERS}
-        value={filter}
-        onChange={setFilter}
-      />
+      <View onLayout={onFieldLayout}>
+        <SearchField ref={fieldRef} autoFocus search={search} />
+      </View>
+      {(showsTabs || filter !== "All") && (
+        <Choices
+          role="tab"
+          label="Kind of food"
+          options={FILTERS}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
       <CatalogNotices />
       <SearchNote note={search.note} />
       <RepeatCard entries={search.toRepeat} isStale={isStale} onRepeat={repeat} />

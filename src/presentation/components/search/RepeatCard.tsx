@@ -20,7 +20,7 @@ interface Props {
 
 const MOST_LISTED = 12;
 
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexBasis: "55%" } });
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexBasis: "45%" } });
 
 /** A meal's last occurrence, to log again whole. */
 export function RepeatCard({ entries, isStale, onRepeat }: Props): ReactNode {

@@ -7,11 +7,17 @@ import { Button } from "@/presentation/components/ui/Button";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { type FoodSearch, MOST_RESULTS } from "@/presentation/hooks/search/useFoodSearch";
 import { useRoutes } from "@/presentation/navigation/routes";
+import { useCatalogStatus } from "@/presentation/state/catalog";
 import { layout } from "@/presentation/theme/layout";
 
 const NOTHING_TYPED = {
   title: "What did you have?",
   hint: "Type a food or drink, with its amount if you like: “3 oz chicken breast”, “half a cup of rice”.",
+};
+
+const NOT_LOADED = {
+  title: "Not found yet",
+  hint: "The food list has not fully loaded. Wait for it, or enter the food from its label.",
 };
 
 const notFound = (filter: Filter): typeof NOTHING_TYPED => ({
@@ -31,12 +37,16 @@ export function SearchEnding({
   filter: Filter;
 }): ReactNode {
   const navigation = useRoutes();
+  const isLoaded = useCatalogStatus(
+    ({ activity, extent }) => activity === "ready" && extent !== null,
+  );
   if (holds === "nothingYet") return null;
   const isNotFound = holds === "results" && choices.length === 0;
+  const noMatch = isLoaded ? notFound(filter) : NOT_LOADED;
   return (
     <View style={layout.listRow}>
       {choices.length === 0 && (
-        <EmptyCard icon="magnify" {...(isNotFound ? notFound(filter) : NOTHING_TYPED)} />
+        <EmptyCard icon="magnify" {...(isNotFound ? noMatch : NOTHING_TYPED)} />
       )}
       {choices.length === MOST_RESULTS && (
         <Caption>These are the first {MOST_RESULTS}. Type more to find others.</Caption>

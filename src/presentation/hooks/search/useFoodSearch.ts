@@ -57,14 +57,13 @@ export function useFoodSearch(filter: Filter = "All"): FoodSearch {
     if (!habits) return EMPTY;
     const { recents, lastQuantity } = habits;
     const accepts = (id: string): boolean => passesFilter(filter, id, lookup, starred);
-    const ownIds = own.map(({ id }) => id);
     const listOf = (holds: Listing["holds"], items: Loggable[]): Listing => {
       const foods = items.map((item) => ({ item }));
       return { ...EMPTY, holds, choices: foodChoices(foods, lastQuantity) };
     };
 
     if (query) {
-      const familiar = new Set([...ownIds, ...starred, ...recents.foodIds()]);
+      const familiar = new Set([...starred, ...recents.foodIds()]);
       const options = { index: catalog.index, lookup, limit: MOST_RESULTS, accepts, familiar };
       const { results, note, name } = findFoods(query, options);
       return {
@@ -77,7 +76,7 @@ export function useFoodSearch(filter: Filter = "All"): FoodSearch {
     }
     if (filter === "Ready meals") return listOf("tab", firstReadyMeals(lookup, accepts));
     if (filter === "Favorites" || filter === "My foods") {
-      const ids = filter === "Favorites" ? [...starred] : ownIds;
+      const ids = filter === "Favorites" ? [...starred] : own.map(({ id }) => id);
       return listOf("tab", inNameOrder(findLoggables(lookup, ids)));
     }
     const ids = recents.idsFor({ date, mealSlot }).filter(accepts).slice(0, MOST_RESULTS);
