@@ -53,7 +53,7 @@ test("Food Detail follows the amount, names what is wrong with it and keeps it",
   );
   for (const [typed, cause] of [
     ["5001", /between 0.1 and 5,000 g/],
-    ["a lot", /only the number/],
+    ["a lot", /the number in digits/],
   ]) {
     await app.fill({ Quantity: typed });
     await app.tap("Log");
