@@ -20,7 +20,7 @@ test("water takes one tap, a food by Food Detail four and a recent one three", a
     await app.tap("Done");
   });
   await expect(app.id("entry")).toHaveCount(3);
-  await app.expectWords(app.id("meal-lunch"), "63 g");
+  await app.expectWords(app.id("meal-lunch"), "½ banana");
 });
 
 test("a double tap logs once", async ({ app, user }) => {
