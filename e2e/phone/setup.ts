@@ -18,7 +18,7 @@ jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async (id) => ({ id })),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
