@@ -16,7 +16,7 @@ export interface FoodChoice extends FoodAmount {
   withoutSalt: boolean;
 }
 
-export interface ListedFood {
+interface ListedFood {
   item: Loggable;
   said?: Result<Quantity> | null;
 }

@@ -69,7 +69,8 @@ export function useFoodSearch(filter: Filter = "All"): FoodSearch {
       return {
         ...EMPTY,
         holds: "results",
-        note,
+        // A list that is still loading cannot say that it lacks a food.
+        note: results.length > 0 || catalog.status.activity === "ready" ? note : null,
         name,
         choices: foodChoices(results, lastQuantity),
       };
