@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { DEFAULT_PREFERENCES } from "@/data/account/preferences";
 import { Catalog } from "@/data/catalog/catalog";
 import { totalsOf } from "@/domain/diary/entry";
-import { goalsOn } from "@/domain/goals/goals";
+import { goalsOn, isToReach } from "@/domain/goals/goals";
 import { newUser, rowsOf, sql } from "@testing/backend";
 import { SOME_DAY } from "@testing/builders";
 import { storageOver } from "@testing/memoryDisk";
@@ -48,6 +48,8 @@ async function expectSyncedRows(phone) {
     { potassiumMg: 2000 },
     { potassiumMg: 1000, proteinG: 52.5 },
   ]);
+  for (const key of ["kcal", "proteinG"])
+    expect(isToReach(goalsOn(goals.history(), SOME_DAY), key)).toBe(false);
   const { components } = ownFoods.all().at(-1);
   expect(components.map(({ unit }) => unit?.kind)).toEqual(["serving", "mL", undefined, undefined]);
   expect(ownFoods.foodsById().get(components[2].foodId).deletedAt).not.toBeNull();

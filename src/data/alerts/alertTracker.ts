@@ -7,7 +7,7 @@ import type { DeviceStore } from "@/data/store/deviceStore";
 import { alertFor, alertSentSchema, nutrientsOver } from "@/domain/alerts/alerts";
 import { type Day, dayOf, shiftDay } from "@/domain/diary/days";
 import { type LogEntry, totalsOf } from "@/domain/diary/entry";
-import { type Goals, goalsOn } from "@/domain/goals/goals";
+import { type Goals, goalsOn, isToReach } from "@/domain/goals/goals";
 import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
 import type { Totals } from "@/domain/nutrients/tally";
 
@@ -91,7 +91,7 @@ export class AlertTracker {
       const over = nutrientsOver(totals, goals);
       // Part of a day can prove a crossing, but not a return under the goal.
       const holds = (nutrient: NutrientKey): boolean =>
-        over.includes(nutrient) || !this.knowsAllOf(day);
+        over.includes(nutrient) || (!this.knowsAllOf(day) && !isToReach(goals, nutrient));
       const crossed = mayRaise ? difference(over, shown) : [];
       const planned = crossed.length > 0 ? overAsPlanned(entries, goals) : [];
       const raised = crossed.map((nutrient) => ({

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { type Day, daySchema } from "@/domain/diary/days";
-import type { Goals } from "@/domain/goals/goals";
-import { goalStatus } from "@/domain/nutrients/goalStatus";
+import { type Goals, statusAgainst } from "@/domain/goals/goals";
 import { NUTRIENT_KEYS, type NutrientKey, NUTRIENTS } from "@/domain/nutrients/nutrientTable";
 import type { Totals } from "@/domain/nutrients/tally";
 
@@ -20,7 +19,7 @@ export const alertFor = (date: Day, nutrient: NutrientKey): AlertSent => ({
 });
 
 export const nutrientsOver = (totals: Totals, goals: Goals): NutrientKey[] =>
-  NUTRIENT_KEYS.filter((key) => goalStatus(totals[key].known, goals[key]) === "over");
+  NUTRIENT_KEYS.filter((key) => statusAgainst(goals, key, totals[key].known) === "over");
 
 export function alertTitle(nouns: string[]): string {
   const list =

@@ -82,7 +82,7 @@ describe("the opening nutrient", () => {
   });
 
   it("is never a goal to reach, nor one that the meal added nothing to", () => {
-    expect(after({ proteinG: 30 }, { ...DEFAULT_GOALS, toReach: ["proteinG"] })).toBe("sodiumMg");
+    expect(after({ proteinG: 30 }, { ...DEFAULT_GOALS, proteinAim: "reach" })).toBe("sodiumMg");
     expect(after({ phosphorusMg: 900 })).toBe("sodiumMg");
   });
 });

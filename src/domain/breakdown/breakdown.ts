@@ -1,8 +1,7 @@
 import { maxBy } from "es-toolkit";
 import { type LogEntry, totalsOf } from "@/domain/diary/entry";
 import { type MealSlot, perSlot } from "@/domain/diary/mealSlots";
-import { type Goals, isToReach } from "@/domain/goals/goals";
-import { goalStatus } from "@/domain/nutrients/goalStatus";
+import { type Goals, statusAgainst } from "@/domain/goals/goals";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { asLowerBound, isComplete, type Totals } from "@/domain/nutrients/tally";
 import { foodSources, ingredientSources, type Source, totalsOfFoods } from "./sources";
@@ -66,7 +65,7 @@ export const sourcesBy = ({ scope, entries, foods }: Breakdown, kind: Source["ki
 
 /** More than a goal to reach is not over anything. */
 export const isOverLimit = (totals: Totals, goals: Goals, key: NutrientKey): boolean =>
-  !isToReach(goals, key) && goalStatus(totals[key].known, goals[key]) === "over";
+  statusAgainst(goals, key, totals[key].known) === "over";
 
 /** What the day is furthest over, among the nutrients that this scope brought; else its largest share of a goal. */
 export function leadingNutrient({ totals, dayTotals, goals }: Breakdown): NutrientKey {

@@ -4,6 +4,7 @@ import { holdsStarFruit } from "@/domain/names/starFruit";
 import { goalStatus } from "@/domain/nutrients/goalStatus";
 import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
 import { isComplete } from "@/domain/nutrients/tally";
+import { SPARE_SHARE_OF_GOAL } from "@/domain/swaps/swapRules";
 import { including, unitsFor } from "@/domain/units/foodUnits";
 import { gramsOf, type Quantity } from "@/domain/units/quantity";
 import { draftOf, parseQuantity, withText } from "@/domain/units/quantityDraft";
@@ -13,8 +14,6 @@ import { entriesOf, namesakeOf, type Source, sourceQuantity } from "./sources";
 
 /** Less than this of a food is a bite, not a helping. */
 const LEAST_SHARE_WORTH_NAMING = 0.25;
-/** What one smaller portion may cost of a goal to reach. */
-const SPARE_SHARE_OF_GOAL = 0.05;
 
 /** Refused where the result could not be logged. */
 export function amountChange(source: Source, share: number): Result<AmountChange> {

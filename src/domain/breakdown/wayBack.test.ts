@@ -130,7 +130,7 @@ it("promises nothing while entries of the day may be missing", () => {
 });
 
 describe("with protein as a goal to reach", () => {
-  const goals = { ...DEFAULT_GOALS, proteinG: 84, toReach: ["proteinG"] };
+  const goals = { ...DEFAULT_GOALS, proteinG: 84, proteinAim: "reach" };
   const day = wholeDay([eaten("Patty", 1200, { proteinG: 90 }), eaten("Fruit", 1000)], goals);
 
   it("never offers to cut it", () => {

@@ -2,8 +2,9 @@ import { minBy, sumBy } from "es-toolkit";
 import { isToReach } from "@/domain/goals/goals";
 import { spokenName } from "@/domain/names/spokenName";
 import { TOLERANCE } from "@/domain/numbers/fields";
-import { type PerNutrient, perNutrient } from "@/domain/nutrients/nutrientTable";
+import { NUTRIENT_KEYS, type PerNutrient, perNutrient } from "@/domain/nutrients/nutrientTable";
 import type { Totals } from "@/domain/nutrients/tally";
+import { LEAST_SHARE_KEPT } from "@/domain/swaps/swapRules";
 import { fitsDay } from "@/domain/swaps/swaps";
 import { buildBreakdown, isOverLimit } from "./breakdown";
 import { type Change, previewOf, withChange } from "./changes";
@@ -39,7 +40,6 @@ interface Route {
 }
 
 const MOST_CHANGES = 3;
-const PROTEIN_KEPT = 0.8;
 
 function startFrom(changes: Change[], remedies: Remedy[], { breakdown, key }: Inquiry): Start[] {
   const preview = previewOf(breakdown.dayEntries, changes);
@@ -64,10 +64,11 @@ const totalsAfter = ({ start: { dayTotals }, steps }: Route): Totals =>
 /** Swaps that each fit the day can still take another mineral over together. */
 function obeysRules(route: Route, { breakdown: { dayTotals, goals }, key }: Inquiry): boolean {
   const after = totalsAfter(route);
-  const keepsProtein =
-    !isToReach(goals, "proteinG") ||
-    after.proteinG.known >= dayTotals.proteinG.known * PROTEIN_KEPT;
-  return keepsProtein && fitsDay(dayTotals, after, key, goals);
+  const keepsEnough = NUTRIENT_KEYS.every(
+    (each) =>
+      !isToReach(goals, each) || after[each].known >= dayTotals[each].known * LEAST_SHARE_KEPT,
+  );
+  return keepsEnough && fitsDay(dayTotals, after, key, goals);
 }
 
 /** "Half the green beans, and green beans instead of the broccoli" contradicts itself. */

@@ -1,9 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { z } from "zod";
-import { failure, type Result } from "@/core/result";
 import { type Day, daySchema } from "@/domain/diary/days";
-import { parsedField } from "@/domain/numbers/fields";
-import { formatLoose, parseNumber } from "@/domain/numbers/numberText";
+import { type GoalStatus, goalStatus, reachStatus } from "@/domain/nutrients/goalStatus";
 import {
   type GoalField,
   NUTRIENT_KEYS,
@@ -13,25 +11,44 @@ import {
   perNutrient,
 } from "@/domain/nutrients/nutrientTable";
 
-export interface Goals extends PerNutrient<number> {
-  /** The goals that are a least amount, not a limit. */
-  toReach?: readonly NutrientKey[];
+/** Whether a goal is a limit or a minimum. */
+export const AIMS = ["stayUnder", "reach"] as const;
+
+export type Aim = (typeof AIMS)[number];
+export type AimField = "kcalAim" | "proteinAim";
+
+export const AIM_NAMES: Record<Aim, string> = { stayUnder: "Stay under", reach: "Reach" };
+
+/** The other four are always limits. */
+export const AIM_FIELDS: Partial<PerNutrient<AimField>> = {
+  kcal: "kcalAim",
+  proteinG: "proteinAim",
+};
+
+/** An aim is absent until the user first changes it, and the goal is then one to stay under. */
+export type Goals = PerNutrient<number> & Partial<Record<AimField, Aim>>;
+
+export function isToReach(goals: Goals, key: NutrientKey): boolean {
+  const field = AIM_FIELDS[key];
+  return field !== undefined && goals[field] === "reach";
 }
 
-export const isToReach = ({ toReach = [] }: Goals, key: NutrientKey): boolean =>
-  toReach.includes(key);
-
-const HIGHEST_GOAL = 10_000;
+export const statusAgainst = (goals: Goals, key: NutrientKey, amount: number): GoalStatus =>
+  (isToReach(goals, key) ? reachStatus : goalStatus)(amount, goals[key]);
 
 const perGoalField = <Value>(valueOf: (key: NutrientKey) => Value): Record<GoalField, Value> =>
   Object.fromEntries(
     NUTRIENT_KEYS.map((key) => [NUTRIENTS[key].goalField, valueOf(key)]),
   ) as Record<GoalField, Value>;
 
+const aimSchema = z.enum(AIMS).nullish();
+
 export const datedGoalsSchema = z.object({
   id: z.string(),
   effectiveFrom: daySchema,
   ...perGoalField(() => z.number().positive()),
+  kcalAim: aimSchema,
+  proteinAim: aimSchema,
 });
 
 export type DatedGoals = z.infer<typeof datedGoalsSchema>;
@@ -43,24 +60,22 @@ export const datedGoals = (effectiveFrom: Day, goals: Goals): DatedGoals => ({
   id: effectiveFrom,
   effectiveFrom,
   ...perGoalField((key) => goals[key]),
+  kcalAim: goals.kcalAim ?? null,
+  proteinAim: goals.proteinAim ?? null,
 });
 
 /** The goals in force on a day. The earliest also cover the days before them. */
 export function goalsOn(history: readonly DatedGoals[], day: Day): Goals {
-  const inOrder = sortBy(history, ["effectiveFrom"]);
-  const row = inOrder.findLast(({ effectiveFrom }) => effectiveFrom <= day) ?? inOrder[0];
-  if (!row) throw new Error("No goals are set.");
-  return perNutrient((key) => row[NUTRIENTS[key].goalField]);
-}
-
-function parseGoal(text: string, unit: string): Result<number> {
-  const goal = parseNumber(text, unit);
-  if (!goal.ok || (goal.value > 0 && goal.value <= HIGHEST_GOAL)) return goal;
-  return failure(
-    `A goal must be greater than 0 and no more than ${formatLoose(HIGHEST_GOAL)} ${unit}.`,
+  const begun = sortBy(history, ["effectiveFrom"]).filter(
+    ({ effectiveFrom }, index) => index === 0 || effectiveFrom <= day,
   );
+  const newest = begun.at(-1);
+  if (!newest) throw new Error("No goals are set.");
+  const goals: Goals = perNutrient((key) => newest[NUTRIENTS[key].goalField]);
+  // A row that names no aim came from a phone that knew of none, so the one before it still stands.
+  for (const field of Object.values(AIM_FIELDS)) {
+    const aim = begun.findLast((row) => row[field])?.[field];
+    if (aim) goals[field] = aim;
+  }
+  return goals;
 }
-
-export const goalsFormSchema = z.object(
-  perNutrient((key) => parsedField((text) => parseGoal(text, NUTRIENTS[key].unit))),
-);

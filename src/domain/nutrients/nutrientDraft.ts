@@ -22,7 +22,9 @@ export interface NutrientDraft {
   exact?: number;
 }
 
-const MOST_TYPED_DECIMALS = 4;
+const MOST_TYPED_DIGITS = 5;
+/** So that 70 mmol is stored as 2,737, not a hair more. */
+const SOUND_DIGITS = 14;
 const LONGEST_TEXT = 60;
 const NUMBER_THEN_WORDS = /^([^a-z%μ]+)([a-z%μ]\D*)$/i;
 const PER_DAY = /( ?\/ ?| per | a )d(ay)?\.?$| daily$/i;
@@ -31,7 +33,7 @@ const SALT = /\b(of )?salt\b:?/i;
 
 function draftIn(key: NutrientKey, exact: number, unit: NutrientUnit): NutrientDraft {
   const amount = exact / sizeOf(key, unit);
-  const whole = round(amount, MOST_TYPED_DECIMALS);
+  const whole = Number(amount.toPrecision(MOST_TYPED_DIGITS));
   // An amount that somebody could have typed is shown whole; one from a conversion is rounded.
   const shown = Math.abs(amount - whole) < 1e-9 ? whole : round(amount, decimalsFor(amount));
   return { text: toFieldText(shown), unit, exact };
@@ -98,7 +100,8 @@ export function parseNutrient(
   if (/\d\D*[a-z%]\D*\d/i.test(digits))
     return failure("That is more than one amount. Keep one number and its unit.");
   const number = parseNumber(digits);
-  return number.ok ? success(number.value * sizeOf(key, unit.value)) : number;
+  if (!number.ok) return number;
+  return success(Number((number.value * sizeOf(key, unit.value)).toPrecision(SOUND_DIGITS)));
 }
 
 /** A stored amount is converted. A number that the user typed stays, since the unit says what it meant. */

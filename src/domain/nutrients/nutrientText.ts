@@ -7,6 +7,8 @@ import { isComplete, type Tally } from "./tally";
 
 export const NOT_LISTED = "Not listed";
 
+const LEAST_ROUNDED_GOAL = 100;
+
 /** A converted figure has no trailing zeros: "2.000 g" would read as two thousand. */
 export function figureText({ divisor, decimals }: Nutrient, amount: number): string {
   const shown = (amount + TOLERANCE) / divisor;
@@ -16,9 +18,14 @@ export function figureText({ divisor, decimals }: Nutrient, amount: number): str
 export const amountText = (nutrient: Nutrient, amount: number): string =>
   `${figureText(nutrient, amount)} ${nutrient.unit}`;
 
-/** A goal reads as it was typed: 60 g, not 60.0 g. */
+/** A goal reads as it was typed: 60 g, not 60.0 g. One typed as 32 fl oz is 946 mL, like any amount. */
+export const goalFigure = (nutrient: Nutrient, goal: number): string =>
+  nutrient.divisor === 1
+    ? formatLoose(goal < LEAST_ROUNDED_GOAL ? goal : round(goal, nutrient.decimals))
+    : figureText(nutrient, goal);
+
 export const goalText = (nutrient: Nutrient, goal: number): string =>
-  nutrient.divisor === 1 ? `${formatLoose(goal)} ${nutrient.unit}` : amountText(nutrient, goal);
+  `${goalFigure(nutrient, goal)} ${nutrient.unit}`;
 
 export const atLeast = (tally: Tally): string => (isComplete(tally) ? "" : "at least ");
 
@@ -36,7 +43,7 @@ export function spokenText(nutrient: Nutrient, tally: Tally): string {
 export const progressText = (nutrient: Nutrient, tally: Tally, goal: number): string =>
   `${atLeast(tally)}${figureText(nutrient, tally.known)} of ${goalText(nutrient, goal)}`;
 
-export const goalPercentText = (amount: number, goal: number): string =>
+const goalPercentText = (amount: number, goal: number): string =>
   `${formatFixed(goalPercent(amount, goal), 0)}%`;
 
 /** A real difference never reads as zero: it gets the decimals it needs. */
@@ -51,12 +58,6 @@ export function balanceText(nutrient: Nutrient, tally: Tally, goal: number): str
   const gap = gapText(nutrient, goal - tally.known);
   if (goalStatus(tally.known, goal) === "over") return `${atLeast(tally)}${gap} over`;
   return `${isComplete(tally) ? "" : "at most "}${gap} left`;
-}
-
-/** An incomplete sum can prove that a day is over its goal, but never that it is within it. */
-export function statusText(tally: Tally, goal: number): string {
-  const status = goalStatus(tally.known, goal);
-  return status === "within" && !isComplete(tally) ? "some values not known" : `${status} goal`;
 }
 
 export function shareText(part: number, whole: number): string {

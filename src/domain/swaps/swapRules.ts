@@ -12,7 +12,9 @@ export interface Aim {
 }
 
 const LEAST_SHARE_SAVED = 1 / 4;
-const LEAST_PROTEIN_KEPT = 4 / 5;
+export const LEAST_SHARE_KEPT = 4 / 5;
+/** What one smaller portion may cost of a goal to reach. */
+export const SPARE_SHARE_OF_GOAL = 0.05;
 /** A smaller saving is not worth a change of food. */
 const SHARE_OF_GOAL_THAT_MATTERS = 0.03;
 /** A day that is already over may go this much further. */
@@ -49,7 +51,13 @@ export const endsExcess = (saving: number, { key, day, goals }: Aim): boolean =>
   !isOver(day[key].known - saving, goals[key]);
 
 const losesProtein = ({ proteinG: eaten }: Totals, { proteinG: instead }: Totals): boolean =>
-  !isComplete(eaten) || instead.known < eaten.known * LEAST_PROTEIN_KEPT;
+  !isComplete(eaten) || instead.known < eaten.known * LEAST_SHARE_KEPT;
+
+/** An apple has far fewer calories than a banana, but neither has enough to matter. */
+const losesCalories = ({ kcal: eaten }: Totals, { kcal: instead }: Totals, goal: number): boolean =>
+  !isComplete(eaten) ||
+  instead.known <
+    Math.min(eaten.known * LEAST_SHARE_KEPT, eaten.known - goal * SPARE_SHARE_OF_GOAL);
 
 /** A value that the eaten food does not list is taken as none, so all of the stand-in's is new. */
 export function harmsSomethingElse(
@@ -58,6 +66,7 @@ export function harmsSomethingElse(
   { key, day, goals }: Aim,
 ): boolean {
   if (isToReach(goals, "proteinG") && losesProtein(eaten, instead)) return true;
+  if (isToReach(goals, "kcal") && losesCalories(eaten, instead, goals.kcal)) return true;
   const shareSaved = (eaten[key].known - instead[key].known) / goals[key];
   return GUARDED_KEYS.some((other) => {
     const added = instead[other].known - eaten[other].known;

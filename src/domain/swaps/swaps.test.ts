@@ -1,4 +1,4 @@
-import { assert, option, property, record, subarray, tuple } from "fast-check";
+import { assert, constantFrom, option, property, record, tuple } from "fast-check";
 import { newFluidEntry, totalsOf } from "@/domain/diary/entry";
 import { findLoggable, loggableFood } from "@/domain/foods/loggable";
 import { DEFAULT_GOALS } from "@/domain/goals/goals";
@@ -97,8 +97,19 @@ describe("another food", () => {
     );
   });
 
+  it("keeps the calories that are a goal to reach, unless few are at stake", () => {
+    const goals = { ...DEFAULT_GOALS, kcalAim: "reach" };
+    const withKcal = (kcal) => ({
+      ...baked,
+      parts: baked.parts.map((part) => ({ ...part, per100: { ...part.per100, kcal } })),
+    });
+    expect(namesOf(withKcal(300), "potassiumMg")).toContain("Pasta");
+    expect(namesOf(withKcal(300), "potassiumMg", { goals })).toEqual([]);
+    expect(namesOf(withKcal(20), "potassiumMg", { goals })).toContain("Pasta");
+  });
+
   it("keeps the protein that is a goal to reach", () => {
-    const goals = { ...DEFAULT_GOALS, toReach: ["proteinG"] };
+    const goals = { ...DEFAULT_GOALS, proteinAim: "reach" };
     expect(namesOf(baked, "potassiumMg", { goals })).toEqual(["Pasta"]);
     expect(namesOf(baked, "proteinG")).toContain("White rice");
     expect(namesOf(baked, "proteinG", { goals })).toEqual([]);
@@ -209,17 +220,17 @@ it("offers nothing that breaks a rule, whatever the values", () => {
     grams: hundredths(1, 300),
     restOfDay: record(perNutrient((key) => hundredths(0, DEFAULT_GOALS[key]))),
     fluid: hundredths(1, 1600),
-    toReach: subarray(["kcal", "proteinG"]),
+    proteinAim: constantFrom("stayUnder", "reach"),
   });
   let offered = 0;
   assert(
-    property(anyCase, ({ foods, grams, restOfDay, fluid, toReach }) => {
+    property(anyCase, ({ foods, grams, restOfDay, fluid, proteinAim }) => {
       const from = lookupOf([salt, ...foods]);
       const water = entryOf(foodWith({ waterMl: 100 }, { isDrink: true }), fluid);
       for (const entry of foods.map((food) => logged(food, grams, from))) {
         for (const key of NUTRIENT_KEYS) {
           const day = dayOf(restOfDay, entry, water);
-          const setting = { key, day, goals: { ...DEFAULT_GOALS, toReach }, lookup: from };
+          const setting = { key, day, goals: { ...DEFAULT_GOALS, proteinAim }, lookup: from };
           const others = swapsFor(wholeEntry(entry), setting).filter(({ item }) => item);
           offered += others.length;
           expect(others.length).toBeLessThanOrEqual(3);

@@ -1,9 +1,15 @@
 import type { Day } from "@/domain/diary/days";
-import { entryTotals, type LogEntry } from "@/domain/diary/entry";
-import { type DatedGoals, goalsOn } from "@/domain/goals/goals";
-import { type GoalStatus, goalStatus } from "@/domain/nutrients/goalStatus";
-import type { NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { sumTallies, type Tally } from "@/domain/nutrients/tally";
+import { type LogEntry, totalsOf } from "@/domain/diary/entry";
+import {
+  type DatedGoals,
+  type Goals,
+  goalsOn,
+  isToReach,
+  statusAgainst,
+} from "@/domain/goals/goals";
+import type { GoalStatus } from "@/domain/nutrients/goalStatus";
+import { isMineral, NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
+import { isComplete, sumTallies, type Tally, type Totals } from "@/domain/nutrients/tally";
 
 /** Both end today, so planned days stay out. */
 export const PERIOD_DAYS = { Week: 7, Month: 30 };
@@ -12,38 +18,65 @@ export type Period = keyof typeof PERIOD_DAYS;
 
 export interface TrendPoint {
   day: Day;
-  goal: number;
-  /** Null for a day with nothing logged: a gap, not a zero. */
+  goals: Goals;
+  /** Its total is only what was logged so far. */
+  isToday: boolean;
+  /** Null for a day that says nothing about this nutrient: a gap, not a zero. */
   logged: { total: Tally; status: GoalStatus } | null;
 }
 
 interface Trend {
   points: TrendPoint[];
+  /** Of the finished days. */
   average: Tally | null;
-  daysOver: number;
+  /** Each is null where the goal was never of its kind. Today counts as soon as it has passed its goal. */
+  daysOver: number | null;
+  daysReached: number | null;
   daysLogged: number;
 }
 
+/** Tap and bottled water hold less than this of each mineral. */
+const TRACE_MG_PER_ML = 0.1;
+
+const isOnlyWater = (totals: Totals): boolean =>
+  totals.waterMl.known > 0 &&
+  NUTRIENT_KEYS.filter((key) => key !== "waterMl").every(
+    (key) =>
+      isComplete(totals[key]) &&
+      totals[key].known <= (isMineral(key) ? totals.waterMl.known * TRACE_MG_PER_ML : 0),
+  );
+
+/** The last of the days is today. */
 export function buildTrend(
   days: { day: Day; entries: readonly LogEntry[] }[],
   goalHistory: readonly DatedGoals[],
   key: NutrientKey,
 ): Trend {
-  const points = days.map(({ day, entries }): TrendPoint => {
-    const goal = goalsOn(goalHistory, day)[key];
-    const total = sumTallies(entries.map((entry) => entryTotals(entry)[key]));
+  const points = days.map(({ day, entries }, index): TrendPoint => {
+    const [goals, totals] = [goalsOn(goalHistory, day), totalsOf(entries)];
+    const isGap = entries.length === 0 || (key !== "waterMl" && isOnlyWater(totals));
+    const total = totals[key];
     return {
       day,
-      goal,
-      logged: entries.length > 0 ? { total, status: goalStatus(total.known, goal) } : null,
+      goals,
+      isToday: index === days.length - 1,
+      logged: isGap ? null : { total, status: statusAgainst(goals, key, total.known) },
     };
   });
-  const logged = points.flatMap((point) => point.logged ?? []);
-  const sum = sumTallies(logged.map(({ total }) => total));
+  const finished = points.flatMap(({ logged, isToday }) =>
+    logged && !isToday ? logged.total : [],
+  );
+  const sum = sumTallies(finished);
+  const aims = points
+    .filter(({ logged, isToday }) => logged || isToday)
+    .map(({ goals }) => isToReach(goals, key));
+  const count = (status: GoalStatus): number =>
+    points.filter(({ logged }) => logged?.status === status).length;
   return {
     points,
-    average: logged.length > 0 ? { ...sum, known: sum.known / logged.length } : null,
-    daysOver: logged.filter(({ status }) => status === "over").length,
-    daysLogged: logged.length,
+    average: finished.length > 0 ? { ...sum, known: sum.known / finished.length } : null,
+    daysOver: aims.includes(false) ? count("over") : null,
+    daysReached: aims.includes(true) ? count("reached") : null,
+    daysLogged: points.filter(({ logged }) => logged).length,
   };
 }

@@ -231,7 +231,7 @@ withUsdaData("days that people really ate", () => {
     for (const { day, key, dayTotals } of waysBack({
       ...DEFAULT_GOALS,
       proteinG: 84,
-      toReach: ["proteinG"],
+      proteinAim: "reach",
     })) {
       expect(key).not.toBe("proteinG");
       expect(dayTotals.proteinG.known).toBeGreaterThanOrEqual(day.totals.proteinG.known * 0.8);

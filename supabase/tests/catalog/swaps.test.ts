@@ -1,4 +1,4 @@
-import { assert, constantFrom, property, record, subarray } from "fast-check";
+import { assert, constantFrom, property, record } from "fast-check";
 import { totalsOf } from "@/domain/diary/entry";
 import { findLoggable } from "@/domain/foods/loggable";
 import { DEFAULT_GOALS } from "@/domain/goals/goals";
@@ -94,13 +94,13 @@ function namesFor(name, key, ingredient) {
     const anyDay = record({
       key: constantFrom(...NUTRIENT_KEYS),
       values: record(perNutrient((key) => hundredths(0, DEFAULT_GOALS[key] * 1.2))),
-      toReach: subarray(["proteinG"]),
+      proteinAim: constantFrom("stayUnder", "reach"),
     });
     let offered = 0;
     assert(
-      property(anyDay, ({ key, values, toReach }) => {
+      property(anyDay, ({ key, values, proteinAim }) => {
         const restOfDay = entryOf(foodWith(values, { isDrink: true }), 100);
-        const goals = { ...DEFAULT_GOALS, toReach };
+        const goals = { ...DEFAULT_GOALS, proteinAim };
         const broken = entries.flatMap((entry) => {
           const setting = { key, day: totalsOf([restOfDay, entry]), goals, lookup: usdaLookup() };
           return [wholeEntry(entry), ...ingredientsOf(entry)].flatMap((eaten) => {

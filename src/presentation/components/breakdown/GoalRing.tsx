@@ -4,7 +4,7 @@ import Svg, { Circle } from "react-native-svg";
 import { goalProgress } from "@/domain/goals/goalProgress";
 import type { Goals } from "@/domain/goals/goals";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
-import { atLeast, goalPercentText, NOT_LISTED } from "@/domain/nutrients/nutrientText";
+import { atLeast, NOT_LISTED } from "@/domain/nutrients/nutrientText";
 import { isComplete, type Tally } from "@/domain/nutrients/tally";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Icon } from "@/presentation/components/ui/Icon";
@@ -66,7 +66,7 @@ export function GoalRing({ nutrient, tally, goals, color }: Props): ReactNode {
       </Svg>
       {isHedged && <Caption>{atLeast(tally).trim()}</Caption>}
       {isKnown ? (
-        <AppText type="label">{goalPercentText(tally.known, goals[nutrient.key])}</AppText>
+        <AppText type="label">{percentText.slice(atLeast(tally).length)}</AppText>
       ) : (
         <Icon name="help" color="softInk" />
       )}

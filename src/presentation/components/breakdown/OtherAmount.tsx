@@ -5,6 +5,7 @@ import { type AmountChange, changeOn, wholeQuantity } from "@/domain/breakdown/c
 import { allowanceSentence } from "@/domain/breakdown/changeText";
 import { allowanceFor, amountChange, typedAmountChange } from "@/domain/breakdown/otherAmount";
 import type { Source } from "@/domain/breakdown/sources";
+import { isToReach } from "@/domain/goals/goals";
 import { readLabel } from "@/domain/units/portionLabel";
 import type { Quantity, Unit } from "@/domain/units/quantity";
 import { draftOf } from "@/domain/units/quantityDraft";
@@ -14,9 +15,11 @@ import { Field, InlineError } from "@/presentation/components/ui/Field";
 import { type Explained, useWorkbench } from "./explained";
 import { SentenceText } from "./SentenceText";
 
-const SHARES = { None: 0, "¼": 0.25, "½": 0.5, "¾": 0.75, Other: null };
+const SMALLER = { None: 0, "¼": 0.25, "½": 0.5, "¾": 0.75, Other: null };
+/** For a goal to reach, which is never offered a cut. */
+const LARGER = { "1¼": 1.25, "1½": 1.5, Double: 2, Other: null };
+const SHARES = { ...SMALLER, ...LARGER };
 type Choice = keyof typeof SHARES;
-const CHOICES = Object.keys(SHARES) as Choice[];
 
 /** What was typed or tapped, and the share that it put on trial, if it was taken. */
 interface Attempt {
@@ -38,13 +41,16 @@ export function OtherAmount({
   source,
 }: Explained & { source: Source }): ReactNode {
   const { trial } = useWorkbench();
+  const choices = Object.keys(
+    isToReach(breakdown.goals, nutrient.key) ? LARGER : SMALLER,
+  ) as Choice[];
   const share = changeOn(trial.changes, source.helpings, "amount")?.share;
   const whole = wholeQuantity(trial.changes, source);
   const [lastAttempt, setAttempt] = useState<Attempt>({});
   // Once the trial has moved on, by being cleared, applied or given another food, the attempt is history.
   const { text, refusal }: Attempt =
     lastAttempt.share === share && isEqual(lastAttempt.whole, whole) ? lastAttempt : {};
-  const named = text === undefined ? CHOICES.find((choice) => SHARES[choice] === share) : undefined;
+  const named = text === undefined ? choices.find((choice) => SHARES[choice] === share) : undefined;
   const chosen = named ?? (share === undefined && text === undefined ? null : "Other");
 
   function attempt(change: Result<AmountChange> | null, typed?: string): void {
@@ -69,7 +75,7 @@ export function OtherAmount({
     <>
       <AppText type="label">Try another amount</AppText>
       {allowance && <SentenceText sentence={allowanceSentence(allowance, nutrient)} />}
-      <Choices label="Try another amount" options={CHOICES} value={chosen} onChange={choose} />
+      <Choices label="Try another amount" options={choices} value={chosen} onChange={choose} />
       {chosen === "Other" && (
         <Field
           isNumber

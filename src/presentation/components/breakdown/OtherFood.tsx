@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from "react";
 import { differenceText, swapNote } from "@/domain/breakdown/changeText";
 import { isTried, type Offer, offersFor, withPickedFood } from "@/domain/breakdown/otherFood";
 import { isAssumedSalt, type Source } from "@/domain/breakdown/sources";
+import { isToReach } from "@/domain/goals/goals";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
@@ -28,9 +29,10 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 function SwapRow({ swap, change, nutrient }: Offer & { nutrient: Nutrient }): ReactNode {
-  const [styles, surfaces, { trial }] = [useStyles(), useSurfaces(), useWorkbench()];
+  const [styles, surfaces, { inquiry, trial }] = [useStyles(), useSurfaces(), useWorkbench()];
   const { proteinG } = useNutrients();
   const isChosen = isTried(trial.changes, change);
+  const helps = (swap.saves ?? 0) > 0 && !isToReach(inquiry.breakdown.goals, nutrient.key);
   return (
     <Tap
       testID="swap-row"
@@ -40,7 +42,7 @@ function SwapRow({ swap, change, nutrient }: Offer & { nutrient: Nutrient }): Re
       onPress={() => (isChosen ? trial.drop(change) : trial.add(change))}
     >
       <AppText type="label">{swap.name}</AppText>
-      <AppText type="label" color={(swap.saves ?? 0) > 0 ? "green" : "ink"}>
+      <AppText type="label" color={helps ? "green" : "ink"}>
         {differenceText(nutrient, swap.saves === null ? null : -swap.saves)}
       </AppText>
       <Caption style={styles.note}>{unitsKept(swapNote(swap, proteinG))}</Caption>

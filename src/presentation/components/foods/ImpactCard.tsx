@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Day } from "@/domain/diary/days";
-import { goalProgress } from "@/domain/goals/goalProgress";
+import { goalImpact } from "@/domain/goals/goalProgress";
 import { NUTRIENT_KEYS } from "@/domain/nutrients/nutrientTable";
-import { remainingShareText } from "@/domain/nutrients/nutrientText";
-import { sumTallies, type Totals } from "@/domain/nutrients/tally";
+import type { Totals } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { MissingEntriesNotice } from "@/presentation/components/sync/MissingEntriesNotice";
@@ -35,12 +34,7 @@ export function ImpactCard({
             <AppText type="label">{nutrients[key].label}</AppText>
             <Amount nutrient={nutrients[key]} tally={amounts[key]} type="heading" />
           </View>
-          <StatusLine
-            status={
-              goalProgress(nutrients[key], sumTallies([eaten[key], amounts[key]]), goals).status
-            }
-            text={remainingShareText(amounts[key], eaten[key], goals[key])}
-          />
+          <StatusLine {...goalImpact(nutrients[key], amounts[key], eaten[key], goals)} />
         </View>
       ))}
     </Card>

@@ -1,19 +1,19 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { pickBy } from "es-toolkit";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
-import { type Goals, goalsFormSchema } from "@/domain/goals/goals";
-import { toFieldText } from "@/domain/numbers/numberText";
-import { NUTRIENTS, perNutrient } from "@/domain/nutrients/nutrientTable";
+import { Controller } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { AIM_FIELDS, AIM_NAMES, AIMS, type Goals } from "@/domain/goals/goals";
+import { NUTRIENTS } from "@/domain/nutrients/nutrientTable";
+import { NutrientField } from "@/presentation/components/nutrients/NutrientField";
+import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
+import { Choices } from "@/presentation/components/ui/Choices";
 import { DiscardQuestion } from "@/presentation/components/ui/DiscardQuestion";
-import { FormField } from "@/presentation/components/ui/Field";
 import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
+import { useGoalsForm } from "@/presentation/hooks/goals/useGoalsForm";
 import { useDraftGuard } from "@/presentation/hooks/ui/useDraftGuard";
-import { useFollowStored } from "@/presentation/hooks/ui/useFollowStored";
-import { saveGoals } from "@/presentation/state/goalActions";
+import { UnitQuestion } from "./UnitQuestion";
 
 interface Props {
   header: ReactNode;
@@ -22,27 +22,45 @@ interface Props {
   onSaved?(): void;
 }
 
+const styles = StyleSheet.create({ goal: { gap: 8 } });
+
 export function GoalsForm({ header, note, goals, onSaved }: Props): ReactNode {
   const guard = useDraftGuard();
-  const stored = perNutrient((key) => toFieldText(goals[key]));
-  const form = useForm({ resolver: zodResolver(goalsFormSchema), defaultValues: stored });
-  useFollowStored(form, stored);
-  const { control, formState } = form;
-
-  const save = form.handleSubmit(async (typed) => {
-    const changes = pickBy(typed, (_, key) => form.getValues(key) !== stored[key]);
-    if ((await saveGoals(changes)) && onSaved) guard.leave(onSaved);
-  });
+  const { control, isChanged, submit, question } = useGoalsForm(
+    goals,
+    () => onSaved && guard.leave(onSaved),
+  );
 
   return (
-    <Screen header={header} footer={<Button label="Save" onPress={save} />}>
+    <Screen header={header} footer={<Button label="Save" onPress={submit} />}>
       <Notice icon="stethoscope" text={note} />
       <Card>
-        {Object.values(NUTRIENTS).map(({ key, label, unit }) => (
-          <FormField key={key} isNumber control={control} name={key} label={`${label} (${unit})`} />
+        {Object.values(NUTRIENTS).map(({ key, label }) => (
+          <View key={key} style={styles.goal}>
+            <NutrientField control={control} name={key} writtenOn="prescription" />
+            {AIM_FIELDS[key] && (
+              <Controller
+                control={control}
+                name={AIM_FIELDS[key]}
+                render={({ field: { value, onChange } }) => (
+                  <Choices
+                    label={`${label} goal`}
+                    options={AIMS}
+                    value={value}
+                    textOf={(aim) => AIM_NAMES[aim]}
+                    onChange={onChange}
+                  />
+                )}
+              />
+            )}
+            {key === "proteinG" && (
+              <Caption>Choose “Reach” if your clinician gave you a minimum, not a limit.</Caption>
+            )}
+          </View>
         ))}
       </Card>
-      {onSaved && <DiscardQuestion hasChanges={formState.isDirty} guard={guard} />}
+      {question && <UnitQuestion {...question} />}
+      {onSaved && <DiscardQuestion hasChanges={isChanged} guard={guard} />}
     </Screen>
   );
 }

@@ -13,6 +13,8 @@ export const STATUS_LOOK: Record<
   within: { fill: "green", ink: "softInk", words: "Within goal" },
   near: { fill: "amberFill", ink: "amber", icon: "alert-outline", words: "Near goal" },
   over: { fill: "red", ink: "red", icon: "alert-circle", words: "Over goal" },
+  toGo: { fill: "neutral", ink: "softInk", words: "Short of goal" },
+  reached: { fill: "green", ink: "green", icon: "check-circle", words: "Reached" },
 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { AIM_NAMES, isToReach } from "@/domain/goals/goals";
 import { goalText } from "@/domain/nutrients/nutrientText";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
@@ -21,7 +22,10 @@ export function GoalSettings(): ReactNode {
         {Object.values(nutrients).map((nutrient) => (
           <View key={nutrient.key} accessible style={layout.spread}>
             <AppText>{nutrient.label}</AppText>
-            <AppText type="label">{goalText(nutrient, goals[nutrient.key])}</AppText>
+            <AppText type="label">
+              {isToReach(goals, nutrient.key) && `${AIM_NAMES.reach} `}
+              {goalText(nutrient, goals[nutrient.key])}
+            </AppText>
           </View>
         ))}
       </View>

@@ -1,118 +1,110 @@
-import type { ReactNode } from "react";
+import { compact } from "es-toolkit";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Line, Path } from "react-native-svg";
 import { shortDate } from "@/domain/diary/days";
 import type { GoalStatus } from "@/domain/nutrients/goalStatus";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
-import { amountText } from "@/domain/nutrients/nutrientText";
+import { goalText } from "@/domain/nutrients/nutrientText";
 import { isComplete } from "@/domain/nutrients/tally";
+import { axisFor } from "@/domain/trends/axis";
 import type { TrendPoint } from "@/domain/trends/trends";
 import { STATUS_LOOK } from "@/presentation/components/nutrients/StatusLine";
-import { Caption } from "@/presentation/components/ui/AppText";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Legend } from "@/presentation/components/ui/Legend";
 import { layout } from "@/presentation/theme/layout";
-import { useColors } from "@/presentation/theme/theme";
+import { useTextScale } from "@/presentation/theme/typography";
+import { MARKS, TrendPlot } from "./TrendPlot";
 
-const WIDTH = 320;
-const HEIGHT = 190;
-const MARGIN = 8;
-/** Each status has its own shape, drawn around the point. */
-const MARKS: Record<GoalStatus, { icon: "circle" | "triangle" | "square"; path: string }> = {
-  within: { icon: "circle", path: "m-4.5 0a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0" },
-  near: { icon: "triangle", path: "m0 -5l5 9h-10z" },
-  over: { icon: "square", path: "m-4 -4h8v8h-8z" },
-};
-
-const styles = StyleSheet.create({ plot: { aspectRatio: WIDTH / HEIGHT } });
-
-export function TrendChart({
-  points,
-  nutrient,
-}: {
+interface Props {
   points: TrendPoint[];
   nutrient: Nutrient;
-}): ReactNode {
-  const colors = useColors();
-  const highest = Math.max(
-    ...points.flatMap(({ goal, logged }) => [goal, logged?.total.known ?? 0]),
+}
+
+const LABEL_HEIGHT = 21;
+/** The plot grows with its numbers, though less. */
+const HEIGHT = { fixed: 130, inLabels: 3.5 };
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: "row", gap: 6 },
+  label: { justifyContent: "center" },
+  atEnd: { flexGrow: 1, textAlign: "right" },
+});
+
+/** Explains only what the chart holds. */
+function ChartKey({ points, nutrient }: Props): ReactNode {
+  const logged = points.flatMap((point) => point.logged ?? []);
+  const goals = points
+    .map((point) => goalText(nutrient, point.goals[nutrient.key]))
+    .filter((text, index, all) => text !== all[index - 1]);
+  const statuses = (Object.keys(MARKS) as GoalStatus[]).filter((status) =>
+    logged.some((day) => day.status === status),
   );
-  const step = WIDTH / points.length;
+  return (
+    <Legend
+      items={compact([
+        { icon: "dots-horizontal", color: "ink", text: `Goal: ${goals.join(", then ")}` },
+        ...statuses.map((status) => ({
+          icon: MARKS[status].icon,
+          color: STATUS_LOOK[status].fill,
+          text: STATUS_LOOK[status].words,
+        })),
+        logged.some(({ total }) => !isComplete(total)) && {
+          icon: "circle-outline",
+          color: "ink",
+          text: "Hollow: some values not listed",
+        },
+      ])}
+    />
+  );
+}
+
+export function TrendChart({ points, nutrient }: Props): ReactNode {
+  const [width, setWidth] = useState(0);
+  const labelHeight = LABEL_HEIGHT * useTextScale();
+  const height = HEIGHT.fixed + HEIGHT.inLabels * labelHeight;
+  const axis = axisFor(points, nutrient, labelHeight / (height - labelHeight));
   const yOf = (amount: number): number =>
-    HEIGHT - MARGIN - (amount / highest) * (HEIGHT - 2 * MARGIN);
-  const placeOf = (index: number, amount: number): string =>
-    `${(index + 0.5) * step} ${yOf(amount)}`;
-  const goalLine = points.map(
-    ({ goal }, index) => `${index === 0 ? "M" : "L"}${index * step} ${yOf(goal)}h${step}`,
-  );
-  const totalLine = points.map(({ logged }, index) =>
-    logged ? `${points[index - 1]?.logged ? "L" : "M"}${placeOf(index, logged.total.known)}` : "",
-  );
-  const dates = points.map(({ day }) => shortDate(day));
+    labelHeight / 2 + (1 - amount / axis.top) * (height - labelHeight);
+  const [firstDate] = points.map(({ day }) => shortDate(day));
 
   return (
     <View style={layout.tightStack}>
-      <Caption>{`Scale: 0 to ${amountText(nutrient, highest)}`}</Caption>
+      <Caption style={styles.atEnd}>{`${nutrient.unit} a day`}</Caption>
       <View
         accessible
         role="img"
-        aria-label={`Chart of daily ${nutrient.noun} from ${dates[0]} to ${dates.at(-1)}. Each day is listed below.`}
-        style={styles.plot}
+        aria-label={`Chart of daily ${nutrient.noun} from ${firstDate} to today. Each day is listed below.`}
+        style={styles.chart}
       >
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          {[0, highest / 2, highest].map((amount) => (
-            <Line
-              key={amount}
-              x2={WIDTH}
-              y1={yOf(amount)}
-              y2={yOf(amount)}
-              stroke={amount === 0 ? colors.outline : colors.line}
-            />
-          ))}
-          <Path
-            testID="goal-line"
-            d={goalLine.join("")}
-            fill="none"
-            stroke={colors.ink}
-            strokeWidth={1.5}
-            strokeDasharray={[6, 4]}
-          />
-          <Path
-            testID="total-line"
-            d={totalLine.join("")}
-            fill="none"
-            stroke={colors.outline}
-            strokeWidth={2}
-          />
-          {points.map(({ day, logged }, index) => {
-            if (!logged) return null;
-            const color = colors[STATUS_LOOK[logged.status].fill];
+        <View
+          style={[layout.fill, { height }]}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          {width > 0 && (
+            <TrendPlot {...{ points, axis, width, height, yOf }} nutrientKey={nutrient.key} />
+          )}
+        </View>
+        {/* Plain text rather than the drawing's own, so that it follows the user's text size. */}
+        <View testID="trend-axis">
+          {axis.labels.map(({ amount, text, isGoal }, index) => {
+            const above = axis.labels[index - 1];
+            const start = above ? yOf(above.amount) + labelHeight : labelHeight / 2;
             return (
-              <Path
-                key={day}
-                d={`M${placeOf(index, logged.total.known)}${MARKS[logged.status].path}`}
-                stroke={color}
-                strokeWidth={2}
-                fill={isComplete(logged.total) ? color : colors.card}
-              />
+              <View
+                key={amount}
+                style={[styles.label, { minHeight: labelHeight, marginTop: yOf(amount) - start }]}
+              >
+                {isGoal ? <AppText type="label">{text}</AppText> : <Caption>{text}</Caption>}
+              </View>
             );
           })}
-        </Svg>
+        </View>
       </View>
       <View style={layout.spread}>
-        <Caption>{dates[0]}</Caption>
-        <Caption>{dates.at(-1)}</Caption>
+        <Caption>{firstDate}</Caption>
+        <Caption style={styles.atEnd}>Today so far</Caption>
       </View>
-      <Legend
-        items={[
-          { icon: "dots-horizontal", color: "ink", text: "Goal" },
-          ...(["within", "near", "over"] as const).map((status) => ({
-            icon: MARKS[status].icon,
-            color: STATUS_LOOK[status].fill,
-            text: STATUS_LOOK[status].words,
-          })),
-          { icon: "circle-outline", color: "ink", text: "Hollow: some values not listed" },
-        ]}
-      />
+      <ChartKey points={points} nutrient={nutrient} />
     </View>
   );
 }

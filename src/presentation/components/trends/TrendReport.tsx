@@ -1,14 +1,11 @@
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
-import { daysEnding, dayTitle } from "@/domain/diary/days";
-import { goalProgress } from "@/domain/goals/goalProgress";
-import { goalsOn } from "@/domain/goals/goals";
+import { daysEnding } from "@/domain/diary/days";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
 import { buildTrend, type Period, PERIOD_DAYS } from "@/domain/trends/trends";
 import { Amount } from "@/presentation/components/nutrients/Amount";
-import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { MissingEntriesNotice } from "@/presentation/components/sync/MissingEntriesNotice";
-import { AppText } from "@/presentation/components/ui/AppText";
+import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { useDays } from "@/presentation/hooks/diary/useDiary";
@@ -16,6 +13,7 @@ import { useGoalHistory } from "@/presentation/hooks/goals/useGoals";
 import { useToday } from "@/presentation/state/calendar";
 import { layout } from "@/presentation/theme/layout";
 import { TrendChart } from "./TrendChart";
+import { TrendDays } from "./TrendDays";
 
 const Figure = ({ label, children }: { label: string; children: ReactNode }): ReactNode => (
   <View accessible style={layout.spread}>
@@ -23,6 +21,13 @@ const Figure = ({ label, children }: { label: string; children: ReactNode }): Re
     {children}
   </View>
 );
+
+const Count = ({ label, days }: { label: string; days: number | null }): ReactNode =>
+  days !== null && (
+    <Figure label={label}>
+      <AppText type="heading">{days}</AppText>
+    </Figure>
+  );
 
 export function TrendReport({
   period,
@@ -38,8 +43,12 @@ export function TrendReport({
   if (!isLoaded) return null;
 
   const diary = days.map((day, index) => ({ day, entries: entriesByDay[index] ?? [] }));
-  const { points, average, daysOver, daysLogged } = buildTrend(diary, goalHistory, nutrient.key);
-  if (!average) {
+  const { points, average, daysOver, daysReached, daysLogged } = buildTrend(
+    diary,
+    goalHistory,
+    nutrient.key,
+  );
+  if (daysLogged === 0) {
     return isWhole ? (
       <EmptyCard
         icon="chart-line"
@@ -56,32 +65,20 @@ export function TrendReport({
       <Card title={`${nutrient.label}, last ${days.length} days`} testID="trend-summary">
         <View style={layout.tightStack}>
           <Figure label="Daily average">
-            <Amount nutrient={nutrient} tally={average} type="heading" />
+            {average ? (
+              <Amount nutrient={nutrient} tally={average} type="heading" />
+            ) : (
+              <Caption>No finished day yet</Caption>
+            )}
           </Figure>
-          <Figure label="Days over goal">
-            <AppText type="heading">{daysOver}</AppText>
-          </Figure>
-          <Figure label="Days logged">
-            <AppText type="heading">{daysLogged}</AppText>
-          </Figure>
+          <Count label="Days over goal" days={daysOver} />
+          <Count label="Days reached" days={daysReached} />
+          <Count label="Days logged" days={daysLogged} />
+          {average && points.at(-1)?.logged && <Caption>The average leaves out today.</Caption>}
         </View>
         <TrendChart points={points} nutrient={nutrient} />
       </Card>
-      <Card title="Day by day" testID="trend-days">
-        {[...points].reverse().map(({ day, logged }) => {
-          if (!logged) return null;
-          const progress = goalProgress(nutrient, logged.total, goalsOn(goalHistory, day));
-          return (
-            <View key={day} accessible style={layout.spread}>
-              <AppText type="label">{dayTitle(day, today)}</AppText>
-              <StatusLine
-                status={progress.status}
-                text={`${progress.amountText}, ${progress.statusText}`}
-              />
-            </View>
-          );
-        })}
-      </Card>
+      <TrendDays points={points} nutrient={nutrient} today={today} />
     </>
   );
 }
