@@ -1,5 +1,6 @@
 import { changedFields, isSameValue } from "@/data/store/sameValues";
 import type { Food, Meal, MealComponent } from "@/domain/foods/food";
+import { servingAfter } from "@/domain/foods/mealServing";
 
 /** A food can be in a meal twice, so its second use has a key of its own. */
 const byUse = (components: MealComponent[]): Map<string, MealComponent> =>
@@ -31,7 +32,11 @@ export function mergeChanges<Item extends Food | Meal>(
   const item = { ...newest, ...changedFields(before, after) };
   if ("per100" in newest && "per100" in before && "per100" in after)
     return { ...item, per100: { ...newest.per100, ...changedFields(before.per100, after.per100) } };
-  if ("components" in newest && "components" in before && "components" in after)
-    return { ...item, components: mergeComponents(newest, before, after) };
+  if ("components" in newest && "components" in before && "components" in after) {
+    const { servings } = after.servings === before.servings ? newest : after;
+    const pot = { components: mergeComponents(newest, before, after), servings };
+    // Neither phone's serving weight fits a pot that holds the changes of both.
+    return { ...item, ...pot, ...servingAfter(pot, newest) };
+  }
   return item;
 }

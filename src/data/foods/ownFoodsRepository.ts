@@ -1,6 +1,7 @@
 import type { DeviceStore, Edit } from "@/data/store/deviceStore";
 import { isSameContent } from "@/data/store/tables";
 import type { Food, Meal } from "@/domain/foods/food";
+import { withFluidOf } from "@/domain/foods/mealForm";
 import { maySaveCustomItem } from "@/domain/premium/plan";
 import { mergeChanges } from "./mergeChanges";
 
@@ -53,7 +54,9 @@ export class OwnFoodsRepository {
       const newest = store.rowsById(table).get(item.id);
       if (!newest) return [{ table, content: item }];
       const content = mergeChanges<OwnItem>(newest, before ?? newest, item);
-      return isSameContent(table, content, newest) ? [] : [{ table, content }];
+      const edits = isSameContent(table, content, newest) ? [] : [{ table, content }];
+      const isSwitched = "per100" in content && item.isDrink !== before?.isDrink;
+      return isSwitched ? [...edits, ...this.mealsFollowing(content)] : edits;
     };
     await (store.rowsById(table).has(item.id) ? store.edit(plan) : store.put(plan));
     this.onWritten();
@@ -68,6 +71,16 @@ export class OwnFoodsRepository {
       }),
     );
     this.onWritten();
+  }
+
+  /** The meals that hold a food count its fluid as the food now says. */
+  private mealsFollowing(food: Food): Edit[] {
+    return this.store.rows("meals").flatMap((meal): Edit[] => {
+      const content = withFluidOf(food, meal);
+      const isKept =
+        isSameContent("meals", content, meal) || this.outcomeOfSaving(meal) !== "saved";
+      return isKept ? [] : [{ table: "meals", content }];
+    });
   }
 
   private outcomeOfSaving(item: OwnItem): SaveOutcome {

@@ -1,130 +1,83 @@
+import { isEqual, pick } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
-import { nameField, TOLERANCE, valueOrIssue } from "@/domain/numbers/fields";
-import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
+import { parsedField, TOLERANCE, valueOrIssue } from "@/domain/numbers/fields";
+import { formatLoose } from "@/domain/numbers/numberText";
+import { parseNutrient } from "@/domain/nutrients/nutrientDraft";
 import {
   isMineral,
   type NutrientKey,
   NUTRIENTS,
-  type PerNutrient,
   perNutrient,
 } from "@/domain/nutrients/nutrientTable";
-import { GRAM, millilitre, type Quantity, quantityText } from "@/domain/units/quantity";
+import type { Totals } from "@/domain/nutrients/tally";
+import { gramsOf, type Quantity } from "@/domain/units/quantity";
 import { parseQuantity } from "@/domain/units/quantityDraft";
+import { type CustomFoodDraft, isBlank, labelGrams } from "./customFoodDraft";
 import type { Food } from "./food";
+import { whyImpossible } from "./labelChecks";
+import { defaultFluidShare } from "./loggable";
+import { parseOwnName } from "./ownName";
+import {
+  metricUnit,
+  type OwnServing,
+  servingAsTyped,
+  servingText,
+  storedServing,
+} from "./ownServing";
+import { partOf, partsTotals } from "./part";
 
 const MOST_MINERAL_PER_SERVING_MG = 50_000;
-const LARGEST_LABEL_VALUE = 1_000_000;
 
-export interface CustomFoodDraft extends PerNutrient<string> {
-  name: string;
-  isDrink: boolean;
-  servingUnit: Food["servingUnit"];
-  servingSize: string;
-  /** The amount that the label's values are for; blank means one serving. */
-  labelAmount: string;
+/** An untouched serving keeps its stored weight and wording. */
+function servingToSave(typed: Quantity, saved?: Food): OwnServing {
+  if (!saved || Math.abs(gramsOf(typed) - saved.servingG) > TOLERANCE) return storedServing(typed);
+  return isEqual(typed.unit, servingAsTyped(saved).unit)
+    ? pick(saved, ["servingG", "servingLabel", "servingUnit"])
+    : { ...storedServing(typed), servingG: saved.servingG };
 }
 
-type LabelFigures = Pick<Food, "per100" | "servingG" | "servingLabel">;
-
-const labelAmountText = (draft: CustomFoodDraft): string =>
-  draft.labelAmount.trim() || draft.servingSize;
-
-export const blankFoodDraft = (name = ""): CustomFoodDraft => ({
-  ...perNutrient(() => ""),
-  name,
-  isDrink: false,
-  servingUnit: "g",
-  servingSize: "",
-  labelAmount: "",
-});
-
-export const foodDraftOf = ({
-  name,
-  isDrink,
-  servingUnit,
-  servingG,
-  per100,
-}: Food): CustomFoodDraft => ({
-  ...perNutrient((key) =>
-    per100[key] === null ? "" : toFieldText((per100[key] * servingG) / 100),
-  ),
-  name,
-  isDrink,
-  servingUnit,
-  servingSize: toFieldText(servingG),
-  labelAmount: "",
-});
-
-/** A drink's fluid follows its volume until the user types another figure. */
-export function prefilledFluid(before: CustomFoodDraft, after: CustomFoodDraft): string {
-  const suggestion = (draft: CustomFoodDraft): string =>
-    draft.isDrink ? labelAmountText(draft) : "";
-  return before.waterMl === suggestion(before) && after.waterMl === before.waterMl
-    ? suggestion(after)
-    : after.waterMl;
-}
-
-function scaleLabelValue(
+/** The label calculator: a value for any amount becomes the value per 100 g. */
+function valuePer100(
   key: NutrientKey,
-  text: string,
-  labelG: number,
-  servingG: number,
+  draft: CustomFoodDraft,
+  saved?: Food,
 ): Result<number | null> {
-  if (text.trim() === "") return success(null);
-  const { label, unit } = NUTRIENTS[key];
-  const typed = parseNumber(text, unit);
-  if (!typed.ok) return typed;
-  if (
-    isMineral(key) &&
-    (typed.value * servingG) / labelG > MOST_MINERAL_PER_SERVING_MG + TOLERANCE
-  ) {
-    return failure(
-      `${label} must be ${formatLoose(MOST_MINERAL_PER_SERVING_MG)} mg or less per serving.`,
-    );
+  if (isBlank(draft[key])) return success(null);
+  const typed = parseNutrient(key, draft[key], "label");
+  const [labelG, serving] = [labelGrams(draft), parseQuantity(draft.serving)];
+  // An amount that cannot be read has an error of its own, which stops the save.
+  if (!typed.ok || !labelG.ok || !serving.ok) return typed;
+
+  const per100 = (typed.value * 100) / labelG.value;
+  const perServing = (per100 * gramsOf(serving.value)) / 100;
+  if (isMineral(key) && perServing > MOST_MINERAL_PER_SERVING_MG + TOLERANCE) {
+    const most = formatLoose(MOST_MINERAL_PER_SERVING_MG);
+    return failure(`${NUTRIENTS[key].label} must be ${most} mg or less per serving.`);
   }
-  if (typed.value > LARGEST_LABEL_VALUE)
-    return failure(`${label} must be ${formatLoose(LARGEST_LABEL_VALUE)} ${unit} or less.`);
-  return success((typed.value * 100) / labelG);
+  const stored = saved?.per100[key] ?? null;
+  // What is stored already stays to its last digit, and is not judged again.
+  if (stored !== null && Math.abs(per100 - stored) <= stored * TOLERANCE) return success(stored);
+  const amount = { amount: labelG.value, unit: metricUnit(draft.serving.unit) };
+  const reason = whyImpossible(key, typed.value, amount);
+  return reason ? failure(reason) : success(per100);
 }
 
-/** The label calculator: values for any amount become values per 100 g. A label's mL counts as a gram. */
-export const labelSchema = (saved?: Food): z.ZodType<LabelFigures, CustomFoodDraft> =>
+const unnamedFoodSchema = (saved?: Food): z.ZodType<Omit<Food, "id" | "name">, CustomFoodDraft> =>
   z.custom<CustomFoodDraft>().transform((draft, context) => {
-    const unit = draft.servingUnit === "mL" ? millilitre(1) : GRAM;
-    const amountIn = (field: "servingSize" | "labelAmount"): Quantity =>
-      valueOrIssue(parseQuantity({ text: draft[field], unit }), context, [field]);
-    const servingG = amountIn("servingSize").amount;
-    const labelG = draft.labelAmount.trim() ? amountIn("labelAmount").amount : servingG;
-    const shown = saved?.servingG === labelG ? saved && foodDraftOf(saved) : undefined;
-    const per100 = perNutrient((key) => {
-      const scaled = valueOrIssue(scaleLabelValue(key, draft[key], labelG, servingG), context, [
-        key,
-      ]);
-      // An untouched field keeps the stored value rather than its rounding.
-      return saved && shown?.[key] === draft[key] ? saved.per100[key] : scaled;
-    });
-    return { per100, servingG, servingLabel: quantityText({ amount: servingG, unit }) };
-  });
-
-export function customFoodSchema(
-  id: string,
-  ownFoods: readonly Food[],
-): z.ZodType<Food, CustomFoodDraft> {
-  const isFree = (name: string): boolean =>
-    !ownFoods.some(
-      (food) => food.id !== id && !food.deletedAt && food.name.toLowerCase() === name.toLowerCase(),
+    const typed = parseQuantity(draft.serving);
+    valueOrIssue(typed, context, ["serving"]);
+    if (!isBlank(draft.labelAmount)) valueOrIssue(labelGrams(draft), context, ["labelAmount"]);
+    const per100 = perNutrient((key) =>
+      valueOrIssue(valuePer100(key, draft, saved), context, [key]),
     );
-  const naming = z.object({
-    name: nameField.refine(isFree, "You already have a food with this name."),
-    isDrink: z.boolean(),
-    servingUnit: z.enum(["g", "mL"]),
-  });
-  return z
-    .intersection(naming, labelSchema(ownFoods.find((food) => food.id === id)))
-    .transform((food): Food => ({
-      ...food,
-      id,
+    if (!typed.ok) return z.NEVER;
+    const serving = servingToSave(typed.value, saved);
+    return {
+      ...serving,
+      per100,
+      isDrink: draft.isDrink,
+      density: draft.isDrink || serving.servingUnit === "mL" ? 1 : null,
       source: "custom",
       fdcId: null,
       aliases: "",
@@ -133,7 +86,34 @@ export function customFoodSchema(
       recipeUses: 0,
       foodGroup: "plain",
       portions: [],
-      density: food.isDrink || food.servingUnit === "mL" ? 1 : null,
       deletedAt: null,
-    }));
+    };
+  });
+
+export const customFoodSchema = (
+  id: string,
+  ownFoods: readonly Food[],
+): z.ZodType<Food, CustomFoodDraft> =>
+  z
+    .intersection(
+      z.object({ name: parsedField((name) => parseOwnName(name, id, ownFoods, "food")) }),
+      unnamedFoodSchema(ownFoods.find((food) => food.id === id)),
+    )
+    .transform((food): Food => ({ ...food, id }));
+
+/** What logging the food will count, by the sums that logging uses. Null while it cannot be saved. */
+export function foodPreview(
+  draft: CustomFoodDraft,
+  saved?: Food,
+): { per100: Totals; perServing: Totals; servingText: string } | null {
+  const food = unnamedFoodSchema(saved).safeParse(draft).data;
+  if (!food) return null;
+  const named = { ...food, id: "", name: draft.name };
+  const totalsIn = (grams: number): Totals =>
+    partsTotals([partOf(named, grams, defaultFluidShare(named))]);
+  return {
+    per100: totalsIn(100),
+    perServing: totalsIn(food.servingG),
+    servingText: servingText(servingAsTyped(food)),
+  };
 }

@@ -17,6 +17,8 @@ const mealComponentSchema = componentSchema.extend({
   withoutSalt: z.boolean().optional(),
   /** It was taken from this USDA dish, and counts as it does there. */
   dishId: z.string().optional(),
+  /** Of `grams`, what went into a soup beyond USDA's recipe. None of its water boils off. */
+  addedGrams: z.number().positive().optional(),
   /** It counts as fluid alone, whatever minerals USDA lists for the water that stands for it. */
   isPlainFluid: z.boolean().optional(),
 });

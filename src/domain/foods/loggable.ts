@@ -1,7 +1,8 @@
-import { pick, sortBy, sumBy } from "es-toolkit";
+import { pick, sortBy } from "es-toolkit";
 import { shownName } from "@/domain/names/shownName";
 import { type Portion, type Recipe } from "@shared/foodShapes";
 import type { Food, Meal, MealComponent } from "./food";
+import { servingOf } from "./mealServing";
 import { type Measures, measuresOf } from "./measures";
 import {
   type Makeup,
@@ -90,23 +91,34 @@ type ComponentUse = Omit<MealComponent, "foodId">;
 
 const isSalt = (part: Part): boolean => isRecipeSalt(part, null);
 
+/** What was added to a soup brings all its water. Weighed out, it has no volume to be held to. */
+function withAddedWater(part: Part, food: Food, { addedGrams, unit }: ComponentUse): Part {
+  if (!addedGrams || part.fluidShare === 0) return part;
+  const cooked = part.per100.waterMl;
+  const added = (unit ? partOf(food, addedGrams, 1) : food).per100.waterMl;
+  if (cooked === null || added === null) return part;
+  const share = Math.min(1, addedGrams / part.grams);
+  // The boiling off is either in the part's water or in its share, never in both.
+  const mixed = (inRecipe: number, beyond: number): number =>
+    inRecipe + (beyond - inRecipe) * share;
+  const per100 = { ...part.per100, waterMl: mixed(cooked, added) };
+  return { ...part, per100, fluidShare: Math.min(1, mixed(part.fluidShare, 1)) };
+}
+
 /** What one component brings to an own meal. */
-export function componentParts(
-  food: Food,
-  { grams, fluidShare, withoutSalt = false, dishId, isPlainFluid }: ComponentUse,
-  lookup: FoodLookup,
-): Makeup {
+export function componentParts(food: Food, use: ComponentUse, lookup: FoodLookup): Makeup {
+  const { grams, fluidShare, withoutSalt = false, dishId, isPlainFluid } = use;
   if (isPlainFluid) return { parts: [plainFluid(grams)], leftOut: [] };
   const dish = dishId === undefined ? undefined : lookup.food(dishId);
   const inDish = dish && openedFood(dish, lookup).parts.find(({ foodId }) => foodId === food.id);
   if (inDish) {
     // A soup's recipe has already allowed for the water that boils off.
     const share = dish.isDrink ? Math.ceil(fluidShare) : fluidShare;
-    const makeup = { parts: [{ ...inDish, grams, fluidShare: share }], leftOut: [] };
-    return withoutSalt && isSalt(inDish) ? { parts: [], leftOut: makeup.parts } : makeup;
+    const parts = [withAddedWater({ ...inDish, grams, fluidShare: share }, food, use)];
+    return withoutSalt && isSalt(inDish) ? { parts: [], leftOut: parts } : { parts, leftOut: [] };
   }
   const salt = scaleParts(openedFood(food, lookup).parts, grams / RECIPE_G).find(isSalt);
-  return closedDish(partOf(food, grams, fluidShare), salt, withoutSalt);
+  return closedDish(withAddedWater(partOf(food, grams, fluidShare), food, use), salt, withoutSalt);
 }
 
 export const componentSalt = (
@@ -122,12 +134,6 @@ export function ingredientParts(item: Loggable, grams: number): Part[] {
   const salt = [...parts, ...leftOut].find(isSalt);
   return closedDish({ ...item.whole, grams }, salt, leftOut.some(isSalt)).parts;
 }
-
-export const rawServingG = ({
-  components,
-  servings,
-}: Pick<Meal, "components" | "servings">): number =>
-  sumBy(components, ({ grams }) => grams) / servings;
 
 /** Undefined until every component has reached this phone: a meal short of one would give wrong totals. */
 function ownMeal(meal: Meal, lookup: FoodLookup): Loggable | undefined {
@@ -151,15 +157,15 @@ function ownMeal(meal: Meal, lookup: FoodLookup): Loggable | undefined {
           each.parts.length > 1 ? partOf(each.food, each.grams, each.fluidShare) : each.parts,
         );
   if (parts.length === 0) return undefined;
-  const servingG = meal.servingG ?? rawServingG(meal);
+  const serving = servingOf(meal);
   return {
-    ...served(meal, { label: meal.servingLabel ?? "1 serving", grams: servingG }),
+    ...served(meal, serving),
     refType: "meal",
     isOwn: true,
     category: "",
     whole: null,
     parts,
-    partsWeightG: servingG * meal.servings,
+    partsWeightG: serving.grams * meal.servings,
   };
 }
 

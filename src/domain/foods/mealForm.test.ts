@@ -1,12 +1,13 @@
 import { GRAM } from "@/domain/units/quantity";
 import { SALT_ID } from "@shared/foodShapes";
 import { foodWith, mealOf, lookupOf } from "@testing/builders";
+import { newComponent } from "./componentDraft";
 import { findLoggable } from "./loggable";
 import {
   BLANK_MEAL,
+  componentsAsDrink,
   mealDraftOf,
   mealFormSchema,
-  newComponent,
   runningTotals,
   saltChoicesIn,
 } from "./mealForm";
@@ -34,10 +35,33 @@ it.each([
   [{ servings: "0" }, "between 0.1 and 100"],
   [{ servings: "101" }, "between 0.1 and 100"],
   [{ name: "" }, "Enter a name"],
+  [{ name: "\u200b" }, "only invisible characters"],
+  [{ components: [typed(solid, "3000"), typed(drink, "3000")] }, "serving would weigh 6,000 g"],
+  [{ components: [typed(solid, "1")], servings: "100" }, "0.01 g, which is too little"],
 ])("names the cause in case %#", (fields, cause) => {
   expect(mealFormSchema("id").safeParse(draftWith(fields)).error.issues[0].message).toContain(
     cause,
   );
+});
+
+it("refuses a second meal of one name, and numbers a second copy", () => {
+  const stew = mealOf([[solid, 100]], { name: "Stew" });
+  expect(
+    mealFormSchema("id", undefined, [stew]).safeParse(draftWith({})).error.issues,
+  ).toMatchObject([{ path: ["name"], message: expect.stringContaining("a meal named “Stew”") }]);
+  expect(mealDraftOf({ ...stew, isPreset: true }, lookup, [stew]).name).toBe("Stew (2)");
+});
+
+it("lets a stored meal that would now be refused be saved as it is, or renamed", () => {
+  const pot = mealOf([
+    [solid, 3000],
+    [drink, 3000],
+  ]);
+  const schema = mealFormSchema(pot.id, pot, [pot, { ...pot, id: "twin" }]);
+  const draft = mealDraftOf(pot, lookup);
+  expect(schema.parse(draft)).toEqual(pot);
+  expect(schema.parse({ ...draft, name: "Pot" })).toEqual({ ...pot, name: "Pot" });
+  expect(schema.parse({ ...draft, servings: "8" })).toEqual({ ...pot, servings: 8 });
 });
 
 it("totals the whole meal and one serving", () => {
@@ -85,6 +109,67 @@ it("saves what it does not edit in a component as it was", () => {
   expect(mealFormSchema(meal.id, meal).parse(mealDraftOf(meal, lookup)).components).toEqual(
     components,
   );
+});
+
+it("puts every fluid share back when the soup switch is put back", () => {
+  const components = [{ foodId: drink.id, grams: 100, fluidShare: 0 }];
+  const pancakes = mealDraftOf(mealOf([], { components }), lookup);
+  const asSoup = componentsAsDrink(pancakes.components, true, pancakes);
+  expect(asSoup).toMatchObject([{ fluidShare: 1 }]);
+  expect(componentsAsDrink(asSoup, false, pancakes)).toEqual(pancakes.components);
+});
+
+describe("a copy", () => {
+  const edited = (meal, grams, fields) => {
+    const draft = mealDraftOf(meal, lookup);
+    const components = draft.components.map((component, index) => ({
+      ...component,
+      quantity: { text: `${grams[index]}`, unit: GRAM },
+    }));
+    return mealFormSchema("copy", meal).parse({ ...draft, components, ...fields });
+  };
+  const fluidIn = (meal) =>
+    partsTotals(findLoggable(lookupOf([solid, drink], [meal]), meal.id).parts).waterMl.known;
+  const served = (label, grams) => ({
+    servingG: grams,
+    servingLabel: label,
+    portions: [{ label, grams }],
+  });
+  // Half of its 340 mL of water boils off.
+  const components = [
+    { foodId: solid.id, grams: 100, fluidShare: 0.5 },
+    { foodId: drink.id, grams: 300, fluidShare: 0.5 },
+  ];
+  const soup = mealOf([], { components, isDrink: true, ...served("1 cup", 230) });
+
+  it("loses none of the water that is added to it, and is a cup again without it", () => {
+    const thinned = edited(soup, [100, 500]);
+    expect(fluidIn(thinned)).toBeCloseTo(170 + 180);
+    expect(thinned).toMatchObject({ servingG: 430, servingLabel: null, portions: soup.portions });
+    expect(edited(thinned, [100, 300])).toEqual({ ...soup, id: "copy" });
+  });
+
+  it("made four times over serves four of the same cup", () => {
+    const pot = edited(soup, [400, 1200], { servings: "4" });
+    expect(fluidIn(pot)).toBeCloseTo(4 * 170);
+    expect(pot).toMatchObject(served("1 cup", 230));
+  });
+
+  it("is still one sandwich with less in it, but not when it is cut in two", () => {
+    const sandwich = mealOf(
+      [
+        [solid, 160],
+        [solid, 40],
+      ],
+      served("1 sandwich", 200),
+    );
+    expect(edited(sandwich, [160, 20])).toMatchObject(served("1 sandwich", 180));
+    expect(edited(sandwich, [160, 40], { servings: "2" })).toMatchObject({
+      servingG: 100,
+      servingLabel: null,
+      portions: sandwich.portions,
+    });
+  });
 });
 
 describe("a food whose recipe holds salt", () => {

@@ -1,31 +1,29 @@
-import { isEqual, omit } from "es-toolkit";
 import { z } from "zod";
-import { failure, type Result } from "@/core/result";
+import { failure, type Result, success } from "@/core/result";
 import { shownName } from "@/domain/names/shownName";
-import { nameField, parsedField, valueOrIssue } from "@/domain/numbers/fields";
+import { parsedField, TOLERANCE, valueOrIssue } from "@/domain/numbers/fields";
 import { formatLoose, parseNumber, toFieldText } from "@/domain/numbers/numberText";
 import type { Totals } from "@/domain/nutrients/tally";
-import { GRAM, gramsOf } from "@/domain/units/quantity";
-import { draftOf, parseQuantity, type QuantityDraft } from "@/domain/units/quantityDraft";
+import { portionQuantity } from "@/domain/units/foodUnits";
+import { GRAM, gramsText, MOST_AMOUNT, portionText, withinLimits } from "@/domain/units/quantity";
 import { SALT_ID } from "@shared/foodShapes";
-import type { Food, Meal, MealComponent } from "./food";
 import {
-  componentParts,
-  componentSalt,
-  defaultFluidShare,
-  loggableFood,
-  type FoodLookup,
-  rawServingG,
-} from "./loggable";
+  type ComponentDraft,
+  componentDraftOf,
+  componentGrams,
+  fluidShareIn,
+  savedComponents,
+  type WeighedDraft,
+} from "./componentDraft";
+import type { Food, Meal, MealComponent } from "./food";
+import { freeName } from "./freeName";
+import { componentParts, componentSalt, type FoodLookup } from "./loggable";
+import { type Pot, servingAfter, servingOf } from "./mealServing";
+import { parseOwnName } from "./ownName";
 import { partsTotals, scaleParts } from "./part";
 
 const MOST_COMPONENTS = 100;
 const SERVINGS = { least: 0.1, most: 100 };
-
-export interface ComponentDraft extends Omit<MealComponent, "foodId" | "grams" | "unit"> {
-  food: Food;
-  quantity: QuantityDraft;
-}
 
 export interface MealDraft {
   name: string;
@@ -36,72 +34,59 @@ export interface MealDraft {
 
 export const BLANK_MEAL: MealDraft = { name: "", servings: "1", isDrink: false, components: [] };
 
+/** A copy's ingredients count as they do in USDA's dish, so that it starts with USDA's figures. */
+const copiedComponents = ({ id, components }: Meal, lookup: FoodLookup): MealComponent[] =>
+  components.map((component) => ({
+    ...component,
+    dishId: id,
+    withoutSalt: component.foodId === SALT_ID && lookup.isMadeWithoutSalt?.(id),
+  }));
+
 /** Null until every component has reached this phone, since saving would drop the missing ones. */
-export function mealDraftOf(meal: Meal, lookup: FoodLookup): MealDraft | null {
-  // A copy's ingredients count as they do in USDA's dish, so that it starts with USDA's figures.
-  const inDish = meal.isPreset && { dishId: meal.id };
-  const isUnsalted = meal.isPreset && lookup.isMadeWithoutSalt?.(meal.id);
-  const components = meal.components.flatMap(({ foodId, grams, unit = GRAM, ...use }) => {
-    const food = lookup.food(foodId);
-    const quantity = draftOf({ amount: grams / unit.grams, unit });
-    const withoutSalt = Boolean(use.withoutSalt ?? (isUnsalted && foodId === SALT_ID));
-    return food ? [{ ...use, ...inDish, food, quantity, withoutSalt }] : [];
-  });
+export function mealDraftOf(
+  meal: Meal,
+  lookup: FoodLookup,
+  ownMeals: readonly Meal[] = [],
+): MealDraft | null {
+  const { name, isPreset, isDrink } = meal;
+  const components = (isPreset ? copiedComponents(meal, lookup) : meal.components).flatMap(
+    (component) => {
+      const food = lookup.food(component.foodId);
+      return food ? componentDraftOf(component, food) : [];
+    },
+  );
   if (components.length < meal.components.length) return null;
   return {
-    name: shownName({ name: meal.name, isOwn: !meal.isPreset }),
+    name: isPreset ? freeName(shownName({ name, isOwn: false }), ownMeals) : name,
     servings: toFieldText(meal.servings),
-    isDrink: meal.isDrink,
+    isDrink,
     components,
   };
 }
 
-/** In a soup or drink everything's water counts; otherwise only a drink's. */
-export const fluidShareIn = (isDrinkMeal: boolean, food: Food): number =>
-  isDrinkMeal ? 1 : defaultFluidShare(food);
+/** The components once the meal is, or is not, a soup. Switched back, they count as when it was `opened`. */
+export const componentsAsDrink = (
+  components: ComponentDraft[],
+  isDrink: boolean,
+  opened: MealDraft,
+): ComponentDraft[] =>
+  components.map((component) => ({
+    ...component,
+    fluidShare:
+      component.opened && isDrink === opened.isDrink
+        ? component.opened.fluidShare
+        : fluidShareIn(isDrink, component.food),
+  }));
 
-export const newComponent = (
-  food: Food,
-  isDrinkMeal: boolean,
-  lookup: FoodLookup,
-): ComponentDraft => ({
-  food,
-  quantity: draftOf(loggableFood(food).serving),
-  fluidShare: fluidShareIn(isDrinkMeal, food),
-  withoutSalt: lookup.isMadeWithoutSalt?.(food.id) ?? false,
+/** The meal once `food` has become a drink, or has stopped being one. */
+export const withFluidOf = (food: Food, meal: Meal): Meal => ({
+  ...meal,
+  components: meal.components.map((component) =>
+    component.foodId === food.id
+      ? { ...component, fluidShare: fluidShareIn(meal.isDrink, food) }
+      : component,
+  ),
 });
-
-export function componentGrams({ quantity }: ComponentDraft): Result<number> {
-  // A copied recipe can hold a pinch below the least that may be typed.
-  if (quantity.exact !== undefined)
-    return { ok: true, value: quantity.exact * quantity.unit.grams };
-  const typed = parseQuantity(quantity);
-  return typed.ok ? { ok: true, value: gramsOf(typed.value) } : typed;
-}
-
-function parseServings(text: string): Result<number> {
-  const servings = parseNumber(text);
-  if (!servings.ok || (servings.value >= SERVINGS.least && servings.value <= SERVINGS.most))
-    return servings;
-  return failure(`Servings must be between ${formatLoose(SERVINGS.least)} and ${SERVINGS.most}.`);
-}
-
-/** Null while any amount is unreadable, since a total without it would be wrong. */
-export function runningTotals(
-  { components, servings }: MealDraft,
-  lookup: FoodLookup,
-): { whole: Totals; perServing: Totals } | null {
-  const made = parseServings(servings);
-  const readable = components.flatMap((component) => {
-    const grams = componentGrams(component);
-    return grams.ok
-      ? [componentParts(component.food, { ...component, grams: grams.value }, lookup)]
-      : [];
-  });
-  if (!made.ok || readable.length < components.length) return null;
-  const parts = readable.flatMap((makeup) => makeup.parts);
-  return { whole: partsTotals(parts), perServing: partsTotals(scaleParts(parts, 1 / made.value)) };
-}
 
 /** By food id, whether it is made without salt, where the form now says something that it did not when `opened`. */
 export function saltChoicesIn(
@@ -126,38 +111,83 @@ export function saltChoicesIn(
 const isLeftOut = ({ foodId, withoutSalt }: MealComponent): boolean =>
   foodId === SALT_ID && withoutSalt === true;
 
-const componentField = z
-  .custom<ComponentDraft>()
-  .transform((component, context): MealComponent => ({
-    ...omit(component, ["food", "quantity", "withoutSalt"]),
-    foodId: component.food.id,
-    grams: valueOrIssue(componentGrams(component), context, ["quantity"]),
-    ...(component.withoutSalt && { withoutSalt: true }),
-    ...(!isEqual(component.quantity.unit, GRAM) && { unit: component.quantity.unit }),
-  }));
+function parseServings(text: string, origin?: Meal): Result<number> {
+  if (origin && text === toFieldText(origin.servings)) return success(origin.servings);
+  const servings = parseNumber(text);
+  if (!servings.ok || (servings.value >= SERVINGS.least && servings.value <= SERVINGS.most))
+    return servings;
+  return failure(`Servings must be between ${formatLoose(SERVINGS.least)} and ${SERVINGS.most}.`);
+}
 
-/** A copy of a cooked dish keeps the share of weight that `origin` loses in cooking. */
-export const mealFormSchema = (id: string, origin?: Meal): z.ZodType<Meal, MealDraft> =>
+const weighedField = z.custom<ComponentDraft>().transform((component, context): WeighedDraft => ({
+  ...component,
+  grams: valueOrIssue(componentGrams(component), context, ["quantity"]),
+}));
+
+const componentsField = z
+  .array(weighedField)
+  .max(MOST_COMPONENTS, `A meal can have at most ${MOST_COMPONENTS} foods.`)
+  .transform(savedComponents)
+  .refine((all) => !all.every(isLeftOut), "A meal needs at least 1 food.");
+
+/** Null while any amount is unreadable, since a total without it would be wrong. */
+export function runningTotals(
+  draft: Pick<MealDraft, "components" | "servings">,
+  lookup: FoodLookup,
+  origin?: Meal,
+): { whole: Totals; perServing: Totals; servingText: string } | null {
+  const servings = parseServings(draft.servings, origin);
+  const components = componentsField.safeParse(draft.components).data;
+  if (!servings.ok || !components) return null;
+  const pot = { components, servings: servings.value };
+  const parts = components.flatMap((component) => {
+    const food = lookup.food(component.foodId);
+    return food ? componentParts(food, component, lookup).parts : [];
+  });
+  const serving = servingOf({ ...pot, ...servingAfter(pot, origin) });
+  return {
+    whole: partsTotals(parts),
+    perServing: partsTotals(scaleParts(parts, 1 / pot.servings)),
+    servingText: portionText(portionQuantity(serving, null)),
+  };
+}
+
+/** Why one serving could not be logged. A meal that was saved so may stay as it is. */
+function servingProblem(pot: Pot, origin?: Meal): string | undefined {
+  const { grams } = servingOf({ ...pot, ...servingAfter(pot, origin) });
+  const isAsSaved = origin && Math.abs(grams - servingOf(origin).grams) < TOLERANCE;
+  if (isAsSaved || withinLimits({ amount: grams, unit: GRAM }).ok) return undefined;
+  const why =
+    grams > MOST_AMOUNT
+      ? `and the most is ${gramsText(MOST_AMOUNT)}`
+      : "which is too little to log";
+  return `One serving would weigh ${gramsText(grams)}, ${why}. Enter how many servings this makes.`;
+}
+
+/** `origin` is the meal being edited or copied. */
+export const mealFormSchema = (
+  id: string,
+  origin?: Meal,
+  ownMeals: readonly Meal[] = [],
+): z.ZodType<Meal, MealDraft> =>
   z
     .object({
-      name: nameField,
-      servings: parsedField(parseServings),
+      name: parsedField((name) => parseOwnName(name, id, ownMeals, "meal")),
+      servings: parsedField((text) => parseServings(text, origin)),
       isDrink: z.boolean(),
-      components: z
-        .array(componentField)
-        .max(MOST_COMPONENTS, `A meal can have at most ${MOST_COMPONENTS} foods.`)
-        .refine((all) => !all.every(isLeftOut), "A meal needs at least 1 food."),
+      components: componentsField,
     })
-    .transform((meal): Meal => ({
-      ...meal,
-      id,
-      isPreset: false,
-      fdcId: null,
-      servingG: origin?.servingG
-        ? (rawServingG(meal) * origin.servingG) / rawServingG(origin)
-        : null,
-      servingLabel: null,
-      portions: [],
-      density: meal.isDrink ? (origin?.density ?? 1) : null,
-      deletedAt: null,
-    }));
+    .transform((meal, context): Meal => {
+      const message = servingProblem(meal, origin);
+      if (message) context.addIssue({ code: "custom", message, path: ["servings"] });
+      const usualDensity = meal.isDrink ? 1 : null;
+      return {
+        ...meal,
+        ...servingAfter(meal, origin),
+        id,
+        isPreset: false,
+        fdcId: null,
+        density: origin?.isDrink === meal.isDrink ? origin.density : usualDensity,
+        deletedAt: null,
+      };
+    });

@@ -1,8 +1,6 @@
 import { z } from "zod";
 import type { Result } from "@/core/result";
 
-const LONGEST_NAME = 80;
-
 /** Float error allowed when a computed amount meets a limit or a goal. */
 export const TOLERANCE = 1e-7;
 
@@ -21,18 +19,3 @@ export const parsedField = <Value>(
   parse: (text: string) => Result<Value>,
 ): z.ZodType<Value, string> =>
   z.string().transform((text, context) => valueOrIssue(parse(text), context));
-
-export const nameField = z
-  .string()
-  // Postgres refuses NUL and half an emoji, which pasted text can hold.
-  .transform((name) =>
-    name
-      .replace(/[\u0000-\u001f\ud800-\udfff]/gu, " ")
-      .normalize()
-      .trim(),
-  )
-  .refine((name) => name !== "", "Enter a name.")
-  .refine(
-    (name) => [...name].length <= LONGEST_NAME,
-    `The name can have at most ${LONGEST_NAME} characters.`,
-  );

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { type ComponentDraft, componentGrams, componentUnits } from "@/domain/foods/componentDraft";
 import { componentName } from "@/domain/foods/food";
-import { componentSalt, loggableFood } from "@/domain/foods/loggable";
-import { type ComponentDraft, componentGrams } from "@/domain/foods/mealForm";
+import { componentSalt } from "@/domain/foods/loggable";
 import { shownName } from "@/domain/names/shownName";
 import { QuantityField } from "@/presentation/components/diary/QuantityField";
 import { SaltSwitch } from "@/presentation/components/foods/SaltSwitch";
@@ -22,11 +22,12 @@ interface Props {
 }
 
 export function ComponentCard({ component, isDrinkMeal, onChange }: Props): ReactNode {
-  const { food, quantity, fluidShare } = component;
+  const { quantity, fluidShare, opened } = component;
+  const food = opened?.isPlainFluid ? { ...component.food, name: "Fluid" } : component.food;
   const name = shownName(food);
   const reading = componentGrams(component);
   const grams = reading.ok ? reading.value : food.servingG;
-  const salt = componentSalt(food, { ...component, grams }, useFoodLookup());
+  const salt = componentSalt(food, { ...opened, ...component, grams }, useFoodLookup());
   return (
     <Card testID="component">
       <View style={layout.row}>
@@ -40,16 +41,20 @@ export function ComponentCard({ component, isDrinkMeal, onChange }: Props): Reac
         foodName={name}
         draft={quantity}
         reading={reading}
-        units={loggableFood(food).units}
+        units={componentUnits(component)}
         onChange={(changed) => onChange({ ...component, quantity: changed })}
       />
-      {(food.isDrink || fluidShare > 0) && !isDrinkMeal && (
-        <SwitchRow
-          label="Counts as fluid"
-          isOn={fluidShare > 0}
-          onChange={(isOn) => onChange({ ...component, fluidShare: Number(isOn) })}
-        />
-      )}
+      {(food.isDrink || fluidShare > 0 || Boolean(opened?.fluidShare)) &&
+        !isDrinkMeal &&
+        !opened?.isPlainFluid && (
+          <SwitchRow
+            label="Counts as fluid"
+            isOn={fluidShare > 0}
+            onChange={(isOn) =>
+              onChange({ ...component, fluidShare: isOn ? opened?.fluidShare || 1 : 0 })
+            }
+          />
+        )}
       <SaltSwitch
         salt={salt}
         showsAmount={reading.ok}

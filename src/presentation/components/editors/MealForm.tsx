@@ -2,12 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import type { FoodChoice } from "@/domain/diary/foodChoices";
+import { newComponent } from "@/domain/foods/componentDraft";
 import type { Food, Meal } from "@/domain/foods/food";
 import {
-  fluidShareIn,
+  componentsAsDrink,
   type MealDraft,
   mealFormSchema,
-  newComponent,
   saltChoicesIn,
 } from "@/domain/foods/mealForm";
 import { draftOf } from "@/domain/units/quantityDraft";
@@ -15,6 +15,7 @@ import { Card } from "@/presentation/components/ui/Card";
 import { FormField } from "@/presentation/components/ui/Field";
 import { SwitchRow } from "@/presentation/components/ui/SwitchRow";
 import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
+import { useOwnMeals } from "@/presentation/hooks/foods/useOwnFoods";
 import { useOwnItemEditor } from "@/presentation/hooks/foods/useOwnItemEditor";
 import { useFollowStored } from "@/presentation/hooks/ui/useFollowStored";
 import { rememberSaltChoices } from "@/presentation/state/foodActions";
@@ -36,7 +37,7 @@ export function MealForm({
   const lookup = useFoodLookup();
   const editor = useOwnItemEditor(saved, thenLog);
   const form = useForm<MealDraft, unknown, Meal>({
-    resolver: zodResolver(mealFormSchema(editor.id, origin)),
+    resolver: zodResolver(mealFormSchema(editor.id, origin, useOwnMeals())),
     defaultValues: initial,
   });
   useFollowStored(form, initial);
@@ -45,16 +46,11 @@ export function MealForm({
   const {
     field: { value: components, onChange: setComponents },
     fieldState: { error },
-  } = useController({ control, name: "components" });
+  } = useController({ control, name: "components", rules: { deps: "servings" } });
 
   function setIsDrink(isOn: boolean): void {
     setValue("isDrink", isOn, { shouldDirty: true });
-    setComponents(
-      components.map((component) => ({
-        ...component,
-        fluidShare: fluidShareIn(isOn, component.food),
-      })),
-    );
+    setComponents(componentsAsDrink(components, isOn, initial));
   }
 
   function add(food: Food, { quantity, withoutSalt }: FoodChoice): void {
@@ -93,7 +89,7 @@ export function MealForm({
         />
       ))}
       <ComponentSearch onPick={add} />
-      {components.length > 0 && <RunningTotals draft={{ ...initial, servings, components }} />}
+      {components.length > 0 && <RunningTotals draft={{ servings, components }} origin={origin} />}
     </EditorScreen>
   );
 }

@@ -1,11 +1,14 @@
 import type { OwnItem } from "@/data/foods/ownFoodsRepository";
-import type { Food } from "@/domain/foods/food";
+import type { Food, Meal } from "@/domain/foods/food";
 import { useAccount } from "@/presentation/state/session";
 
 export const useOwnItems = (): OwnItem[] => useAccount(({ ownFoods }) => ownFoods.all());
 
 export const useOwnFoods = (): Food[] =>
   useAccount(({ ownFoods }) => ownFoods.all().filter((item) => "per100" in item));
+
+export const useOwnMeals = (): Meal[] =>
+  useAccount(({ ownFoods }) => ownFoods.all().filter((item) => "components" in item));
 
 /** Why the server refused a custom food or meal, if it did. */
 export const useRefusalOf = (id: string): string | null =>
