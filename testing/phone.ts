@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Account } from "@/data/account/account";
 import { Session } from "@/data/account/session";
 import type { Crossing } from "@/data/alerts/alertTracker";
+import type { Catalog } from "@/data/catalog/catalog";
 import type { DiaryChange } from "@/data/diary/diaryRepository";
 import type { DeviceStore } from "@/data/store/deviceStore";
 import type { LocalRow } from "@/data/store/tables";
@@ -37,6 +38,8 @@ export class Phone {
   readonly crossings: Crossing[] = [];
   readonly billing = new PhoneStore();
   catalogHead: CatalogHead | undefined;
+  /** Sync keeps it up to date, once a test has given the phone one. */
+  catalog: Catalog | undefined;
   session: Session;
   private launches = 0;
 
@@ -143,7 +146,10 @@ export class Phone {
         onEdited: () => undefined,
         onError: (during, error) => this.errors.push({ during, error }),
         onCrossed: (crossing) => this.crossings.push(crossing),
-        onCatalogHead: (head) => (this.catalogHead = head),
+        onCatalogHead: async (head) => {
+          this.catalogHead = head;
+          await this.catalog?.update(this.session.client, head);
+        },
       },
     );
   }

@@ -7,6 +7,7 @@ import {
   credentialsSchema,
   type SignInMethod,
 } from "@/domain/account/credentials";
+import { EndingNotice } from "@/presentation/components/auth/EndingNotice";
 import { Masthead } from "@/presentation/components/auth/Masthead";
 import { PasswordField } from "@/presentation/components/auth/PasswordField";
 import { Button } from "@/presentation/components/ui/Button";
@@ -16,19 +17,10 @@ import { Notice } from "@/presentation/components/ui/Notice";
 import { Screen } from "@/presentation/components/ui/Screen";
 import { useSignIn } from "@/presentation/hooks/auth/useSignIn";
 import type { AuthRoutes } from "@/presentation/navigation/routes";
-import { useSession } from "@/presentation/state/session";
-
-const ENDINGS = {
-  signedOut: "You were signed out. Sign in again to send any changes that are waiting.",
-  deleted: "The account and its data were deleted.",
-  likelyDeleted:
-    "The account was most likely deleted, as you asked. If you can still sign in, delete it again.",
-};
 
 export function SignInScreen({
   navigation,
 }: NativeStackScreenProps<AuthRoutes, "SignIn">): ReactNode {
-  const endedBy = useSession((state) => state.endedBy);
   const [isNew, setIsNew] = useState(false);
   const { control, getValues, setError, clearErrors } = useForm<Credentials>({
     defaultValues: { email: "", password: "" },
@@ -61,7 +53,7 @@ export function SignInScreen({
   return (
     <Screen>
       <Masthead title={isNew ? "New account" : "Welcome"} />
-      {endedBy && <Notice text={ENDINGS[endedBy]} />}
+      <EndingNotice />
       <Card>
         <FormField
           control={control}

@@ -78,13 +78,20 @@ it.each(["foods", "meals"])(
   },
 );
 
-it("secures every table, and lets users call only the pull", async () => {
+it("secures every table, and lets users call only the pull and the check for a restore", async () => {
   expect(
-    await sql("select tablename from pg_tables where schemaname = 'public' and not rowsecurity"),
+    await sql(
+      "select tablename from pg_tables where schemaname in ('public', 'private') and not rowsecurity",
+    ),
   ).toEqual([]);
   const callable = await sql(`
     select proname, role from pg_proc, unnest(array['anon', 'authenticated']) role
     where pronamespace = 'public'::regnamespace and has_function_privilege(role, oid, 'execute')
-      and not exists (select from pg_depend where objid = oid and deptype = 'e')`);
-  expect(callable).toEqual([{ proname: "pull_changes", role: "authenticated" }]);
+      and not exists (select from pg_depend where objid = oid and deptype = 'e')
+    order by proname, role`);
+  expect(callable).toEqual([
+    { proname: "has_lost_changes", role: "anon" },
+    { proname: "has_lost_changes", role: "authenticated" },
+    { proname: "pull_changes", role: "authenticated" },
+  ]);
 });

@@ -10,6 +10,7 @@ const anEntry = () => entryOf(foodWith({}), 100);
 const HANGING = (_, __, { signal }) =>
   once(signal, "abort").then(() => Promise.reject(signal.reason));
 const keysOf = (phone, { id }) => [...phone.disk.keys()].filter((key) => key.includes(id));
+const copyOf = (phone, user) => keysOf(phone, user).filter((key) => key.includes("/rows/"));
 
 describe("signing in", () => {
   it("works with a one-time code, after a wrong one", async () => {
@@ -106,16 +107,17 @@ describe("a server in trouble", () => {
 });
 
 describe("signing out", () => {
-  it("by force keeps pending entries for the user's return", async () => {
-    const user = await newUser();
+  it("by force keeps only pending entries for the user's return", async () => {
+    const user = await userWithEverything();
     const phone = await Phone.of(user);
     await phone.log(anEntry());
     phone.expireToken({ refresh_token: "revoked" });
     await phone.sync();
     expect(phone.session).toMatchObject({ account: null, endedBy: "signedOut" });
+    expect(copyOf(phone, user)).toEqual([]);
     await phone.signIn(user);
     await phone.sync();
-    expect(await rowsOf("log_entries", user.id)).toHaveLength(1);
+    expect(await rowsOf("log_entries", user.id)).toHaveLength(2);
   });
 
   it("of one phone leaves the other in", async () => {
@@ -136,12 +138,12 @@ describe("signing out", () => {
     await phone.session.signOut();
     await expect(phone.signIn(second)).rejects.toThrow("could not be reached");
     expect(phone.disk.has(SESSION_KEY)).toBe(false);
-    expect(keysOf(phone, first).filter((key) => key.includes("/rows/"))).toEqual([]);
 
     phone.network = ONLINE;
     await phone.relaunch();
     expect(phone.session.account).toBeNull();
     await phone.signIn(second);
+    expect(copyOf(phone, first)).toEqual([]);
     await phone.sync();
     expect([
       await phone.entries(),
@@ -169,8 +171,8 @@ describe("deleting an account", () => {
     await Promise.all([idle.sync(), withUnsent.sync()]);
     expect(await everyRowOf(user)).toEqual([]);
     expect(await everyRowOf(bystander)).toEqual(untouched);
-    for (const phone of phones)
-      expect([phone.session.endedBy, keysOf(phone, user)]).toEqual(["deleted", []]);
+    expect(phones.map(({ session }) => session.endedBy)).toEqual(["deleted", "gone", "gone"]);
+    expect(phones.flatMap((phone) => keysOf(phone, user))).toEqual([]);
   });
 
   it("wipes nothing when the server cannot be reached", async () => {

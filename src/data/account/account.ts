@@ -28,7 +28,8 @@ export interface Host {
   /** A bug, as against a fault of the network or the disk. */
   onError(during: string, error: unknown): void;
   onCrossed(crossing: Crossing): void;
-  onCatalogHead(head: CatalogHead): void;
+  /** Resolves when the catalog has caught up, or has stopped trying. */
+  onCatalogHead(head: CatalogHead): Promise<void>;
 }
 
 /** All that screens may read and change. */
@@ -78,8 +79,8 @@ export async function openAccount(
     onError: host.onError,
     onRedone: reviewAlerts,
     onEntries: (entries) => lastAmounts.note(entries),
-    onPulled(catalog) {
-      host.onCatalogHead(catalog);
+    onCatalogHead: host.onCatalogHead,
+    onPulled() {
       void premium.review();
       return alerts.reviewAfterPull();
     },

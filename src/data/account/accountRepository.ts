@@ -82,6 +82,12 @@ export class AccountRepository {
     return this.sync.run();
   }
 
+  /** Refused changes get another try too. */
+  syncAfterReconnecting(): Promise<void> {
+    this.sync.retryRefused();
+    return this.sync.run();
+  }
+
   /** A phone without the whole history fetches this day first. */
   putFirst(day: Day): void {
     this.sync.shownDay = day;
@@ -96,10 +102,9 @@ export class AccountRepository {
     };
   }
 
-  /** Gives unsent changes a moment to go out, and counts those that did not. */
+  /** Gives unsent changes, and any that the server has lost, a moment to go out. Counts those that did not. */
   async sendUnsent(): Promise<number> {
-    if (this.syncStatus().unsentCount > 0)
-      await Promise.race([this.sync.run(), delay(LONGEST_WAIT_FOR_PUSH_MS)]);
+    await Promise.race([this.sync.run(), delay(LONGEST_WAIT_FOR_PUSH_MS)]);
     return this.syncStatus().unsentCount;
   }
 

@@ -13,6 +13,7 @@ import {
 import { connect, type ConnectionOptions, SESSION_KEY } from "@/data/supabase/connection";
 import type { Credentials } from "@/domain/account/credentials";
 import { type Account, type Host, openAccount } from "./account";
+import { LeftCopies } from "./leftCopies";
 import { ACCOUNT_MIGRATIONS } from "./migrations";
 
 const IDENTITY = "identity";
@@ -20,13 +21,16 @@ const IDENTITY = "identity";
 /** Who is signed in on this phone, and every way in and out. */
 export class Session {
   account: Account | null = null;
-  /** Set unless the user simply signed out. */
-  endedBy: "signedOut" | "deleted" | "likelyDeleted" | null = null;
+  /** Set unless the user simply signed out. "gone" is a deletion that was not asked for on this phone. */
+  endedBy: "signedOut" | "deleted" | "likelyDeleted" | "gone" | null = null;
+  /** How many unsent changes were wiped with a deleted account. */
+  discardedCount = 0;
   /** The user came in by a code, and has yet to choose a password or put that off. */
   isChoosingPassword = false;
   readonly client: SupabaseClient;
   private readonly host: Host;
   private readonly device: JsonFolder;
+  private readonly leftCopies: LeftCopies;
   private leaving: Promise<unknown> = Promise.resolve();
   private unconfirmedSignUp: Credentials | null = null;
 
@@ -37,12 +41,14 @@ export class Session {
     this.client = connect(connection);
     this.host = { ...host, storage: migrated(host.storage, ACCOUNT_MIGRATIONS, host.onError) };
     this.device = new JsonFolder(this.host.storage, "device");
+    this.leftCopies = new LeftCopies(this.host.storage, this.client);
   }
 
   /** Starts from the stored user: asking the SDK would block while offline with an expired token. */
   async resume(): Promise<void> {
     const identity = await this.device.read(IDENTITY, identitySchema);
     if (identity) await this.enter(identity);
+    this.leaving = Promise.allSettled([this.leftCopies.removeSpare(identity?.id)]);
   }
 
   async signIn(request: SignInRequest): Promise<Result<"signedIn" | "codeSent">> {
@@ -105,9 +111,9 @@ export class Session {
 
   private async end(how: "signedOut" | "deleted"): Promise<void> {
     const { account } = this;
-    const isLikelyDeleted =
-      how === "signedOut" && account !== null && (await isDeletionUnanswered(account.store));
-    await this.leave(isLikelyDeleted ? "likelyDeleted" : how);
+    const wasAskedHere = account !== null && (await isDeletionUnanswered(account.store));
+    if (how === "deleted") await this.leave(wasAskedHere ? "deleted" : "gone");
+    else await this.leave(wasAskedHere ? "likelyDeleted" : "signedOut");
   }
 
   private async leave(endedBy: Session["endedBy"]): Promise<void> {
@@ -115,14 +121,22 @@ export class Session {
     if (!account) return;
     account.sync.stop();
     account.premium.close();
+    account.store.folder.seal();
+    const isDeleted = endedBy === "deleted" || endedBy === "gone";
     this.account = null;
     this.endedBy = endedBy;
+    this.discardedCount = isDeleted ? account.store.outbox.madeByUser().length : 0;
     this.host.onChange();
-    const clearing = Promise.all([
-      this.device.remove([IDENTITY]),
-      account.store.close(endedBy === "deleted" ? "everything" : "copy"),
-    ]);
-    this.leaving = Promise.allSettled([clearing, this.dropTokens()]);
+
+    const [{ id }, { leftCopies }] = [account.identity, this];
+    const tokensDropped = Promise.allSettled([this.dropTokens()]);
+    const clearing = leftCopies.add(id).then(async () => {
+      await this.device.remove([IDENTITY]);
+      await (isDeleted
+        ? leftCopies.remove(id)
+        : tokensDropped.then(() => leftCopies.removeIfSpare(id)));
+    });
+    this.leaving = Promise.allSettled([this.leaving, clearing, tokensDropped]);
     await clearing;
   }
 

@@ -1,10 +1,12 @@
 import type { SupabaseClient } from "@supabase/supabase-js";
 import { chunk, delay, once } from "es-toolkit";
 import type { z } from "zod";
+import { now } from "@/core/clock";
 import { serialQueue } from "@/core/serialQueue";
 import { JsonFolder, StorageWriteError } from "@/core/storage/jsonFolder";
 import type { KeyValueStorage } from "@/core/storage/keyValue";
 import { isNetworkFault } from "@/data/supabase/networkFault";
+import { Pace } from "@/data/supabase/pace";
 import { catalogExtentSchema, type CatalogHead } from "@/data/sync/accountServer";
 import { type Food, foodSchema, type Meal, mealSchema } from "@/domain/foods/food";
 import { FoodIndex } from "@/domain/search/foodIndex";
@@ -22,7 +24,7 @@ export interface CatalogStatus {
 
 export const UNOPENED_CATALOG: CatalogStatus = { activity: "opening", extent: null, foodCount: 0 };
 
-const ROWS_PER_PAGE = 500;
+const MOST_ROWS = 500;
 const EXTENT = "extent";
 
 type Row = Record<string, unknown>;
@@ -34,6 +36,7 @@ export class Catalog {
   readonly meals: CachedTable<Meal>;
   status = UNOPENED_CATALOG;
   private readonly folder: JsonFolder;
+  private readonly pace: Pace;
   private readonly inTurn = serialQueue();
   private hasRetriedUnread = false;
 
@@ -41,7 +44,9 @@ export class Catalog {
     storage: KeyValueStorage,
     private readonly onChange: (status: CatalogStatus) => void,
     private readonly onError: (during: string, error: unknown) => void = console.error,
+    clock: () => Date = now,
   ) {
+    this.pace = new Pace(MOST_ROWS, clock);
     this.folder = new JsonFolder(storage, "catalog");
     this.foods = new CachedTable(this.folder, "foods", FOOD_CHUNKS);
     this.meals = new CachedTable(this.folder, "meals", MEAL_CHUNKS);
@@ -61,6 +66,9 @@ export class Catalog {
     await this.open();
     await this.work(async () => {
       if (head.extent !== this.status.extent) {
+        // Only a database that was replaced goes back to the starter list.
+        if (head.extent === "starter" && this.status.extent)
+          for (const table of [this.foods, this.meals]) await this.forget(table);
         await this.folder.write({ [EXTENT]: head.extent });
         this.report({ extent: head.extent });
       }
@@ -108,11 +116,9 @@ export class Catalog {
     const rowsAfter = (rev: number, count: number): Promise<Row[]> =>
       rowsWhere(["rev", "gt", rev], count);
 
-    if (headRev < table.rev && (await rowsAfter(table.rev - 1, 1)).length === 0) {
-      // The server's database was replaced, so our rev means nothing there.
-      if (table.name === "foods") table.ids().forEach((id) => this.index.remove(id));
-      await table.clear();
-    }
+    // The database was restored to an earlier catalog than this one.
+    if (headRev < table.rev && (await rowsAfter(table.rev - 1, 1)).length === 0)
+      await this.forget(table);
     // Once a launch, as this may be a release that can read them.
     for (const ids of this.hasRetriedUnread ? [] : chunk([...table.unread], CHUNK_SIZE)) {
       const rows = await rowsWhere(["id", "in", `(${ids.join(",")})`], CHUNK_SIZE);
@@ -120,11 +126,19 @@ export class Catalog {
     }
     while (table.rev < headRev) {
       this.report({ activity: "downloading" });
-      const page = await rowsAfter(table.rev, ROWS_PER_PAGE);
+      const page = await this.pace.move(
+        (size) => rowsAfter(table.rev, size),
+        ({ length }) => length,
+      );
       if (page.length === 0) return;
       for (const rows of chunk(page, CHUNK_SIZE))
         await this.keep(table, schema, rows, Number(rows.at(-1)?.rev));
     }
+  }
+
+  private forget(table: Pick<CachedTable<Food>, "name" | "ids" | "clear">): Promise<void> {
+    if (table.name === "foods") table.ids().forEach((id) => this.index.remove(id));
+    return table.clear();
   }
 
   /** A row that cannot be read never holds up the rest. */

@@ -1,11 +1,13 @@
-import { attempt, groupBy } from "es-toolkit";
+import { attempt, chunk, groupBy, zip } from "es-toolkit";
 import { z } from "zod";
 import { serialQueue } from "@/core/serialQueue";
 import { ignoreFullDisk, type JsonFolder } from "@/core/storage/jsonFolder";
-import { isUnreadable, periodOfStored, readRow, type StoredRow } from "./storedRows";
-import { type Content, periodOf, rowsKey, type Table } from "./tables";
+import { isReadable, isUnreadable, periodOfStored, readRow, type StoredRow } from "./storedRows";
+import { type Content, periodOf, type Row, rowsKey, type Table } from "./tables";
 
 const listSchema = z.array(z.unknown());
+/** Few enough to read between two taps. */
+const KEYS_AT_A_TIME = 8;
 
 /** A row that was kept aside gets another try. One that was readable when stored has been damaged. */
 function readList(table: Table, items: unknown[]): { rows: StoredRow[]; isDamaged: boolean } {
@@ -61,7 +63,6 @@ export class ConfirmedRows {
     if (rows.length === 0) return;
     await this.inTurn(async () => {
       const arrivals = Object.entries(groupBy(rows, (row) => rowsKey(table, periodOfStored(row))));
-      // Read afresh: another browser tab may have added rows that this one has not seen.
       const stored = await this.read(
         table,
         arrivals.map(([key]) => key),
@@ -73,11 +74,29 @@ export class ConfirmedRows {
             latestOf([...(stored[index] ?? []), ...(this.loaded.get(key) ?? []), ...arrived]),
           ] as const,
       );
-      await this.folder.write(Object.fromEntries(merged));
-      const shown = merged.filter(([key]) => this.loaded.has(key));
-      for (const [key, latest] of shown) this.loaded.set(key, latest);
-      this.onChange(shown.map(([key]) => key));
+      await this.write(merged);
     });
+  }
+
+  /** Reads the whole table for the rows above a rev, and removes each once `rescue` has it. */
+  async withdraw(table: Table, rev: number, rescue: (rows: Row[]) => Promise<void>): Promise<void> {
+    const isAbove = (row: StoredRow): row is Row => row.rev > rev && isReadable(row);
+    for (const keys of chunk(await this.folder.names(rowsKey(table, "")), KEYS_AT_A_TIME)) {
+      await this.inTurn(async () => {
+        for (const [key, rows] of zip(keys, await this.read(table, keys))) {
+          if (!rows.some(isAbove)) continue;
+          await rescue(rows.filter(isAbove));
+          await this.write([[key, rows.filter((row) => !isAbove(row))]]);
+        }
+      });
+    }
+  }
+
+  private async write(lists: (readonly [string, StoredRow[]])[]): Promise<void> {
+    await this.folder.write(Object.fromEntries(lists));
+    const shown = lists.filter(([key]) => this.loaded.has(key));
+    for (const [key, rows] of shown) this.loaded.set(key, rows);
+    this.onChange(shown.map(([key]) => key));
   }
 
   private async read(table: Table, keys: string[]): Promise<StoredRow[][]> {

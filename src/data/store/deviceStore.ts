@@ -149,14 +149,6 @@ export class DeviceStore {
     });
   }
 
-  /** Ends this store's use, and removes either everything or just what the server can give back. */
-  async close(removing: "copy" | "everything"): Promise<void> {
-    this.folder.seal();
-    // The cursors go first: they must never outlive the rows they vouch for.
-    await this.folder.remove([PROGRESS_KEY]);
-    await this.folder.remove(await this.folder.names(removing === "copy" ? "rows/" : ""));
-  }
-
   private async write(table: Table, content: Content<Table>, isDeletion: boolean): Promise<void> {
     await this.confirmed.load(table, [periodOf(content)]);
     await this.put(() => [{ table, content, isDeletion }]);
@@ -222,9 +214,14 @@ export class DeviceStore {
 
   private noteUnreadable(name: string): Promise<void> {
     const [kind, , period] = name.split("/");
-    return this.updateProgress(({ damaged, unreadable }) => ({
+    const note = ({ damaged, unreadable }: SyncProgress): Partial<SyncProgress> => ({
       damaged: kind === "rows" && period ? union(damaged, [period]) : damaged,
       unreadable: name.startsWith(OUTBOX) ? "change" : (unreadable ?? "copy"),
-    }));
+    });
+    return this.updateProgress(note).catch((error) => {
+      // A full disk must not keep it from the user.
+      this.progress = { ...this.progress, ...note(this.progress) };
+      throw error;
+    });
   }
 }

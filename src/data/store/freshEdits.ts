@@ -53,6 +53,18 @@ export class FreshEdits {
     this.edits.push({ replay, written: [change], replaced: [] });
   }
 
+  /** Queues versions that came before whatever is unsent, so that fresh edits are redone on them. */
+  putBeneath(changes: Change[]): Promise<void> {
+    return this.outbox.rewrite(() => {
+      const [covered, put] = partition(changes, (change) => this.outbox.has(change));
+      for (const change of covered) {
+        const first = this.edits.find(({ written }) => written.map(keyOf).includes(keyOf(change)));
+        first?.replaced.unshift(change);
+      }
+      return { put };
+    });
+  }
+
   /** Makes every edit again on the confirmed rows as they are now. */
   async redo(): Promise<void> {
     const lost: Change[] = [];

@@ -11,6 +11,8 @@ export interface Change {
   failure: string | null;
   /** Made before the server had anything to build on, so it is redone however late it goes out. */
   isProvisional?: boolean;
+  /** A version that the server once had and lost. It may be another phone's work. */
+  isResent?: boolean;
 }
 
 interface Rewrite {
@@ -27,6 +29,7 @@ const storedChangeSchema = z.object({
   row: anyRowSchema,
   failure: z.string().nullable(),
   isProvisional: z.boolean().optional(),
+  isResent: z.boolean().optional(),
   /** The user knows that its row could not be read. */
   wasReported: z.boolean().optional(),
 });
@@ -68,6 +71,11 @@ export class Outbox {
 
   byKey(): ReadonlyMap<string, Change> {
     return this.changes;
+  }
+
+  /** Whether any version of this row waits here, readable or not. */
+  has(change: Change): boolean {
+    return this.changes.has(keyOf(change)) || this.unreadableChanges.has(keyOf(change));
   }
 
   /** Alert records are the app's own bookkeeping, not something the user would count. */

@@ -29,11 +29,14 @@ const overruledSchema = z.object({
 /** A change made on this phone that gave way to another phone's. */
 export type OverruledChange = z.infer<typeof overruledSchema>;
 
-type Version = Pick<Change, "table" | "row">;
+type Version = Pick<Change, "table" | "row" | "isResent">;
 
-/** False when the version that won says the same. */
-export function wasOverruledBy(winner: StoredRow | undefined, { table, row }: Version): boolean {
-  if (!winner) return false;
+/** False when the version that won says the same, or the one that lost was only sent back. */
+export function wasOverruledBy(
+  winner: StoredRow | undefined,
+  { table, row, isResent }: Version,
+): boolean {
+  if (!winner || isResent) return false;
   if (!isReadable(winner)) return true;
   if (winner.deletedAt || row.deletedAt) return !winner.deletedAt || !row.deletedAt;
   return !isSameContent(table, winner, row);

@@ -8,7 +8,7 @@ import { throwAsFullDisk } from "@/core/storage/jsonFolder";
 import { ServerNotReached } from "./networkFault";
 
 export const SESSION_KEY = "v1/session";
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ConnectionOptions {
   url: string;
@@ -35,7 +35,7 @@ function guarded(send: typeof fetch): typeof fetch {
       // Read here, so that the timeout also covers a reply that stalls halfway.
       const { status, statusText, headers } = response;
       const body = await response.text();
-      if (response.ok && /^\s*</.test(body)) throw new Error("A Wi-Fi sign-in page answered.");
+      if (/^\s*</.test(body)) throw new Error("A proxy or a Wi-Fi sign-in page answered.");
       return new Response(body || null, { status, statusText, headers });
     } catch (cause) {
       throw new ServerNotReached(String(cause));

@@ -18,6 +18,7 @@ type SignedInAccount = Repositories & Pick<Account, "identity">;
 interface SessionState {
   isSignedIn: boolean;
   endedBy: Session["endedBy"];
+  discardedCount: number;
   isChoosingPassword: boolean;
   /** Kept after sign-out, for the screens that are still on their way out. */
   latestAccount: SignedInAccount | null;
@@ -29,6 +30,7 @@ const SYNC_DELAY_MS = 250;
 export const useSession = create<SessionState>(() => ({
   isSignedIn: false,
   endedBy: null,
+  discardedCount: 0,
   isChoosingPassword: false,
   latestAccount: null,
 }));
@@ -38,11 +40,12 @@ export const syncNow = async (): Promise<void> => session().account?.account.syn
 export const syncSoon = debounce(() => void syncNow(), SYNC_DELAY_MS);
 
 function onChange(): void {
-  const { account, endedBy, isChoosingPassword } = session();
+  const { account, endedBy, discardedCount, isChoosingPassword } = session();
   indexOwnItems(account?.ownFoods);
   useSession.setState({
     isSignedIn: account !== null,
     endedBy,
+    discardedCount,
     isChoosingPassword,
     ...(account && { latestAccount: account }),
   });
@@ -69,7 +72,7 @@ export function session(): Session {
         void announceCrossing(crossing, currentAccount().account.preferences).catch((error) =>
           logError("announcing an alert", error),
         ),
-      onCatalogHead: (head) => void catalog.update(session().client, head),
+      onCatalogHead: (head) => catalog.update(session().client, head),
     },
   ));
 }

@@ -40,7 +40,10 @@ export function SignOutButton({
           onCancel={() => setRisks(null)}
         >
           {risks.isOffline && (
-            <AppText>You cannot sign in again, or log anything, until you are connected.</AppText>
+            <AppText>
+              You cannot sign in again, or log anything, until you are connected. Until then your
+              diary stays on this phone, out of sight.
+            </AppText>
           )}
           {risks.unsentCount > 0 && (
             <AppText>

@@ -67,7 +67,7 @@ export function useAccountUpkeep(): void {
       .then(syncSoon, (error) => explainError("reviewing alerts", error));
   }, [today]);
   useEffect(() => {
-    if (isOnline) void syncNow();
+    if (isOnline) void currentAccount().account.syncAfterReconnecting();
   }, [isOnline]);
   useEffect(() => {
     const timer = setTimeout(catalog.open, CATALOG_DELAY_MS);
