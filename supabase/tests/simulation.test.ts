@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
-import { assert, asyncProperty, check } from "fast-check";
+import { assert, asyncProperty } from "fast-check";
+import { ConfirmedRows } from "@/data/store/confirmedRows";
 import { Outbox } from "@/data/store/outbox";
 import { SEEDED } from "@testing/arbitraries";
 import { sql } from "@testing/backend";
@@ -7,13 +8,24 @@ import { play } from "./simulation/play";
 import { anySchedule } from "./simulation/schedule";
 
 const SCHEDULES = Number(process.env.SYNC_SCHEDULES ?? 40);
-/** Each schedule has an account of its own, so several can wait for the server at once. */
+/** Each lane has an account of its own, so several can wait for the server at once. */
 const LANES = 4;
 const everyPhoneAgrees = asyncProperty(anySchedule, play);
 
-async function expectDisagreement() {
-  const { errorInstance } = await check(everyPhoneAgrees, { ...SEEDED, endOnFailure: true });
-  expect(errorInstance).toHaveProperty("matcherResult.pass", false);
+const change = (action, link) => ({ kind: "change", phone: 0, action, pick: 0, link });
+const sync = (mishap) => ({ kind: "sync", phone: 0, mishap, at: 0, change: change("amount") });
+
+/** The steps end well, until `spoil` takes a guard away. It gives a function that puts the guard back. */
+async function expectToCatch(steps, spoil) {
+  const schedule = { clockHoursOff: [0, 0], disaster: "restore", steps };
+  await play(schedule);
+  const mend = await spoil();
+  await expect(play(schedule).finally(mend)).rejects.toHaveProperty("matcherResult.pass", false);
+}
+
+function stub(owner, method, value) {
+  const spy = jest.spyOn(owner.prototype, method).mockReturnValue(value);
+  return () => spy.mockRestore();
 }
 
 it(
@@ -31,14 +43,21 @@ it(
   SCHEDULES * 10_000,
 );
 
-it("fails without the outbox's version check", async () => {
-  const versionCheck = jest.spyOn(Outbox.prototype, "stillHolds").mockReturnValue(true);
-  await expectDisagreement().finally(() => versionCheck.mockRestore());
-});
+it("fails without the outbox's version check", () =>
+  expectToCatch([change("log", "later"), sync("editDuring"), { kind: "relaunch", phone: 0 }], () =>
+    stub(Outbox, "stillHolds", true),
+  ));
 
-it("fails without the newest-wins trigger", async () => {
+it("fails when phones send nothing back after a restore", () =>
+  expectToCatch([change("log", "online"), { kind: "disaster", phone: 0, pick: 0 }], () =>
+    stub(ConfirmedRows, "withdraw"),
+  ));
+
+it("fails without the newest-wins trigger", () => {
   const setTrigger = (state) =>
     sql(`alter table public.log_entries ${state} trigger a_keep_newest`);
-  await setTrigger("disable");
-  await expectDisagreement().finally(() => setTrigger("enable"));
+  return expectToCatch(
+    [change("log", "later"), sync("timeout"), sync("none"), change("amount", "online")],
+    () => setTrigger("disable").then(() => () => setTrigger("enable")),
+  );
 });

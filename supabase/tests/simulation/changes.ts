@@ -1,4 +1,5 @@
 import { sortBy } from "es-toolkit";
+import { columnsFor } from "@testing/backend";
 import { entryOf, foodWith } from "@testing/builders";
 import { ONLINE } from "@testing/phone";
 import { valueOf } from "./model";
@@ -63,7 +64,8 @@ export async function makeChange(world, phone, change, number) {
   const [table, id, fields, save] = intentOf(phone, change, number) ?? [];
   if (!table) return;
   const [key, value] = [`${table}/${id}`, { state: "live", ...fields }];
-  if (change.link === "online" && phone.network === ONLINE && !phone.store.outbox.madeByUser()[0])
+  const isInStep = !world.unaware.has(phone) && !phone.store.outbox.madeByUser()[0];
+  if (change.link === "online" && phone.network === ONLINE && isInStep)
     return saveOnline(world, phone, [table, id, value, save]);
 
   const stamp = Math.max(phone.time, shown[key] ? Date.parse(shown[key].updatedAt) + 1 : 0);
@@ -73,16 +75,20 @@ export async function makeChange(world, phone, change, number) {
 }
 
 /** As a later release might: with a value that the database takes and this one does not know. */
-export async function writeUnreadableRow({ user, model }, pick) {
+export async function writeUnreadableRow({ user, model, unreadableWrites }, pick) {
   const live = (await serverTable(user, "log_entries")).filter(({ deletedAt }) => !deletedAt);
   const row = live[pick % live.length];
   if (!row) return;
   const stamp = Date.parse(row.updatedAt) + 1;
-  await user.client
-    .from("log_entries")
-    .update({ parts: [{ ...row.parts[0], source: "label" }], updated_at: new Date(stamp) })
-    .eq("id", row.id)
-    .throwOnError();
+  const columns = columnsFor(user.id, "log_entries", {
+    ...row,
+    parts: [{ ...row.parts[0], source: "label" }],
+    updatedAt: new Date(stamp),
+    fastStamps: null,
+  });
+  const write = () => user.client.from("log_entries").upsert(columns).throwOnError();
+  unreadableWrites.push(write);
+  await write();
   model.note(`log_entries/${row.id}`, { author: user, value: { state: "unreadable" }, stamp });
 }
 

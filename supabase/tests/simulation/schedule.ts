@@ -51,7 +51,11 @@ const other = record({
     "lateDelivery",
     "correctClock",
     "unreadableRow",
-    "damagedRow",
+    "slowLink",
+    "backlog",
+    "backup",
+    "disaster",
+    "disaster",
   ),
   phone,
   pick: nat(5),
@@ -59,11 +63,13 @@ const other = record({
 
 export const anySchedule = record({
   clockHoursOff: array(constantFrom(0, 0, 0, -24, 2, 5 * 365 * 24), { minLength: 2, maxLength: 3 }),
+  /** Never both: a row that the server and its only phone have lost is gone. */
+  disaster: constantFrom("restore", "restore", "damagedRow"),
   steps: array(
     oneof(
       { arbitrary: change, weight: 7 },
       { arbitrary: sync, weight: 5 },
-      { arbitrary: other, weight: 3 },
+      { arbitrary: other, weight: 5 },
     ),
     {
       minLength: 10,
