@@ -10,7 +10,7 @@ export const alertSentSchema = z.object({
   nutrient: z.enum(NUTRIENT_KEYS),
 });
 
-export type AlertSent = z.infer<typeof alertSentSchema>;
+type AlertSent = z.infer<typeof alertSentSchema>;
 
 export const alertFor = (date: Day, nutrient: NutrientKey): AlertSent => ({
   id: `${date}_${nutrient}`,

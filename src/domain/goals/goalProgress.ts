@@ -14,7 +14,7 @@ import { isComplete, sumTallies, type Tally } from "@/domain/nutrients/tally";
 import { type Goals, isToReach, statusAgainst } from "./goals";
 
 /** How an amount stands against its goal, in figures and in words. */
-export interface GoalProgress {
+interface GoalProgress {
   status: GoalStatus;
   /** 1 at the goal. */
   share: number;
