@@ -69,6 +69,10 @@ export class DiaryRepository {
     return this.store.rows("log_entries", day);
   }
 
+  isWhole(day: Day): boolean {
+    return this.hasArrived(day) && this.unreadableCount(day) === 0;
+  }
+
   /** Entries of a loaded day that cannot be read, and so are missing from its totals. */
   unreadableCount(day: Day): number {
     const isDamaged = this.store.progress.damaged.includes(day);

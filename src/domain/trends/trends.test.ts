@@ -11,10 +11,11 @@ const goals = [
 ];
 
 /** A day lists entries, or amounts of the nutrient. The last day is today. */
-const trendOf = (days, key = "potassiumMg") =>
+const trendOf = (days, key = "potassiumMg", isWhole = true) =>
   buildTrend(
     days.map((items, index) => ({
       day: `2027-01-0${index + 1}`,
+      isWhole,
       entries: items.map((item) => (item?.parts ? item : entryOf(foodWith({ [key]: item }), 100))),
     })),
     goals,
@@ -37,9 +38,12 @@ it("judges each day by its own goal and leaves unlogged days out", () => {
   });
 });
 
-it("marks a day and the average when a value is not listed", () => {
+it.each([
+  ["a value is not listed", [400, null], true],
+  ["some entries are not on this phone", [400], false],
+])("marks a day and the average when %s", (_, day, isWhole) => {
   const partial = { known: 400, coverage: "partial" };
-  expect(trendOf([[400, null], []])).toMatchObject({
+  expect(trendOf([day, []], "potassiumMg", isWhole)).toMatchObject({
     points: [{ logged: { total: partial } }, {}],
     average: partial,
   });

@@ -9,7 +9,13 @@ import {
 } from "@/domain/goals/goals";
 import type { GoalStatus } from "@/domain/nutrients/goalStatus";
 import { isMineral, NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients/nutrientTable";
-import { isComplete, sumTallies, type Tally, type Totals } from "@/domain/nutrients/tally";
+import {
+  asLowerBound,
+  isComplete,
+  sumTallies,
+  type Tally,
+  type Totals,
+} from "@/domain/nutrients/tally";
 
 /** Both end today, so planned days stay out. */
 export const PERIOD_DAYS = { Week: 7, Month: 30 };
@@ -48,14 +54,14 @@ const isOnlyWater = (totals: Totals): boolean =>
 
 /** The last of the days is today. */
 export function buildTrend(
-  days: { day: Day; entries: readonly LogEntry[] }[],
+  days: { day: Day; entries: readonly LogEntry[]; isWhole: boolean }[],
   goalHistory: readonly DatedGoals[],
   key: NutrientKey,
 ): Trend {
-  const points = days.map(({ day, entries }, index): TrendPoint => {
+  const points = days.map(({ day, entries, isWhole }, index): TrendPoint => {
     const [goals, totals] = [goalsOn(goalHistory, day), totalsOf(entries)];
     const isGap = entries.length === 0 || (key !== "waterMl" && isOnlyWater(totals));
-    const total = totals[key];
+    const total = (isWhole ? totals : asLowerBound(totals))[key];
     return {
       day,
       goals,

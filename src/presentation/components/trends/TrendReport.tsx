@@ -38,11 +38,15 @@ export function TrendReport({
 }): ReactNode {
   const today = useToday();
   const days = useMemo(() => daysEnding(today, PERIOD_DAYS[period]), [today, period]);
-  const { entriesByDay, isLoaded, isWhole } = useDays(days);
+  const { entriesByDay, wholeDays, isLoaded, isWhole } = useDays(days);
   const goalHistory = useGoalHistory();
   if (!isLoaded) return null;
 
-  const diary = days.map((day, index) => ({ day, entries: entriesByDay[index] ?? [] }));
+  const diary = days.map((day, index) => ({
+    day,
+    entries: entriesByDay[index] ?? [],
+    isWhole: wholeDays.includes(day),
+  }));
   const { points, average, daysOver, daysReached, daysLogged } = buildTrend(
     diary,
     goalHistory,

@@ -36,17 +36,22 @@ export const useMissingEntries = (days: Day[]): { hasArrived: boolean; unreadabl
 export function useLoadedDays(days: Day[]): Readiness {
   const { showBoundary } = useErrorBoundary();
   useEffect(() => void currentAccount().diary.load(days).catch(showBoundary), [days, showBoundary]);
-  const { hasArrived, unreadableCount } = useMissingEntries(days);
   return {
     isLoaded: useAccount(({ diary }) => days.every((day) => diary.isLoaded(day))),
-    isWhole: hasArrived && unreadableCount === 0,
+    isWhole: useAccount(({ diary }) => days.every((day) => diary.isWhole(day))),
   };
 }
 
-export function useDays(days: Day[]): Readiness & { entriesByDay: (readonly DiaryEntry[])[] } {
+interface DiaryDays extends Readiness {
+  entriesByDay: (readonly DiaryEntry[])[];
+  wholeDays: Day[];
+}
+
+export function useDays(days: Day[]): DiaryDays {
   return {
     ...useLoadedDays(days),
     entriesByDay: useAccount(({ diary }) => days.map((day) => diary.entriesOn(day))),
+    wholeDays: useAccount(({ diary }) => days.filter((day) => diary.isWhole(day))),
   };
 }
 
