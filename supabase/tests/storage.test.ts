@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 import { StorageWriteError } from "@/core/storage/jsonFolder";
 import { newUser, seed } from "@testing/backend";
 import { entryOf, foodWith, SOME_DAY } from "@testing/builders";
@@ -60,6 +60,58 @@ it.each([
     expect(setAside()).toEqual([text]);
   },
 );
+
+describe.each([
+  [
+    "is over the read limit",
+    (key) => {
+      const read = phone.disk.get.bind(phone.disk);
+      const text = read(key) + " ";
+      phone.disk.set(key, text);
+      phone.disk.get = (wanted) => {
+        if (read(wanted) === text) throw new Error("Row too big to fit into CursorWindow");
+        return read(wanted);
+      };
+    },
+  ],
+  [
+    "is corrupt on a full disk",
+    (key) => {
+      phone.disk.set(key, "{");
+      phone.isDiskFull = true;
+    },
+  ],
+])("when one key %s", (_, damage) => {
+  it("opens whichever key it is, says so, leaves the key alone, and fetches what the server has", async () => {
+    const unsent = anEntry();
+    await phone.log(unsent);
+    const whole = new Map(phone.disk);
+    const readAtLaunch = new RegExp(`outbox/|(ledger|/all|rows/.*/${SOME_DAY})$`);
+    const keys = [...whole.keys()].filter((key) => readAtLaunch.test(key));
+    expect(keys.length).toBeGreaterThan(6);
+
+    // The unsent entry's own key first, while the server does not have the entry.
+    for (const key of sortBy(keys, [(each) => !each.includes(unsent.id)])) {
+      const isUnsent = key.includes(unsent.id);
+      phone = new Phone(new Map(whole));
+      damage(key);
+      await phone.relaunch();
+      expect([key, phone.store.progress.unreadable, phone.disk.has(key)]).toEqual([
+        key,
+        key.includes("/outbox/") ? "change" : "copy",
+        true,
+      ]);
+
+      phone.isDiskFull = false;
+      await phone.sync();
+      expect([key, (await phone.entries()).length, phone.store.hasArrived(SOME_DAY)]).toEqual([
+        key,
+        isUnsent ? 1 : 2,
+        true,
+      ]);
+    }
+  });
+});
 
 it("does not take a damaged day as empty, and mends one that a pull runs into", async () => {
   const date = "2026-12-24";
