@@ -40,5 +40,9 @@ main(async () => {
           "A phone needs Expo Go for SDK 57 or a build of your own: see docs/deploying.md."
       : "To use a phone, run: npm start -- --phone",
   );
-  await run("expo", ["start", ...expoFlags], environment);
+  await run("expo", ["start", ...expoFlags], {
+    ...environment,
+    // Even on localhost, Expo would advertise the project and its account to the network.
+    ...(!isForPhone && { EXPO_UNSTABLE_BONJOUR: "0" }),
+  });
 });
