@@ -92,6 +92,10 @@ module.exports = defineConfig([
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
           message: "The time comes from the clock in src/core.",
         },
+        {
+          selector: "JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]",
+          message: "Live regions are silent on iOS. Use Announcement, which works everywhere.",
+        },
       ],
     },
   },

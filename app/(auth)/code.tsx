@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { codeSchema } from "@/domain/account/credentials";
+import { Announcement } from "@/presentation/components/ui/Announcement";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Card } from "@/presentation/components/ui/Card";
@@ -15,30 +16,31 @@ import type { AuthRoutes } from "@/presentation/navigation/routes";
 
 export function CodeScreen({ route }: NativeStackScreenProps<AuthRoutes, "Code">): ReactNode {
   const { email, kind } = route.params;
-  const [wasResent, setWasResent] = useState(false);
+  const [resends, setResends] = useState(0);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(codeSchema),
     defaultValues: { code: "" },
   });
   const { send, error, clearError, stateOf } = useSignIn();
   const verify = handleSubmit(({ code }) => send({ method: "verify", kind, email, code }));
-  const sent = wasResent ? "a new code" : "a code";
+  const sent = resends > 0 ? "a new code" : "a code";
+  // Auth does not say whether it knows an address that asks for a new password.
+  const whatWasSent =
+    kind === "recovery"
+      ? `If ${email} has an account, we sent it ${sent}. Enter it to choose a new password.`
+      : `We sent ${sent} to ${email}.`;
 
   async function sendAgain(): Promise<void> {
     if (!(await send({ method: kind, email }))) return;
-    setWasResent(true);
+    setResends(resends + 1);
     reset();
   }
 
   return (
     <Screen header={<BackBar title="Check your email" />}>
       <Card>
-        <AppText aria-live="polite">
-          {/* Auth does not say whether it knows an address that asks for a new password. */}
-          {kind === "recovery"
-            ? `If ${email} has an account, we sent it ${sent}. Enter it to choose a new password.`
-            : `We sent ${sent} to ${email}.`}
-        </AppText>
+        <AppText>{whatWasSent}</AppText>
+        <Announcement key={resends} text={whatWasSent} />
         <FormField
           autoFocus
           control={control}

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from "react-native";
 import { now } from "@/core/clock";
 import type { Preferences } from "@/data/account/preferences";
 import type { Crossing } from "@/data/alerts/alertTracker";
@@ -7,6 +6,7 @@ import { alertTitle, WITH_PLANNED_FOOD } from "@/domain/alerts/alerts";
 import { dayOf, longDate } from "@/domain/diary/days";
 import { goalProgress } from "@/domain/goals/goalProgress";
 import { nutrientsShownIn } from "@/domain/nutrients/nutrientTable";
+import { announce } from "@/presentation/utils/announce";
 import { buzz } from "@/presentation/utils/haptics";
 
 /** Everything an alert does besides its banner. */
@@ -26,7 +26,7 @@ export async function announceCrossing(
     (wasPlanned ? ` ${WITH_PLANNED_FOOD}` : "");
 
   buzz("Warning");
-  AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  announce(`${title}. ${body}`);
   // Permission is asked here, with the first banner on screen to show what it is for.
   if (notifies && (await localNotifier.ask()) === "granted") await localNotifier.show(title, body);
 }

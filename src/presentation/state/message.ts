@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
+import { announce } from "@/presentation/utils/announce";
 import { buzz } from "@/presentation/utils/haptics";
 
 export interface MessageAction {
@@ -28,7 +28,7 @@ export function dismissMessage(): void {
 export function showMessage(message: Message): void {
   clearTimeout(timer);
   useMessage.setState({ message });
-  AccessibilityInfo.announceForAccessibility(message.text);
+  announce(message.text);
   buzz(message.isError ? "Error" : "Success");
   if (!message.isError) timer = setTimeout(dismissMessage, SHOWN_FOR_MS);
 }

@@ -74,6 +74,7 @@ export function AlertBanner({ reveal }: BannerProps): ReactNode {
     <Notice
       isError
       isHeadline
+      isSilent
       testID="goal-alert"
       text={alertTitle(uniq(alerts.map(({ nutrient }) => NUTRIENTS[nutrient].noun)))}
       dismiss={{ label: "Dismiss alert", onPress: dismissAlerts }}

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { causeSentence, unknownsSentence } from "@/domain/breakdown/sentences";
+import { causeSentence, plainText, unknownsSentence } from "@/domain/breakdown/sentences";
 import { goalProgress } from "@/domain/goals/goalProgress";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { STATUS_LOOK, StatusLine } from "@/presentation/components/nutrients/StatusLine";
+import { Announcement } from "@/presentation/components/ui/Announcement";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { Icon } from "@/presentation/components/ui/Icon";
@@ -28,6 +29,7 @@ export function AnswerCard({
   const total = totals[nutrient.key];
   const day = goalProgress(nutrient, dayTotals[nutrient.key], goals);
   const slot = scope.kind === "day" ? undefined : entries[0]?.mealSlot;
+  const cause = causeSentence(breakdown, nutrient);
   const unknowns = unknownsSentence(breakdown);
   return (
     <Card testID="breakdown-summary" style={styles.card}>
@@ -44,7 +46,10 @@ export function AnswerCard({
           <StatusLine status={day.status} text={unitsKept(`Day: ${day.balanceText}`)} />
         </View>
       </View>
-      <SentenceText aria-live="polite" sentence={causeSentence(breakdown, nutrient)} />
+      <SentenceText sentence={cause} />
+      <Announcement
+        text={`${nutrient.label} for the day: ${day.balanceText}. ${plainText(cause)}`}
+      />
       {children}
       {unknowns ? (
         <View style={layout.row}>

@@ -5,6 +5,7 @@ import { goalProgress } from "@/domain/goals/goalProgress";
 import { isComplete } from "@/domain/nutrients/tally";
 import { FreeLimitDialog } from "@/presentation/components/editors/FreeLimitDialog";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
+import { Announcement } from "@/presentation/components/ui/Announcement";
 import { Button } from "@/presentation/components/ui/Button";
 import { rewriteDiary, saveForNextTime } from "@/presentation/state/breakdownActions";
 import { layout } from "@/presentation/theme/layout";
@@ -43,14 +44,11 @@ export function TrialActions({
     isComplete(before) && isComplete(after)
       ? `${differenceText(nutrient, after.known - before.known)}. `
       : "";
+  const outcome = `${difference}${nutrient.label} for the day: ${day.balanceText}`;
   return (
     <>
-      <View aria-live="polite">
-        <StatusLine
-          status={day.status}
-          text={unitsKept(`${difference}${nutrient.label} for the day: ${day.balanceText}`)}
-        />
-      </View>
+      <Announcement text={outcome} />
+      <StatusLine status={day.status} text={unitsKept(outcome)} />
       <View style={layout.wrap}>
         <Button kind="outlined" label="This is what I ate" style={styles.button} onPress={apply} />
         <Button label="Save for next time" style={styles.button} onPress={save} />

@@ -8,6 +8,7 @@ import {
 } from "@/domain/nutrients/nutrientDraft";
 import { type NutrientKey, NUTRIENTS, type PerNutrient } from "@/domain/nutrients/nutrientTable";
 import { unitsOf, unitText, type WrittenOn } from "@/domain/nutrients/nutrientUnits";
+import { Announcement } from "@/presentation/components/ui/Announcement";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Choices } from "@/presentation/components/ui/Choices";
 import { Field } from "@/presentation/components/ui/Field";
@@ -100,7 +101,12 @@ export function NutrientField<Values extends PerNutrient<NutrientDraft>, Output>
               }}
             />
           )}
-          {conversion ? <AppText aria-live="polite">{conversion}</AppText> : null}
+          {conversion ? (
+            <>
+              <Announcement text={conversion} />
+              <AppText>{conversion}</AppText>
+            </>
+          ) : null}
         </>
       }
     />

@@ -55,6 +55,8 @@ export function CatalogNotices(): ReactNode {
   const status = useStatus();
   const text = statusText(status, isOnline);
   const mayRetry = isOnline && ["interrupted", "noSpace", "failed"].includes(status.activity);
+  // Its count changes too often to be read aloud.
+  const isLoading = ["opening", "downloading"].includes(status.activity);
   return (
     <>
       {useHasUnreadableItems() && (
@@ -63,7 +65,9 @@ export function CatalogNotices(): ReactNode {
       {!isOnline && (
         <Notice icon="cloud-off-outline" text="Offline. Searching the foods saved on this phone." />
       )}
-      {text ? <Notice text={text} actions={mayRetry && <RetryButton />} /> : null}
+      {text ? (
+        <Notice isSilent={isLoading} text={text} actions={mayRetry && <RetryButton />} />
+      ) : null}
     </>
   );
 }

@@ -2,4 +2,4 @@ import type { ReactNode } from "react";
 import { Notice } from "@/presentation/components/ui/Notice";
 
 export const SearchNote = ({ note }: { note: string | null }): ReactNode =>
-  note ? <Notice testID="search-note" aria-live="polite" text={note} /> : null;
+  note ? <Notice testID="search-note" text={note} /> : null;

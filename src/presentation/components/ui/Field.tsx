@@ -4,9 +4,10 @@ import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { TYPE, useTextScale } from "@/presentation/theme/typography";
+import { Announcement } from "./Announcement";
 import { AppText, Caption } from "./AppText";
 import { Icon } from "./Icon";
-import { useErrorSpot } from "./PageErrors";
+import { useAttempts, useErrorSpot } from "./PageErrors";
 
 interface Props extends TextInputProps {
   label: string;
@@ -57,9 +58,15 @@ const useStyles = themedStyles((colors) => ({
   invalid: { borderColor: colors.red, outlineColor: colors.red },
 }));
 
-export function InlineError({ message }: { message: string }): ReactNode {
+interface ErrorProps {
+  message: string;
+  label?: string;
+}
+
+function ErrorLine({ message, label }: ErrorProps): ReactNode {
   return (
-    <View ref={useErrorSpot(true)} role="alert" aria-live="polite" style={layout.row}>
+    <View ref={useErrorSpot(true)} collapsable={false} role="alert" style={layout.row}>
+      <Announcement isAlert text={label ? `${label}: ${message}` : message} />
       <Icon name="alert-circle" color="red" size={18} />
       <AppText type="caption" color="red" style={layout.shrink}>
         {message}
@@ -67,6 +74,11 @@ export function InlineError({ message }: { message: string }): ReactNode {
     </View>
   );
 }
+
+/** Drawn anew, and so heard again, at each try of the page's main action. */
+export const InlineError = (props: ErrorProps): ReactNode => (
+  <ErrorLine key={useAttempts()} {...props} />
+);
 
 export function Field({ label, hint, error, isNumber, beside, below, ...props }: Props): ReactNode {
   const styles = useStyles();
@@ -94,7 +106,7 @@ export function Field({ label, hint, error, isNumber, beside, below, ...props }:
         {beside}
       </View>
       {below}
-      {error ? <InlineError message={error} /> : null}
+      {error ? <InlineError label={label} message={error} /> : null}
       {hint ? <Caption>{hint}</Caption> : null}
     </View>
   );

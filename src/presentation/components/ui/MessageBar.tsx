@@ -23,6 +23,7 @@ export function MessageBar(): ReactNode {
       keyboardShouldPersistTaps="handled"
     >
       <Notice
+        isSilent
         icon="check-circle-outline"
         isError={message.isError}
         text={message.text}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
+import { Announcement } from "./Announcement";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -10,6 +11,8 @@ interface Props extends ViewProps {
   text: string;
   isError?: boolean;
   isHeadline?: boolean;
+  /** Not announced: it is no news, or was announced where it arose. */
+  isSilent?: boolean;
   icon?: IconName;
   /** Beside the text where they fit. */
   actions?: ReactNode;
@@ -33,6 +36,8 @@ export function Notice({
   text,
   isError,
   isHeadline,
+  isSilent,
+  role = isError && !isSilent ? "alert" : undefined,
   icon = "information-outline",
   actions,
   dismiss,
@@ -41,11 +46,8 @@ export function Notice({
 }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View
-      role={isError ? "alert" : "status"}
-      style={[styles.notice, isError && styles.error]}
-      {...props}
-    >
+    <View role={role} style={[styles.notice, isError && styles.error]} {...props}>
+      <Announcement text={isSilent ? null : text} isAlert={role === "alert"} />
       <View style={layout.row}>
         <Icon name={isError ? "alert-circle" : icon} color={isError ? "red" : "green"} />
         <View style={[layout.spread, layout.fill]}>

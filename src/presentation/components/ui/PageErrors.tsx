@@ -19,6 +19,7 @@ interface Props {
 }
 
 const Errors = createContext<{ spots: Set<View>; reveal(): void } | null>(null);
+const Attempts = createContext(0);
 
 const topOf = (spot: View, content: View): Promise<number> =>
   new Promise((resolve) =>
@@ -50,8 +51,15 @@ export function PageErrors({ content, scrollTo, children }: Props): ReactNode {
     if (attempts > 0) void scrollToFirst();
   }, [attempts]);
 
-  return <Errors value={errors}>{children}</Errors>;
+  return (
+    <Errors value={errors}>
+      <Attempts value={attempts}>{children}</Attempts>
+    </Errors>
+  );
 }
+
+/** How often the page's main action was tried. */
+export const useAttempts = (): number => use(Attempts);
 
 export const useRevealError = (): (() => void) => use(Errors)?.reveal ?? noop;
 

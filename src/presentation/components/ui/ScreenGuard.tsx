@@ -3,6 +3,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { ScrollView, StyleSheet } from "react-native";
 import { logError } from "@/presentation/state/errors";
 import { GUTTER, layout } from "@/presentation/theme/layout";
+import { announce } from "@/presentation/utils/announce";
 import { Caption } from "./AppText";
 import { Button } from "./Button";
 import { EmptyCard } from "./EmptyCard";
@@ -13,6 +14,8 @@ interface Props {
   onError?(): void;
   children: ReactNode;
 }
+
+const TITLE = "This screen could not be shown";
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: "center", padding: GUTTER },
@@ -25,13 +28,14 @@ export function ScreenGuard({ onBack, onError, children }: Props): ReactNode {
       onReset={onBack}
       onError={(error) => {
         logError("drawing a screen", error);
+        announce(TITLE);
         onError?.();
       }}
       fallbackRender={({ error, resetErrorBoundary }) => (
         <ScrollView role="main" contentContainerStyle={styles.page}>
           <EmptyCard
             icon="alert-circle-outline"
-            title="This screen could not be shown"
+            title={TITLE}
             hint="What you logged is still saved."
           >
             {error instanceof Error && <Caption style={layout.centered}>{error.message}</Caption>}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { layout } from "@/presentation/theme/layout";
+import { Announcement } from "./Announcement";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 
@@ -20,7 +21,8 @@ export function Stepper({ unit, text, onStep, children }: Props): ReactNode {
         isRepeatable
         onPress={() => onStep(-1)}
       />
-      <AppText aria-live="polite" type="calendarDay" style={[layout.fill, layout.centered]}>
+      <Announcement onlyChanges text={text} />
+      <AppText type="calendarDay" style={[layout.fill, layout.centered]}>
         {text}
       </AppText>
       <IconButton
