@@ -1,7 +1,9 @@
 import { range } from "es-toolkit";
+import { alertFor } from "@/domain/alerts/alerts";
+import { dayOf } from "@/domain/diary/days";
 import { grantPremium, newUser, rowsOf, seed, sql } from "@testing/backend";
 import { entryOf, foodWith } from "@testing/builders";
-import { ONLINE, Phone } from "@testing/phone";
+import { OFFLINE, ONLINE, Phone } from "@testing/phone";
 import { putOnLink } from "@testing/slowLink";
 
 const anEntry = () => entryOf(foodWith({}), 100);
@@ -57,6 +59,22 @@ it("says that the account is gone, and how many unsent changes went with it", as
   await sql("delete from auth.users where id = $1", user.id);
   await phone.sync();
   expect(phone.session).toMatchObject({ account: null, endedBy: "gone", discardedCount: 2 });
+});
+
+it("ends a sync whose alert keeps losing to a phone with a faster clock", async () => {
+  const faster = await Phone.of(user);
+  phone.time = Date.now() + 86_400_000;
+  faster.time = phone.time + 1000;
+  const date = dayOf(new Date(phone.time));
+  await faster.store.remove("alerts_sent", alertFor(date, "potassiumMg"));
+  await faster.sync();
+  await phone.account.goals.change({ potassiumMg: 1 });
+  await phone.log(entryOf(foodWith({ potassiumMg: 9 }), 100, { date }));
+  let requests = 0;
+  phone.network = (send) => (requests++ < 40 ? send() : OFFLINE());
+  await phone.sync();
+  expect(phone.account.sync.outcome).toBe("synced");
+  expect(phone.store.outbox.all()).toMatchObject([{ table: "alerts_sent" }]);
 });
 
 describe("refused rows", () => {

@@ -12,6 +12,8 @@ type SyncOutcome = "synced" | "unreachable" | "storageFull" | "bug";
 
 /** Their rows compete for names and for the free plan's room. */
 const OWN_ITEMS: Table[] = ["foods", "meals"];
+/** A complete pull can leave more to send, such as an alert. What the server keeps turning down waits for the next run. */
+const MOST_FURTHER_ROUNDS = 4;
 
 interface SyncEvents extends PullEvents {
   /** Fresh edits now stand on the server's version of these days, and nothing has been sent yet. */
@@ -94,6 +96,7 @@ export class Sync {
   private async exchange(): Promise<void> {
     const { store, events } = this;
     let pushed: SyncOutcome = "synced";
+    let roundsLeft = MOST_FURTHER_ROUNDS;
     while (!this.isStopped) {
       const wasAsked = this.isWantedAgain;
       this.isWantedAgain = false;
@@ -108,7 +111,7 @@ export class Sync {
       if (!page.hasMore) {
         this.hasHeardFromServer = true;
         await events.onPulled();
-        if (pushed !== "synced" || this.push.due().length === 0) return;
+        if (pushed !== "synced" || this.push.due().length === 0 || roundsLeft-- === 0) return;
       } else if (!store.progress.hasHistory && !this.isWantedAgain) {
         // A new phone needs foods to log more than it needs its past.
         events.onSettled();
