@@ -4,7 +4,8 @@ import { TABLES } from "@/data/store/tables";
 import { testEmulator } from "../scripts/lib/testEmulator";
 import { ownerColumn } from "./backend";
 
-const pool = once(
+/** For tests that query too often to connect each time. */
+export const pool = once(
   () => new Pool({ connectionString: testEmulator().databaseUrl, idleTimeoutMillis: 500 }),
 );
 

@@ -1,7 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from "@/data/supabase/connection";
 import type { Phone } from "./phone";
 
-export interface Traffic {
+interface Traffic {
   requests: number;
   timeouts: number;
   /** Both ways, with addresses and headers, uncompressed. */

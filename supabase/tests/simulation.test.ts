@@ -9,7 +9,7 @@ import { anySchedule } from "./simulation/schedule";
 
 const SCHEDULES = Number(process.env.SYNC_SCHEDULES ?? 40);
 /** Each lane has an account of its own, so several can wait for the server at once. */
-const LANES = 4;
+const LANES = 10;
 const everyPhoneAgrees = asyncProperty(anySchedule, play);
 
 const change = (action, link) => ({ kind: "change", phone: 0, action, pick: 0, link });

@@ -1,5 +1,6 @@
 import { mapValues } from "es-toolkit";
 import { fromColumns } from "@shared/columns";
+import { pool } from "@testing/backups";
 import { SOME_DAY } from "@testing/builders";
 import { valueOf } from "./model";
 
@@ -13,8 +14,13 @@ async function byKey(readTable) {
   return rows;
 }
 
-export const serverTable = async ({ client }, table) =>
-  (await client.from(table).select().order("rev").throwOnError()).data.map(fromColumns);
+export async function serverTable({ id }, table) {
+  const { rows } = await pool().query(
+    `select to_jsonb(stored) as columns from ${table} stored where user_id = $1 order by rev`,
+    [id],
+  );
+  return rows.map(({ columns }) => fromColumns(columns));
+}
 
 export const phoneRows = ({ store }) =>
   byKey(async (table) => {
