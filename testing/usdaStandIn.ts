@@ -1,6 +1,6 @@
-import { TEST_PORTS } from "../scripts/lib/testEmulator";
+import { refreshCatalog } from "../scripts/lib/catalogRefresh";
+import { TEST_PORTS, TEST_REFRESH_SECRET, testEmulator } from "../scripts/lib/testEmulator";
 import { type Answer, serveStandIn } from "./standIn";
-import { refreshTestCatalog } from "./usdaData";
 
 interface Sketch {
   code: number;
@@ -51,15 +51,18 @@ export const usdaRecord = ({
   foodAttributeTypes: [{ id: 999, foodAttributes: [{ value: String(wweia) }] }],
 });
 
-const FOODS_PER_PAGE = 2;
+/** Can spoil or hold up the answer to any call. */
+type Tamper = (answer: Answer, call: number) => Answer | Promise<Answer>;
 
-/** Refreshes the test catalog from a made-up release. `tamper` can spoil the answer to any call. */
-export async function refreshFromRelease(
+const FOODS_PER_PAGE = 200;
+
+/** Serves a made-up release as USDA would. Gives the function that stops it. */
+export function serveRelease(
   release: Sketch[],
-  tamper: (answer: Answer, call: number) => Answer = (answer) => answer,
-): Promise<string> {
+  tamper: Tamper = (answer) => answer,
+): Promise<() => Promise<void>> {
   let calls = 0;
-  const stop = await serveStandIn(TEST_PORTS.usda, (_, body) => {
+  return serveStandIn(TEST_PORTS.usda, (_, body) => {
     const { dataType, pageNumber, fdcIds } = JSON.parse(body);
     const foodPortions = [{ amount: 1, gramWeight: 120, modifier: "medium" }];
     const hits = release.map(usdaRecord).filter((record) => dataType?.includes(record.dataType));
@@ -70,5 +73,17 @@ export async function refreshFromRelease(
     };
     return tamper([200, answer], ++calls);
   });
-  return refreshTestCatalog().finally(stop);
+}
+
+/** Refreshes the test catalog from a made-up release; gives the closing line. */
+export async function refreshFromRelease(
+  release: Sketch[],
+  { tamper, acceptsShrink }: { tamper?: Tamper; acceptsShrink?: boolean } = {},
+): Promise<string | undefined> {
+  const stop = await serveRelease(release, tamper);
+  const lines: string[] = [];
+  await refreshCatalog(testEmulator(), TEST_REFRESH_SECRET, (line) => lines.push(line), {
+    acceptsShrink,
+  }).finally(stop);
+  return lines.at(-1);
 }

@@ -2,44 +2,20 @@ import type { SupabaseClient } from "@supabase/supabase-js";
 import { chunk, uniqBy } from "es-toolkit";
 import { fromColumns, toColumns } from "../_shared/columns.ts";
 import { type FoodFacts, foodFactsSchema, type ReadyMeal } from "../_shared/foodShapes.ts";
+import type { Comparison } from "./losses.ts";
 import { inputCodes } from "./recipes.ts";
 import type { StagedFood } from "./stagedFood.ts";
 import type { DataType } from "./usdaShapes.ts";
 
-const STARTER_LIST_VERSION = 1;
 /** Ids travel in the URL, whose length is limited. */
 const IDS_PER_QUERY = 200;
 
 const recordsOf = (rows: { record: StagedFood }[]): StagedFood[] =>
   rows.map(({ record }) => record);
 
-/** Every query the refresh makes. */
+/** USDA's records on their way: staged, then drafted as whole foods and meals, then published. */
 export class CatalogTables {
   constructor(private readonly database: SupabaseClient) {}
-
-  /** The unfinished run, or else a new one. */
-  async openRun(): Promise<{ version: number; step: unknown }> {
-    const runs = () => this.database.from("catalog_runs");
-    const { data } = await runs()
-      .select()
-      .order("version", { ascending: false })
-      .limit(1)
-      .throwOnError();
-    const [latest] = data;
-    if (latest && !latest.finished_at) return latest;
-    const run = { version: (latest?.version ?? STARTER_LIST_VERSION) + 1, step: {} };
-    await runs().insert(run).throwOnError();
-    return run;
-  }
-
-  async saveStep(version: number, step: unknown): Promise<void> {
-    await this.database.from("catalog_runs").update({ step }).eq("version", version).throwOnError();
-  }
-
-  async finishRun(version: number): Promise<{ foods: number; meals: number; changed: number }> {
-    return (await this.database.rpc("finish_catalog_run", { run_version: version }).throwOnError())
-      .data;
-  }
 
   async stage(dataType: DataType, records: StagedFood[]): Promise<void> {
     const rows = uniqBy(records, ({ food }) => food.fdcId).map((record) =>
@@ -97,20 +73,18 @@ export class CatalogTables {
     return rows.map((row) => foodFactsSchema.parse(fromColumns(row)));
   }
 
-  async publishFoods(
-    version: number,
-    foods: FoodFacts[],
-    options: { onlyNew: boolean },
-  ): Promise<void> {
-    const batch = { rows: foods.map(toColumns) };
-    await this.database
-      .rpc("publish_foods", { batch, run_version: version, only_new: options.onlyNew })
-      .throwOnError();
+  async draft(foods: FoodFacts[], meals: ReadyMeal[] = []): Promise<void> {
+    const batch = { foods: foods.map(toColumns), meals: meals.map(toColumns) };
+    await this.database.rpc("add_to_catalog_draft", { batch }).throwOnError();
   }
 
-  async publishMeals(version: number, meals: ReadyMeal[]): Promise<void> {
-    const batch = { rows: meals.map(toColumns) };
-    await this.database.rpc("publish_meals", { batch, run_version: version }).throwOnError();
+  async compareDraft(): Promise<Comparison> {
+    return (await this.database.rpc("compare_catalog_draft").throwOnError()).data;
+  }
+
+  /** Gives how many foods it published. */
+  async publishDraft(done: number, most: number): Promise<number> {
+    return (await this.database.rpc("publish_draft_foods", { done, most }).throwOnError()).data;
   }
 
   private async rowsById<Row>(table: string, ids: string[]): Promise<Row[]> {

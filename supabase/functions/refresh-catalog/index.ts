@@ -1,6 +1,8 @@
 import { createHash, timingSafeEqual } from "node:crypto";
+import { stepRequestSchema } from "../_shared/refreshShapes.ts";
 import { Refusal } from "../_shared/refusal.ts";
 import { requiredSecret, servePost } from "../_shared/server.ts";
+import { CatalogRun } from "./catalogRun.ts";
 import { CatalogTables } from "./catalogTables.ts";
 import { takeStep } from "./steps.ts";
 import { UsdaApi } from "./usdaApi.ts";
@@ -21,5 +23,8 @@ servePost(async (request, database) => {
     Deno.env.get("USDA_API_URL") || USDA_URL,
     requiredSecret("USDA_API_KEY"),
   );
-  return await takeStep(usda, new CatalogTables(database));
+  const { data: asked } = stepRequestSchema.safeParse(await request.json().catch(() => null));
+  if (!asked) throw new Refusal(400, "Call this with the present `npm run catalog:refresh`.");
+  const [tables, run] = [new CatalogTables(database), new CatalogRun(database, asked.runner)];
+  return await takeStep({ ...asked, usda, tables, run });
 });

@@ -119,7 +119,7 @@ describe("the starter list", () => {
   });
 
   it("leaves a refreshed catalog alone", async () => {
-    await refreshFromRelease(RELEASE);
+    await refreshFromRelease(RELEASE, { acceptsShrink: true });
     const before = [await catalogRows("foods"), await catalogRows("meals")];
     await update();
     expect([await catalogRows("foods"), await catalogRows("meals")]).toEqual(before);
@@ -146,7 +146,7 @@ describe("a new release", () => {
   it("hides a dropped food only after a complete run", async () => {
     const shorter = RELEASE.filter((food) => food !== QUINCE);
     await expect(
-      refreshFromRelease(shorter, (answer, call) => (call > 3 ? [429, {}] : answer)),
+      refreshFromRelease(shorter, { tamper: (answer, call) => (call > 3 ? [429, {}] : answer) }),
     ).rejects.toThrow("rate limit");
     expect(await shownFoods()).toContain("Quince");
     await refreshFromRelease(shorter);
@@ -154,10 +154,12 @@ describe("a new release", () => {
   });
 
   it("hides nothing that unstable paging skipped", async () => {
-    await refreshFromRelease(RELEASE, ([status, page], call) => [
-      status,
-      call === 1 ? { ...page, foods: [page.foods[0], page.foods[0]] } : page,
-    ]);
+    await refreshFromRelease(RELEASE, {
+      tamper: ([status, page], call) => [
+        status,
+        call === 1 ? { ...page, foods: [page.foods[0], page.foods[0]] } : page,
+      ],
+    });
     expect(await shownFoods()).toHaveLength(5);
   });
 
@@ -166,7 +168,9 @@ describe("a new release", () => {
     [404, {}],
   ])("keeps portions when USDA answers %d without them", async (...spoiled) => {
     expect(
-      await refreshFromRelease(RELEASE, (answer) => (Array.isArray(answer[1]) ? spoiled : answer)),
+      await refreshFromRelease(RELEASE, {
+        tamper: (answer) => (Array.isArray(answer[1]) ? spoiled : answer),
+      }),
     ).toContain(" 0 changed");
   });
 

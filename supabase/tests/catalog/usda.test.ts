@@ -41,16 +41,20 @@ const wholeCatalog = async () => [...(await catalogRows("foods")), ...(await cat
     await startTestEmulator();
     starter = await wholeCatalog();
     const { message } = await refreshFromUsdaData("--limit", "12").catch((error) => error);
-    stopped = { message, catalog: await catalogOn(await Phone.of(await newUser())) };
+    stopped = {
+      message,
+      rows: await wholeCatalog(),
+      catalog: await catalogOn(await Phone.of(await newUser())),
+    };
     await refreshFromUsdaData("--flaky", "7");
     foods = keyBy(await catalogRows("foods"), ({ fdcId }) => fdcId);
     items = await catalogItems();
   }, 900_000);
 
-  it("is usable in part when the rate limit stops a refresh", () => {
+  it("stays unpublished when the rate limit interrupts a refresh", () => {
     expect(stopped.message).toMatch(/rate limit.*resumes/);
-    expect(stopped.catalog.status).toMatchObject({ activity: "ready", extent: "partial" });
-    expect(namesFor(stopped.catalog, "kefir")).toContain("Kefir");
+    expect(stopped.catalog.status).toMatchObject({ activity: "ready", extent: "starter" });
+    expect(stopped.rows).toEqual(starter);
   });
 
   it("is stored value for value, with null for what is missing", () => {
