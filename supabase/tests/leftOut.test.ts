@@ -33,5 +33,5 @@ it("refuses something left out that is not a part", async () => {
   const user = await newUser();
   const row = columnsFor(user.id, "log_entries", { ...(await unsaltedRice()), leftOut: [{}] });
   const { error } = await user.client.from("log_entries").insert(row);
-  expect(error.message).toContain("entry_left_out_valid");
+  expect(error.message).toContain("the app could not read");
 });

@@ -2,6 +2,7 @@ import { ROW_SCHEMAS } from "@/data/store/tables";
 import { datedGoals, DEFAULT_GOALS, goalsOn } from "@/domain/goals/goals";
 import { newUser, rowsOf, seed } from "@testing/backend";
 import { entryOf, foodWith, mealOf, SOME_DAY } from "@testing/builders";
+import { plant } from "@testing/laterRelease";
 import { Phone } from "@testing/phone";
 
 const food = foodWith({ potassiumMg: 400 });
@@ -21,9 +22,9 @@ afterEach(() => jest.restoreAllMocks());
 
 it("lets a new phone in and syncs the rest, until readable versions or deletions follow", async () => {
   const [mended, deleted] = [entryOf(food, 100), entryOf(food, 100)];
-  await seed(user, "log_entries", [unreadable(mended), entryOf(food, 50), unreadable(deleted)]);
-  await seed(user, "foods", [foodWith({}, { portions: [{}] }), foodWith({})]);
-  await seed(user, "meals", [mealOf([[food, 10]], { portions: [{}] })]);
+  await plant(user, "log_entries", [unreadable(mended), entryOf(food, 50), unreadable(deleted)]);
+  await plant(user, "foods", [foodWith({}, { portions: [{}] }), foodWith({})]);
+  await plant(user, "meals", [mealOf([[food, 10]], { portions: [{}] })]);
   const phone = await Phone.of(user);
   expect([phone.account.sync.outcome, phone.errors]).toEqual(["synced", []]);
   await phone.relaunch();
@@ -36,7 +37,7 @@ it("lets a new phone in and syncs the rest, until readable versions or deletions
   ]);
 
   await seed(user, "log_entries", [mended]);
-  await seed(user, "log_entries", [{ ...unreadable(deleted), deletedAt: new Date() }]);
+  await plant(user, "log_entries", [{ ...unreadable(deleted), deletedAt: new Date() }]);
   await phone.sync();
   expect(await counts(phone)).toEqual([2, 0]);
 });
@@ -79,7 +80,7 @@ it("neither withdraws an alert nor overwrites an entry that has become unreadabl
   await seed(user, "goals", [datedGoals(SOME_DAY, DEFAULT_GOALS)]);
   await seed(user, "log_entries", [entry]);
   const phone = await Phone.of(user);
-  await seed(user, "log_entries", [unreadable(entry)]);
+  await plant(user, "log_entries", [unreadable(entry)]);
   await phone.revise(entry, { mealSlot: "lunch" });
   await phone.sync();
   expect([await counts(phone), phone.account.alerts.banner.length]).toEqual([[0, 1], 1]);
@@ -87,7 +88,7 @@ it("neither withdraws an alert nor overwrites an entry that has become unreadabl
 });
 
 it("never onboards over goals it cannot read, and uses what it can of them", async () => {
-  await seed(user, "goals", [datedGoals("infinity", { ...DEFAULT_GOALS, potassiumMg: 1200 })]);
+  await plant(user, "goals", [datedGoals("infinity", { ...DEFAULT_GOALS, potassiumMg: 1200 })]);
   const phone = await Phone.of(user);
   const { account, goals } = phone.account;
   expect([account.isNew(), goals.areSet(), goals.areInDoubt(SOME_DAY)]).toEqual([

@@ -4,6 +4,7 @@ import {
   type SupabaseClient,
 } from "@supabase/supabase-js";
 import { Refusal } from "./refusal.ts";
+import { withBoundedBody } from "./requestBody.ts";
 import { defaultSecretKey } from "./secretKey.ts";
 
 const CORS = {
@@ -37,7 +38,7 @@ export function servePost(
           auth: { persistSession: false, autoRefreshToken: false },
         },
       );
-      return reply(200, await handle(request, database));
+      return reply(200, await handle(await withBoundedBody(request), database));
     } catch (error) {
       if (error instanceof Refusal) return reply(error.status, { message: error.message });
       console.error(error);

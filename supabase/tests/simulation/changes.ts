@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
-import { columnsFor } from "@testing/backend";
 import { entryOf, foodWith } from "@testing/builders";
+import { plant } from "@testing/laterRelease";
 import { ONLINE } from "@testing/phone";
 import { valueOf } from "./model";
 import { DAYS, phoneRows, serverTable } from "./rows";
@@ -74,19 +74,19 @@ export async function makeChange(world, phone, change, number) {
   await (change.link === "offline" ? phone.whileOffline(save) : save());
 }
 
-/** As a later release might: with a value that the database takes and this one does not know. */
+/** As a later release might: with a value that this one does not know. */
 export async function writeUnreadableRow({ user, model, unreadableWrites }, pick) {
   const live = (await serverTable(user, "log_entries")).filter(({ deletedAt }) => !deletedAt);
   const row = live[pick % live.length];
   if (!row) return;
   const stamp = Date.parse(row.updatedAt) + 1;
-  const columns = columnsFor(user.id, "log_entries", {
+  const later = {
     ...row,
     parts: [{ ...row.parts[0], source: "label" }],
     updatedAt: new Date(stamp),
     fastStamps: null,
-  });
-  const write = () => user.client.from("log_entries").upsert(columns).throwOnError();
+  };
+  const write = () => plant(user, "log_entries", [later]);
   unreadableWrites.push(write);
   await write();
   model.note(`log_entries/${row.id}`, { author: user, value: { state: "unreadable" }, stamp });
