@@ -29,7 +29,7 @@ export const readUsdaRecords = (): unknown[] =>
   ["survey-fndds", "sr-legacy", "foundation"].flatMap(readUsdaFile);
 
 /** Refreshes the test emulator's catalog from whatever answers on the USDA port; gives the closing line. */
-export async function refreshTestCatalog(): Promise<string> {
+async function refreshTestCatalog(): Promise<string> {
   let last = "";
   await refreshCatalog(testEmulator(), TEST_REFRESH_SECRET, (progress) => (last = progress));
   return last;
