@@ -75,8 +75,7 @@ export class DiaryRepository {
 
   /** Entries of a loaded day that cannot be read, and so are missing from its totals. */
   unreadableCount(day: Day): number {
-    const isDamaged = this.store.progress.damaged.includes(day);
-    return Math.max(this.store.unreadable("log_entries", day).length, isDamaged ? 1 : 0);
+    return this.store.unreadable("log_entries", day).length;
   }
 
   async add(entries: LogEntry[]): Promise<DiaryChange> {
