@@ -21,7 +21,7 @@ const recordsSchema = z.array(
   }),
 );
 
-export type ErrorRecord = z.infer<typeof recordsSchema>[number];
+type ErrorRecord = z.infer<typeof recordsSchema>[number];
 
 function recordOf(during: string, error: unknown): ErrorRecord {
   const { name = "Error", message = "", stack = "" } = Object(error) as Partial<Error>;

@@ -33,7 +33,7 @@ const bannerItemSchema = alertSentSchema.extend({
   wasPlanned: z.boolean().default(false),
 });
 
-export type BannerItem = z.infer<typeof bannerItemSchema>;
+type BannerItem = z.infer<typeof bannerItemSchema>;
 
 const overAsPlanned = (entries: readonly LogEntry[], goals: Goals): NutrientKey[] =>
   nutrientsOver(

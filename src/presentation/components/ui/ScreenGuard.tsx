@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { ScrollView, StyleSheet } from "react-native";
 import { logError } from "@/presentation/state/errors";
-import { GUTTER, layout } from "@/presentation/theme/layout";
+import { layout } from "@/presentation/theme/layout";
 import { announce } from "@/presentation/utils/announce";
 import { Caption } from "./AppText";
 import { Button } from "./Button";
+import { CenteredPage } from "./CenteredPage";
 import { EmptyCard } from "./EmptyCard";
 
 interface Props {
@@ -16,10 +16,6 @@ interface Props {
 }
 
 const TITLE = "This screen could not be shown";
-
-const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: "center", padding: GUTTER },
-});
 
 /** A screen that throws takes no other with it, is logged, and offers a way on. */
 export function ScreenGuard({ onBack, onError, children }: Props): ReactNode {
@@ -32,7 +28,7 @@ export function ScreenGuard({ onBack, onError, children }: Props): ReactNode {
         onError?.();
       }}
       fallbackRender={({ error, resetErrorBoundary }) => (
-        <ScrollView role="main" contentContainerStyle={styles.page}>
+        <CenteredPage>
           <EmptyCard
             icon="alert-circle-outline"
             title={TITLE}
@@ -41,7 +37,7 @@ export function ScreenGuard({ onBack, onError, children }: Props): ReactNode {
             {error instanceof Error && <Caption style={layout.centered}>{error.message}</Caption>}
             <Button label={onBack ? "Back to Today" : "Try again"} onPress={resetErrorBoundary} />
           </EmptyCard>
-        </ScrollView>
+        </CenteredPage>
       )}
     >
       {children}
