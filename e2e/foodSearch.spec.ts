@@ -1,5 +1,5 @@
 import { rowsOf } from "@testing/backend";
-import { daysAgo, expect, GREENS, seedEntries, test, WORKED_DINNER } from "./app";
+import { daysAgo, expect, GREENS, GREENS_ID, seedEntries, test, WORKED_DINNER } from "./app";
 import { inEveryLook } from "./looks";
 
 const [BEANS, RICE, CHICKEN, GREENS_CARD] = [2709852, 2708408, 2705956, 2709610].map(
@@ -136,3 +136,16 @@ inEveryLook((check) =>
     await check(app, "search-results");
   }),
 );
+
+test("four alerts leave room for results, and one link explains the furthest over", async ({
+  app,
+  user,
+}) => {
+  await seedEntries(user, [[GREENS_ID, 3000, { createdAt: new Date().toISOString() }]]);
+  await app.signIn(user);
+  await app.tap("Add to Dinner");
+  await app.expectWords(app.id("goal-alert"), /Protein 89.*Sodium 4.*Potassium 12.*Phosphorus 1/s);
+  expect((await app.id("goal-alert").boundingBox()).height).toBeLessThan(844 / 4);
+  await app.tap("See why");
+  await app.expectWords(app.id("breakdown-summary"), "Potassium 12,000 mg");
+});

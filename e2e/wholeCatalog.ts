@@ -13,7 +13,9 @@ export async function cacheWholeCatalog(app) {
     ["foods", FOOD_CHUNKS, usdaFoods()],
     ["meals", MEAL_CHUNKS, usdaFoods().flatMap(({ id }) => usdaLookup().meal(id) ?? [])],
   ]) {
-    const [{ rev }] = await sql(`select max(rev)::float8 as rev from ${table} where owner_id is null`);
+    const [{ rev }] = await sql(
+      `select max(rev)::float8 as rev from ${table} where owner_id is null`,
+    );
     await new CachedTable(folder, table, format).store(items, rev);
   }
   await app.page.goto("/");

@@ -1,5 +1,5 @@
 import { type RouteProp, useIsFocused, useRoute } from "@react-navigation/native";
-import { uniq } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { alertTitle, WITH_PLANNED_FOOD } from "@/domain/alerts/alerts";
@@ -10,6 +10,7 @@ import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { Notice } from "@/presentation/components/ui/Notice";
 import type { BannerProps } from "@/presentation/components/ui/Screen";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { type BannerAlert, useAlerts } from "@/presentation/hooks/alerts/useAlerts";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
@@ -19,18 +20,20 @@ import { dismissAlerts } from "@/presentation/state/accountActions";
 import { useShownDay, useToday } from "@/presentation/state/calendar";
 import { layout } from "@/presentation/theme/layout";
 
-const styles = StyleSheet.create({ amount: { flexGrow: 1, flexBasis: "60%" } });
+const styles = StyleSheet.create({ amounts: { flexGrow: 1, flexBasis: "60%", paddingBottom: 8 } });
+
+interface Wording {
+  pageDay: Day;
+  /** The title does not say which nutrient a line is about. */
+  isNamed: boolean;
+}
 
 function AlertLine({
   alert: { date, nutrient: key, wasPlanned },
   pageDay,
   isNamed,
-}: {
-  alert: BannerAlert;
-  pageDay: Day;
-  isNamed: boolean;
-}): ReactNode {
-  const [navigation, today, nutrient] = [useRoutes(), useToday(), useNutrients()[key]];
+}: Wording & { alert: BannerAlert }): ReactNode {
+  const [today, nutrient] = [useToday(), useNutrients()[key]];
   const { totals, goals, isLoaded } = useDay(date);
   const words = [
     (date !== today || date !== pageDay) && `${longDate(date, today)}:`,
@@ -38,18 +41,29 @@ function AlertLine({
     isLoaded && goalProgress(nutrient, totals[key], goals).amountText,
     wasPlanned && WITH_PLANNED_FOOD,
   ];
+  return <Caption color="ink">{unitsKept(words.filter(Boolean).join(" "))}</Caption>;
+}
+
+/** One link serves a day's alerts: a link each would push the page out of view. */
+function DayAlerts({
+  date,
+  alerts,
+  ...wording
+}: Wording & { date: Day; alerts: BannerAlert[] }): ReactNode {
+  const [navigation, today] = [useRoutes(), useToday()];
+  const nutrient = alerts.length === 1 ? alerts[0]?.nutrient : undefined;
   return (
     <View style={layout.spread}>
-      <Caption color="ink" style={styles.amount}>
-        {words.filter(Boolean).join(" ")}
-      </Caption>
+      <View style={styles.amounts}>
+        {alerts.map((alert) => (
+          <AlertLine key={alert.id} alert={alert} {...wording} />
+        ))}
+      </View>
       <Button
         kind="link"
         label="See why"
-        aria-label={isNamed ? `See why ${nutrient.noun} is over` : "See why"}
-        onPress={() =>
-          navigation.push("Breakdown", { date, scope: { kind: "day" }, nutrient: key })
-        }
+        aria-label={date === today ? "See why" : `See why, ${longDate(date, today)}`}
+        onPress={() => navigation.push("Breakdown", { date, scope: { kind: "day" }, nutrient })}
       />
     </View>
   );
@@ -79,8 +93,14 @@ export function AlertBanner({ reveal }: BannerProps): ReactNode {
       text={alertTitle(uniq(alerts.map(({ nutrient }) => NUTRIENTS[nutrient].noun)))}
       dismiss={{ label: "Dismiss alert", onPress: dismissAlerts }}
     >
-      {alerts.map((alert) => (
-        <AlertLine key={alert.id} alert={alert} pageDay={pageDay} isNamed={alerts.length > 1} />
+      {Object.entries(groupBy(alerts, ({ date }) => date)).map(([date, ofDay]) => (
+        <DayAlerts
+          key={date}
+          date={date}
+          alerts={ofDay}
+          pageDay={pageDay}
+          isNamed={alerts.length > 1}
+        />
       ))}
     </Notice>
   );

@@ -8,11 +8,11 @@ import { Announcement } from "@/presentation/components/ui/Announcement";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { Icon } from "@/presentation/components/ui/Icon";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
 import { GoalRing } from "./GoalRing";
 import { SentenceText } from "./SentenceText";
-import { unitsKept } from "./unitsKept";
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: 10, gap: 6 },

@@ -8,10 +8,10 @@ import { tallyOf } from "@/domain/nutrients/tally";
 import { Amount } from "@/presentation/components/nutrients/Amount";
 import { Caption, Heading } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
-import { unitsKept } from "./unitsKept";
 
 /** Dietitians give this ratio in mg/g, whatever unit phosphorus is shown in. */
 const RATIO = { ...NUTRIENTS.phosphorusMg, unit: "mg/g", decimals: 1 };

@@ -8,11 +8,11 @@ import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { useSurfaces } from "@/presentation/components/ui/Card";
 import { Tap } from "@/presentation/components/ui/Tap";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { layout, RADIUS } from "@/presentation/theme/layout";
 import { themedStyles } from "@/presentation/theme/theme";
 import { useWorkbench } from "./explained";
-import { unitsKept } from "./unitsKept";
 
 const useStyles = themedStyles((colors) => ({
   swap: {

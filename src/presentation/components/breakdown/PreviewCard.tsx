@@ -14,11 +14,11 @@ import { AppText, Caption, Heading } from "@/presentation/components/ui/AppText"
 import { Button } from "@/presentation/components/ui/Button";
 import { useSurfaces } from "@/presentation/components/ui/Card";
 import { InlineError } from "@/presentation/components/ui/Field";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import type { Trial } from "@/presentation/hooks/breakdown/useTrial";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
-import { unitsKept } from "./unitsKept";
 
 interface Props {
   breakdown: Breakdown;

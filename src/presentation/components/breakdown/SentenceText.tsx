@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { TextProps } from "react-native";
 import type { Sentence } from "@/domain/breakdown/sentences";
 import { AppText } from "@/presentation/components/ui/AppText";
-import { unitsKept } from "./unitsKept";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 
 export function SentenceText({
   sentence,

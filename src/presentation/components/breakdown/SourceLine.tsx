@@ -9,10 +9,10 @@ import { Bar } from "@/presentation/components/ui/Bar";
 import { Button } from "@/presentation/components/ui/Button";
 import { Icon } from "@/presentation/components/ui/Icon";
 import { Tap } from "@/presentation/components/ui/Tap";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { restoreIngredient } from "@/presentation/state/breakdownActions";
 import { layout } from "@/presentation/theme/layout";
 import type { Explained } from "./explained";
-import { unitsKept } from "./unitsKept";
 
 interface Props extends Explained {
   source: Source;

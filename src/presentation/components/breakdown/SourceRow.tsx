@@ -13,13 +13,13 @@ import { insideText, saltedFoodText, workingText } from "@/domain/breakdown/work
 import { NutrientGrid } from "@/presentation/components/nutrients/NutrientGrid";
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { useSurfaces } from "@/presentation/components/ui/Card";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { useNutrients } from "@/presentation/hooks/account/usePreferences";
 import { themedStyles } from "@/presentation/theme/theme";
 import { type Explained, useWorkbench } from "./explained";
 import { OtherAmount } from "./OtherAmount";
 import { OtherFood } from "./OtherFood";
 import { LeftOutLine, SourceLine } from "./SourceLine";
-import { unitsKept } from "./unitsKept";
 
 interface Props extends Explained, Line {
   place: number;

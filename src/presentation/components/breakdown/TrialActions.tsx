@@ -7,10 +7,10 @@ import { FreeLimitDialog } from "@/presentation/components/editors/FreeLimitDial
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { Announcement } from "@/presentation/components/ui/Announcement";
 import { Button } from "@/presentation/components/ui/Button";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { rewriteDiary, saveForNextTime } from "@/presentation/state/breakdownActions";
 import { layout } from "@/presentation/theme/layout";
 import { type Explained, useWorkbench } from "./explained";
-import { unitsKept } from "./unitsKept";
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 2 } });
 

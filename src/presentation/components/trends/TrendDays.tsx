@@ -4,12 +4,12 @@ import { type Day, dayTitle } from "@/domain/diary/days";
 import { goalProgress } from "@/domain/goals/goalProgress";
 import type { Nutrient } from "@/domain/nutrients/nutrientTable";
 import type { TrendPoint } from "@/domain/trends/trends";
-import { unitsKept } from "@/presentation/components/breakdown/unitsKept";
 import { StatusLine } from "@/presentation/components/nutrients/StatusLine";
 import { AppText } from "@/presentation/components/ui/AppText";
 import { Card, useSurfaces } from "@/presentation/components/ui/Card";
 import { Icon } from "@/presentation/components/ui/Icon";
 import { Tap } from "@/presentation/components/ui/Tap";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 import { useRoutes } from "@/presentation/navigation/routes";
 import { layout } from "@/presentation/theme/layout";
 

@@ -1,4 +1,4 @@
-import { unitsKept } from "./unitsKept";
+import { unitsKept } from "@/presentation/components/ui/unitsKept";
 
 it("ties each figure to its unit, and to no other word", () => {
   const text = unitsKept("901 of 2,000 mg, 1½ cups, 8 fl oz, 3 grapes");
