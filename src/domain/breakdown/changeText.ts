@@ -183,7 +183,7 @@ function proteinText(change: number | null, protein: Nutrient): string {
 
 function basisText(swap: Swap): string {
   if (swap.kind === "withoutSalt") return "Same food";
-  const amount = swap.basis ? `Same ${swap.basis}` : quantityText(swap.quantity);
+  const amount = swap.basis ? `Same ${swap.basis}` : quantityText(swap.quantity, swap.item);
   return swap.isWithoutSalt ? `${amount}, without salt` : amount;
 }
 

@@ -36,7 +36,7 @@ export function sourceTitle(source: Source, parent?: Source): string {
 export function sourcePortionText(source: Source, scope: Scope, parent?: Source): string {
   const { helpings } = source;
   const [{ entry, part }] = helpings;
-  const amount = quantityText(sourceQuantity(source));
+  const amount = quantityText(sourceQuantity(source), namesakeOf(source));
   if (foodCountOf(source) > 1) return `In ${countOf(foodCountOf(source), "food")} · ${amount}`;
   if (helpings.length > 1) return `${countOf(helpings.length, "time")} · ${amount}`;
   const isMealNamed = scope.kind !== "day" || (parent && (parent.kind === "food" || !part));

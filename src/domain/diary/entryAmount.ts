@@ -9,13 +9,13 @@ const remarksOn = (entry: LogEntry): string =>
 
 /** "2 eggs · without salt" */
 export const entryAmountText = (entry: LogEntry): string =>
-  quantityText(quantityOf(entry)) + remarksOn(entry);
+  quantityText(quantityOf(entry), entry) + remarksOn(entry);
 
 /** "2 eggs · 100 g · without salt" */
 export const entryPortionText = (entry: LogEntry): string =>
   entry.refType === "fluid"
     ? entryAmountText(entry)
-    : portionText(quantityOf(entry)) + remarksOn(entry);
+    : portionText(quantityOf(entry), entry) + remarksOn(entry);
 
 /** `item` is the entry's food, if this phone still has it. Only its portions are read. */
 export const unitsOfEntry = (entry: LogEntry, item?: Loggable): Unit[] =>

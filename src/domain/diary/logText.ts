@@ -53,5 +53,5 @@ export function changedText(before: LogEntry, after: LogEntry, today: Day): stri
   if (isEqual(quantityOf(before), quantityOf(after)))
     return `${isWithoutSalt(after) ? "Left the salt out of" : "Put the salt back in"} ${food} at ${place}.`;
   const salt = isWithoutSalt(after) ? " without salt" : isWithoutSalt(before) ? " with salt" : "";
-  return `Changed ${food} at ${place} to ${quantityText(quantityOf(after))}${salt}.`;
+  return `Changed ${food} at ${place} to ${quantityText(quantityOf(after), after)}${salt}.`;
 }

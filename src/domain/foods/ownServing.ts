@@ -53,7 +53,7 @@ export function typedServing(
 /** "30 g", or "8 fl oz, 236.6 mL". */
 export function servingText(serving: Quantity): string {
   const metric = { amount: gramsOf(serving), unit: metricUnit(serving.unit) };
-  return uniq([serving, metric].map(quantityText)).join(", ");
+  return uniq([serving, metric].map((quantity) => quantityText(quantity))).join(", ");
 }
 
 /** Ounces are stored as g or mL, and live on in the label. */

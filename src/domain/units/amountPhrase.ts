@@ -23,7 +23,10 @@ export function amountPhrase(quantity: Quantity, named: Named): string {
   }
   const sizes = name
     .split(" ")
-    .filter((word) => ![...nouns, "or", ...kind.split(" ")].includes(singular(word.toLowerCase())));
+    .filter(
+      (word) =>
+        ![...nouns, "or", "regular", ...kind.split(" ")].includes(singular(word.toLowerCase())),
+    );
   const counted = isPlural ? plural(thing) : singular(thing);
   return [number, ...sizes, `${kind}${counted}${rest}`].join(" ");
 }

@@ -47,6 +47,7 @@ const REWRITES: [RegExp, string][] = [
   [/^(\d+ inch|\d+") (\w+)/, "1 $2 ($1)"],
   [/^1 ([\d.]+[ -](?:fl oz|oz|calorie|inch|ring)) ([^,(]*[^,( ])/, "1 $2 ($1)"],
   [/,? \(?(NFS|NLEA|NS as to [^,)]*|any size|no ice)\)?(?=$|,| \()|NLEA (?=serving)/gi, ""],
+  [/^(1 \w+), (\w+), or /, "$1 or $2 or "],
   [/ \(with ice\)/, " with ice"],
   [/^(1 oz),? yields$/, "$1, raw"],
   [/,? yields?(?= \(|$)|bite size\/(?=nugget)/, ""],

@@ -100,6 +100,18 @@ it.each([
 });
 
 it.each([
+  [1, "1 regular", "Bagel", "1 bagel"],
+  [6, "1 miniature/bite size", "Crackers, saltine", "6 miniature crackers"],
+  [2, "1 regular", "Hot dog, NFS", "2 hot dogs"],
+  [2, "1 fruit", "Plum, raw", "2 plums"],
+  [1, "1 large", "Potato, baked, NFS", "1 large potato"],
+  [2, "1 small", "Beef, NFS", "2 small portions"],
+  [2, "1 slice", "Ham", "2 slices"],
+])("words %d × %j of %s as %s", (amount, label, name, text) => {
+  expect(quantityText(times(amount, label), { name, source: "usda" })).toBe(text);
+});
+
+it.each([
   [0.5, "1 cup", "Green beans, fresh, cooked, no added fat", "½ cup of green beans"],
   [2, "1 egg", "Egg, whole, boiled or poached", "2 boiled eggs"],
   [1, '1 large (8" to 8-7/8" long)', "Bananas, raw", "1 large banana"],

@@ -1,9 +1,11 @@
 import { round } from "es-toolkit";
 import { z } from "zod";
 import { failure, type Result, success } from "@/core/result";
+import type { Named } from "@/domain/names/named";
 import { TOLERANCE } from "@/domain/numbers/fields";
 import { formatFraction, formatLoose } from "@/domain/numbers/numberText";
 import { isVolume, type Measure, MEASURES } from "@shared/unitTable";
+import { countedName } from "./countedName";
 import { readLabel } from "./portionLabel";
 
 /** A portion or a household measure is a `serving` with its label, such as "1 slice" or "1 oz". */
@@ -75,14 +77,15 @@ export function quantityWords({ amount, unit }: Quantity): {
   return { number, isPlural, name: isPlural ? many : one, note };
 }
 
-/** "2 eggs", "½ cup", "3 oz". */
-export function quantityText(quantity: Quantity): string {
-  const { number, name, note } = quantityWords(quantity);
-  return `${number} ${name}${note}`;
+/** "2 eggs", "½ cup", "3 oz". With the food, "1 large" is "1 large banana". */
+export function quantityText(quantity: Quantity, food?: Named): string {
+  const { number, isPlural, name, note } = quantityWords(quantity);
+  const counted = food && countedName(readLabel(quantity.unit.label), food, isPlural);
+  return `${number} ${counted ?? name}${note}`;
 }
 
 /** The portion as typed, and its weight where that says something more. */
-export function portionText(quantity: Quantity): string {
-  const [typed, weight] = [quantityText(quantity), gramsText(gramsOf(quantity))];
+export function portionText(quantity: Quantity, food?: Named): string {
+  const [typed, weight] = [quantityText(quantity, food), gramsText(gramsOf(quantity))];
   return typed === weight ? typed : `${typed} · ${weight}`;
 }

@@ -44,6 +44,18 @@ it.each([
   ["1 cup (240 mL) milk", "1 cup: milk"],
   ["1 lb 4 oz beef", "1.25 lb: beef"],
   ["2 ribs", "2: ribs"],
+  ["for ounces of chicken", "4 oz: chicken"],
+  ["to eggs", "2: eggs"],
+  ["one point five cups of rice", "1.5 cup: rice"],
+  ["2 tablespons hummus", "2 tbsp: hummus"],
+  ["2 cupps rice", "2 cup: rice"],
+  ["a hand full of nuts", "1 handful: nuts"],
+  ["only half a muffin", "0.5: muffin"],
+  ["just under a cup of milk", "1 cup: milk"],
+  ["double vodka", "2: vodka"],
+  ["milk small glass", "1 small glass: milk"],
+  ["coffee 8 oz with cream", "8 oz: coffee with cream"],
+  ["8 oz fillet steak", "8 oz: fillet steak"],
   ["1 cup 2% milk", "1 cup: 2% milk"],
   ["7 up 12 oz", "12 oz: 7 up"],
   ["2 tbsp half and half", "2 tbsp: half and half"],
@@ -60,6 +72,7 @@ it.each(
   `2% milk; 2 % milk; 2 percent milk; milk 2; 100% juice; 7 up; 7up; v8; v 8; half and half; half & half;
   coffee with half and half; three bean salad; 12 grain bread; pound cake; cup noodles; quarter pounder;
   80/20 beef; beef 80/20; 1000 island; 3 musketeers; 6 inch sub; leaf lettuce; glass noodles; big mac;
+  fillet of beef; side salad; little gem; double cream; over easy eggs; burrito bowl;
   medium grain rice; fish sticks; ice cubes; peanut butter cup; chicken leg quarter; vitamin c; 3 oz; `.split(
     /;\s+/,
   ),

@@ -1,7 +1,9 @@
+import { memoize } from "es-toolkit";
 import { failure, type Result, success } from "@/core/result";
 import { parseNumber } from "@/domain/numbers/numberText";
 import { plainDigits } from "@/domain/numbers/plainDigits";
 import { convert, type Measure, measureSpelled } from "@shared/unitTable";
+import { asMeant, wordsIn } from "./amountWords";
 import { singular } from "./portionLabel";
 import {
   MULTIPLIERS,
@@ -36,33 +38,10 @@ const MOST_WORDS_IN_AN_AMOUNT = 7;
 const DIGITS = /^-?[.,]?\d[\d.,/'-]*$/;
 const FRACTION = /^\d+\/\d+$/;
 const ARTICLE = /^an?$/;
-const HEDGE = /^(about|around|approx\.?|approximately|roughly|~|x)$/;
-const LEVEL = /^(level|heaped|heaping|rounded|full|sized?)$/;
-
-/** Parts "3oz", "x2", "8-oz" and "(2" into words, but not "2%", "v8" or "7up". */
-const wordsIn = (text: string): string[] =>
-  text
-    .replace(/[()]|[,:;](?= |$)| -(?= )/g, " ")
-    .replace(/(\d) ?\/ ?(?=\d)/g, "$1/")
-    .replace(/ %/g, "%")
-    .replace(
-      /(\d) ?([tT])\.?(?= (?!bone)|$)/,
-      (_, digit: string, spoon: string) => `${digit} ${spoon === "T" ? "tbsp" : "tsp"}`,
-    )
-    .replace(/(\d) (?:to|or) (?=\d)/g, "$1-")
-    .replace(/[×*]|(?<![a-z])x(?=\d)|(?<=\d)x\b/gi, " x ")
-    .replace(/~/g, "~ ")
-    .replace(/(\d)-?([a-z]+)/gi, (all, digit: string, word: string) =>
-      /^(up|nd|rd|st|th)$/i.test(word) ? all : `${digit} ${word}`,
-    )
-    .replace(/\b([a-z]+)-(?=[a-z])/gi, (all, word: string) =>
-      /^(extra|half|quarter|small|medium|large)$/i.test(word) ||
-      NUMBER_WORDS.has(word.toLowerCase())
-        ? `${word} `
-        : all,
-    )
-    .split(" ")
-    .filter(Boolean);
+const HEDGE =
+  /^(about|around|approx\.?|approximately|roughly|almost|nearly|maybe|like|only|just|another|under|over|~|x)$/;
+const NEVER_IN_A_NAME = /^(glass|mug|handful|spoonful)$/;
+const LEVEL = /^(level|scant|full|whole|sized?)$/;
 
 const skip = (words: string[], at: number, pattern: RegExp): number =>
   pattern.test(words[at] ?? "") ? at + 1 : at;
@@ -92,8 +71,8 @@ function plainNumberAt(words: string[], at: number): Read<Pick<Amount, "count">>
 
 /** Also "half a", "three quarters of a", "a couple of". */
 function numberAt(words: string[], at: number): Read<Pick<Amount, "count">> {
-  if (startsName(words, at)) return undefined;
   let read = plainNumberAt(words, at);
+  if (read && startsName(words, at)) return undefined;
   for (;;) {
     const next = read ? skip(words, read.end, ARTICLE) : at;
     const factor = MULTIPLIERS.get((words[next] ?? "").replace(/s$/, ""));
@@ -122,9 +101,16 @@ function sizeAt(words: string[], at: number): Read<{ size: string }> {
     : undefined;
 }
 
+const mayStartUnit = memoize(
+  (word: string): boolean =>
+    /^(fl|tea|table|pc)/.test(word) ||
+    PORTION_WORDS.has(singular(word)) ||
+    measureSpelled(word) !== undefined,
+);
+
 function unitAt(words: string[], at: number): Read<Pick<Amount, "measure" | "portion">> {
   const word = words[at];
-  if (!word || startsName(words, at)) return undefined;
+  if (!word || !mayStartUnit(word) || startsName(words, at)) return undefined;
   const ofTwoWords = measureSpelled(`${word} ${words[at + 1]}`);
   if (ofTwoWords) return { measure: ofTwoWords, end: at + 2 };
   const measure = measureSpelled(word);
@@ -136,7 +122,9 @@ function unitAt(words: string[], at: number): Read<Pick<Amount, "measure" | "por
 /** A number, a size and a unit, of which any may be missing. */
 function simpleAmountAt(words: string[], start: number): Read<Amount & { hasNumber: boolean }> {
   const number = numberAt(words, start);
-  const afterNumber = number ? skip(words, skip(words, number.end, /^(x|of)$/), ARTICLE) : start;
+  const afterNumber = number
+    ? skip(words, skip(words, number.end, /^(x|of|more)$/), ARTICLE)
+    : start;
   const size = sizeAt(words, afterNumber);
   const unit = unitAt(words, skip(words, size?.end ?? afterNumber, LEVEL));
   const counted = { count: number?.count ?? success(1), hasNumber: number !== undefined };
@@ -153,7 +141,8 @@ function simpleAmountAt(words: string[], start: number): Read<Amount & { hasNumb
 
 /** Also "two 12 oz cans", "1 can (12 oz)" and "1 lb 4 oz". */
 function amountAt(words: string[], start: number): Read<Amount & { hasNumber: boolean }> {
-  let read = simpleAmountAt(words, skip(words, start, HEDGE));
+  if (HEDGE.test(words[start] ?? "")) return amountAt(words, start + 1);
+  let read = simpleAmountAt(words, start);
   if (!read) return undefined;
   const second = simpleAmountAt(words, read.end);
   if (second?.hasNumber && second.measure && second.count.ok) {
@@ -201,23 +190,29 @@ function trailing(words: string[], earliest: number): ReturnType<typeof locate> 
     const isName =
       ARTICLE.test(words[at] ?? "") ||
       (at === words.length - 1 && /^quarter/.test(words[at] ?? ""));
-    if (
-      amount?.end === words.length &&
-      (amount.hasNumber || (amount.size && !amount.portion)) &&
-      !isName
-    )
-      return { amount, from: 0, to: at };
+    if (amount?.end !== words.length || isName) continue;
+    const isVessel = amount.portion ? NEVER_IN_A_NAME.test(amount.portion) : amount.size;
+    if (amount.hasNumber || isVessel) return { amount, from: 0, to: at };
   }
   return undefined;
+}
+
+/** "Coffee 8 oz with cream". Only a number with a measure is sure to be no part of the name. */
+function inTheMiddle(typed: string[], words: string[]): ReturnType<typeof readAmount> | undefined {
+  const at = words.findIndex((word, index) => index > 0 && DIGITS.test(word));
+  const read = at > 0 ? amountAt(words, at) : undefined;
+  if (!read?.measure) return undefined;
+  const food = [...typed.slice(0, at), ...typed.slice(read.end)].join(" ");
+  return { food, amount: { count: read.count, measure: read.measure, food } };
 }
 
 /** Splits search text into the food and the amount typed before or after it, if there is one. */
 export function readAmount(text: string): { food: string; amount: SaidAmount | null } {
   const plain = text.length <= LONGEST_TEXT ? plainDigits(text) : "";
   const typed = wordsIn(plain);
-  const words = typed.map((word) => word.toLowerCase());
+  const words = asMeant(typed.map((word) => word.toLowerCase()));
   const found = NAME_WHEN_ALONE.test(plain) ? trailing(words, 2) : locate(words);
-  if (!found) return { food: text, amount: null };
+  if (!found) return inTheMiddle(typed, words) ?? { food: text, amount: null };
 
   // "large eggs x2" and "8 oz milk x2" have a part of the amount at each end.
   const last = found.from > 0 ? trailing(words, found.from + 1) : undefined;

@@ -1,5 +1,3 @@
-import type { Measure } from "@shared/unitTable";
-
 /** The words that people use for amounts, other than the units of the table. */
 
 const list = (words: string): string[] => words.trim().split(/\s+/);
@@ -39,10 +37,18 @@ export const SIZES = new Map(
     large: ["large"],
     lg: ["large"],
     big: ["large"],
+    venti: ["large"],
+    tall: ["large"],
+    generous: ["large"],
+    heaped: ["large"],
+    heaping: ["large"],
+    rounded: ["large"],
+    grande: ["medium"],
     medium: ["medium", "regular", "standard"],
     med: ["medium", "regular", "standard"],
     small: ["small"],
     sm: ["small"],
+    little: ["small"],
     mini: ["mini", "miniature"],
     thin: ["thin"],
     thick: ["thick"],
@@ -51,7 +57,9 @@ export const SIZES = new Map(
 );
 
 /** Elsewhere they say which food it is: "thin crust", "regular coffee". */
-export const SIZES_OF_PORTIONS_ONLY = new Set(["thin", "thick", "regular"]);
+export const SIZES_OF_PORTIONS_ONLY = new Set(
+  list("thin thick regular tall generous heaped heaping rounded"),
+);
 
 /** USDA's words for one whole item of whatever the food is. */
 export const WHOLE_ITEM = new Set(list("fruit item unit nut berry kernel"));
@@ -70,35 +78,45 @@ const CONTAINERS = [
   list("packet package pack sachet pouch envelope bag"),
   list("container carton tub pot box"),
   list("shot jigger"),
-  list("serving portion helping order"),
+  list("serving portion helping order side"),
   ["bottle"],
   ["jar"],
 ];
 export const ALIKE = [...CUTS, ...CONTAINERS];
 export const CONTAINER_WORDS = new Set(CONTAINERS.flat());
 
-/** What a word is taken to mean where the food has no portion of that name. */
-export const USUAL_SIZES = new Map(
-  Object.entries<[number, Measure]>({
-    glass: [8, "fl oz"],
-    mug: [12, "fl oz"],
-    shot: [1.5, "fl oz"],
-    sip: [30, "mL"],
-    bowl: [1.5, "cup"],
-    scoop: [1 / 2, "cup"],
-    spoon: [1, "tbsp"],
-    spoonful: [1, "tbsp"],
-    dash: [1 / 8, "tsp"],
-    pinch: [1 / 16, "tsp"],
-    handful: [1, "oz"],
+/** What stands for a word where the food has no portion of that name. */
+export const OTHERWISE = new Map(
+  Object.entries({
+    square: ["piece"],
+    chunk: ["cube", "piece"],
+    ring: ["slice"],
+    round: ["slice"],
+    segment: ["section"],
+    bar: ["pack"],
   }),
+);
+
+/** Cut or pulled from a food, so never the whole of it. */
+export const PARTS = new Set(
+  list("slice wedge ring chunk cube segment section spear stick ball floret leaf sprig"),
+);
+
+/** Words of a food's name that say what one of it is: a fish finger is a stick. */
+export const COMES_AS = new Map(
+  Object.entries({
+    stick: "finger string",
+    ear: "cob",
+    bar: "snicker twix kat kitkat mar milky butterfinger musketeer",
+  }).flatMap(([portion, words]) => list(words).map((word) => [word, portion])),
 );
 
 export const PORTION_WORDS = new Set([
   ...ALIKE.flat(),
-  ...USUAL_SIZES.keys(),
-  ...list(`leaf clove sprig head ear link patty bar square ring chunk section segment sheet loaf
-    block bunch drop plate bite mouthful splash drizzle dollop dab sprinkle squeeze`),
+  ...OTHERWISE.keys(),
+  ...list(`leaf clove sprig head ear link patty sheet loaf block bunch sleeve drop bit bite mouthful
+    glass mug sip plate bowl scoop ladle spoon spoonful dessertspoon handful
+    splash dollop drizzle squeeze squirt glug smear scrape dab dash pinch sprinkle`),
 ]);
 
 /** These mean an amount even with no number before them and no "of" after. */
@@ -111,7 +129,7 @@ export const NAME_AT_START = new RegExp(
   `^(${[
     "(7|seven)[ -]?ups?",
     "half[ -]?(and|&|n|'n'?)?[ -]?half",
-    "half[ -](caf+|caffeine|fat|smoke|moon|sour)",
+    "half[ -](caf+|caffeine|salt|fat|smoke|moon|sour)",
     "quarter[ -]?pounders?",
     "pound ?cakes?",
     "(\\d+|two|three|four|five|six|seven|nine|ten|twelve|fifteen)[ -](bean(?! burrito)|grain|layer|spice|seed|alarm|minute|hour)",
@@ -128,7 +146,9 @@ export const NAME_AT_START = new RegExp(
     "glass noodles?",
     "bottle gourd",
     "gram (flour|dal)",
-    "(cube|strip) steaks?",
+    "(cube|strip|round|fill?et) (steaks?|roast)",
+    "(fill?et|rib|round) of (beef|pork|lamb)",
+    "fill?et[ -](mignons?|o'?[ -]fish)",
     "head ?cheese",
     "spoon ?bread",
     "pot (roast|pies?|stickers?|noodles?)",
@@ -137,8 +157,12 @@ export const NAME_AT_START = new RegExp(
     "sheet cake",
     "wedge salad",
     "bite[ -]sized?",
-    "big (macs?|red|breakfast)",
+    "side (salads?|pork)",
+    "big (macs?|red(?= soda|$)|breakfast)",
     "mini[ -]wheats?",
+    "jumbo oats?",
+    "little (gems?|debbies?|caesars?|smokies|necks?)",
+    "hundreds and thousands",
     "(small|medium|large)[ -](curd|grain|rare|well|roast|firm|cheddar|salsa|mouth)",
   ].join("|")})(?![a-z\\d])`,
   "i",
@@ -149,4 +173,4 @@ export const NAME_WHEN_ALONE = /^cup[ -](o'?[ -]|a[ -])?(noodles?|soup)\b/i;
 
 /** Foods whose names end with what looks like an amount. */
 export const NAME_AT_END =
-  /\b(milk,? [0-3](\.\d+)?|(omega|stage|step|no\.?|number|v|a|b|product|formula)[ -]\d+|[6-9]\d ?[/ -] ?[0-3]?\d|half( and | & | n |[ -])half|(steak|salsa|cheddar|roast|flour),? medium|\d (small |medium |large )?patt(y|ies)|00)$/i;
+  /\b(milk,? [0-3](\.\d+)?|(omega|stage|step|no\.?|number|v|a|b|product|formula)[ -]\d+|[6-9]\d ?[/ -] ?[0-3]?\d|half( and | & | n |[ -])half|(steak|salsa|cheddar|roast|flour|over),? medium|\d (small |medium |large )?patt(y|ies)|00|(bell|nachos?) grande)$/i;

@@ -61,7 +61,9 @@ export function surveyServing(
     .filter(({ label, grams }) => label && grams > 0);
   const typical = weighed.find(({ label }) => label.startsWith(TYPICAL_WEIGHT));
   const named = weighed.filter(({ label }) => !label.startsWith(TYPICAL_WEIGHT));
-  return servingOf(named, surveyHelping(named, typical?.grams), consistency);
+  // USDA also weighs mash by the potato, which nobody can count.
+  const helpings = /^Potato, mashed/.test(description) ? named.filter(measureOf) : named;
+  return servingOf(named, surveyHelping(helpings, typical?.grams), consistency);
 }
 
 function labelOf({

@@ -131,6 +131,18 @@ const SEASONING = /^(garlic|ginger root|chives|parsley|shallots),/i;
 const SPOONED =
   /^(cheese(?!, (cottage|ricotta))|butter,|cream,|sour cream|honey\b|syrups?|sugars?|jams|jellies|molasses|catsup|peanut butter|sauce|gravy|pickle relish|mustard,)/i;
 
+/** A cup of these goes into a recipe, not onto a plate. */
+const BY_THE_SPOONFUL = /^(cocoa, dry|cornstarch)/i;
+const DRIED_FRUIT = /^raisins|\b(dried|dehydrated)\b(?!.*stewed)/i;
+const SIDE_DISH = /^(?!potato|sweet potato|artichoke|.*\bcob\b).*\b(cooked|canned)\b/i;
+
+/** Half a cup, and not the whole stalk of broccoli that USDA weighed. */
+function sideHelping(named: Portion[]): Portion | undefined {
+  const cups = named.filter((portion) => measureOf(portion) === "cup");
+  const cup = cups.find(({ label }) => !/mashed/.test(label)) ?? cups[0];
+  return cup && isOneCup(cup) ? times(0.5, cup) : cup;
+}
+
 function everydayRank(portion: Portion, preferred: RegExp[]): number {
   const { label, grams } = portion;
   const isPiece = !measureOf(portion) && !BULK.test(label) && grams >= LIGHTEST_PIECE_G;
@@ -150,7 +162,12 @@ export function referenceHelping(
   named: Portion[],
   { name, category, consistency }: { name: string; category: string; consistency: Consistency },
 ): Portion | undefined {
+  const isSide = consistency === "solid" && /^Vegetables/.test(category) && SIDE_DISH.test(name);
+  const side = isSide ? sideHelping(named) : undefined;
+  if (side) return side;
   const small = [
+    BY_THE_SPOONFUL.test(name) ? /\btbsp/ : undefined,
+    /^Fruits/.test(category) && DRIED_FRUIT.test(name) ? /\bcup/ : undefined,
     SEASONING.test(name) ? TEASPOON : undefined,
     SPOONED.test(name) ? /^[\d.]+ (oz|tbsp|tablespoon|tsp|slice)/i : undefined,
     consistency === "solid" ? SMALL_HELPINGS[category] : undefined,
@@ -164,7 +181,9 @@ export function referenceHelping(
     (portion) => everydayRank(portion, [...small, ...poured]),
   );
   if (helping && small.length > 0 && isOneCup(helping))
-    return category === "Fats and Oils" ? spoonOf(helping, "tbsp") : times(0.25, helping);
+    return category === "Fats and Oils" || BY_THE_SPOONFUL.test(name)
+      ? spoonOf(helping, "tbsp")
+      : times(0.25, helping);
   const isOneSip =
     helping?.label === "1 fl oz" &&
     /^(Beverages|Fruits|Dairy)/.test(category) &&

@@ -41,7 +41,7 @@ const WATER = 2710707;
     [2709719, "5 cherry tomatoes", "5 cherry tomatoes · 85 g"],
     [2709223, "half an avocado", "½ fruit · 75 g"],
     [2707485, "10 almonds", "10 nuts · 12 g"],
-    [2707485, "a handful of almonds", "1 oz · 28.3 g"],
+    [2707485, "a handful of almonds", "1 handful · 28.3 g"],
     [2708408, "a bowl of rice", "1½ cups, cooked · 237 g"],
     [173468, "a pinch of salt", "1/16 tsp · 0.38 g"],
     [WATER, "1/2 cup crushed ice", "½ cup of ice · 55 g"],
@@ -99,6 +99,15 @@ const WATER = 2710707;
     expect(lacking.map(({ name }) => name)).toEqual([]);
   });
 
+  it("never count miniatures or outsizes that were not asked for", () => {
+    const odd = /^1 (mini(?!ature\/small)|bite|baby|tiny|cocktail(?! \()|spoon|jumbo|extra|fun)/;
+    const counted = items.filter((item) => {
+      const size = odd.exec(quantityFor(item, readAmount("2 of these").amount).value?.unit.label);
+      return size && !new RegExp(`${size[1]}|slider`, "i").test(item.name);
+    });
+    expect(counted.map(({ name }) => name)).toEqual([]);
+  });
+
   it("open on the weight of their serving", () => {
     const off = usdaFoods().filter(
       ({ servingG }, index) => Math.abs(gramsOf(items[index].serving) / servingG - 1) > 0.021,
@@ -126,6 +135,8 @@ const WATER = 2710707;
     [2708304, "2 medium pancakes"],
     [2709789, "1 cup of lettuce"],
     [169230, "1 tsp of garlic"],
+    [169967, "½ cup of broccoli"],
+    [169593, "1 tbsp of cocoa powder"],
   ])("of %d default to %s", (fdcId, phrase) => {
     const item = usdaItem(fdcId);
     expect(amountPhrase(item.serving, item)).toBe(phrase);

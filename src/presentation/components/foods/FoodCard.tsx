@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
 
 const amountLine = ({ item, quantity, basis, amountNote }: FoodChoice): string =>
   compact([
-    (amountNote ? "Shown for " : "") + portionText(quantity),
+    (amountNote ? "Shown for " : "") + portionText(quantity, item),
     basis === "last" && "as last time",
     (item.isOwn || item.refType === "meal") && kindText(item),
   ]).join(" · ");

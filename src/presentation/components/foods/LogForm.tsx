@@ -78,7 +78,7 @@ export function LogForm({
       </Card>
       {reading.ok && (
         <ImpactCard
-          title={`In ${portionText(reading.value)}`}
+          title={`In ${portionText(reading.value, item)}`}
           amounts={partsTotals(partsFor(item, reading.value))}
           date={date}
         />

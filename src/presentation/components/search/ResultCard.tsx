@@ -29,7 +29,7 @@ export const ResultCard = memo(function ResultCard({ choice, onLog, ...card }: P
     ? { label: "Log…", "aria-label": `Log another amount of ${name}`, onPress: open }
     : {
         label: "Log",
-        "aria-label": `Log ${quantityText(quantity)} of ${name}`,
+        "aria-label": `Log ${quantityText(quantity, item)} of ${name}`,
         onPress: () => onLog(choice),
       };
   return (
