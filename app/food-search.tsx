@@ -27,7 +27,7 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
   const search = useFoodSearch(filter);
   const { fieldRef, listRef, addedCount, log, repeat } = useMealLogging(search);
   const { showsDone, showsTabs, onFieldLayout } = useRoomForResults(search, listRef);
-  const { choices, query, isStale } = search;
+  const { rows, query, isStale } = search;
   const added = addedCount > 0 ? `${countOf(addedCount, "food")} added` : undefined;
 
   return (
@@ -47,10 +47,13 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
         )
       }
       listRef={listRef}
-      data={choices}
+      data={rows}
       // New text gets new cards, so a finger that came down on an old one logs nothing.
-      keyExtractor={({ item }) => `${item.id} ${query}`}
-      renderItem={({ item }) => <ResultCard choice={item} isStale={isStale} onLog={log} />}
+      keyExtractor={({ id }) => `${id} ${query}`}
+      renderItem={({ item: row }) => {
+        const choice = row.choice();
+        return choice ? <ResultCard choice={choice} isStale={isStale} onLog={log} /> : null;
+      }}
       ListFooterComponent={<SearchEnding search={search} filter={filter} />}
     >
       <View onLayout={onFieldLayout}>
@@ -68,7 +71,7 @@ export function FoodSearchScreen({ navigation }: ScreenProps<"FoodSearch">): Rea
       <CatalogNotices />
       <SearchNote note={search.note} />
       <RepeatCard entries={search.toRepeat} isStale={isStale} onRepeat={repeat} />
-      {search.holds === "recents" && choices.length > 0 && <Heading>Recent</Heading>}
+      {search.holds === "recents" && rows.length > 0 && <Heading>Recent</Heading>}
     </ListScreen>
   );
 }

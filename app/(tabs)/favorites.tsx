@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { dayTitle } from "@/domain/diary/days";
-import { foodChoices } from "@/domain/diary/foodChoices";
+import { foodRows, listed } from "@/domain/diary/foodChoices";
 import { SLOT_NAMES } from "@/domain/diary/mealSlots";
 import { findLoggables, inNameOrder, type Loggable } from "@/domain/foods/loggable";
 import { spokenName } from "@/domain/names/spokenName";
@@ -37,8 +37,8 @@ export function FavoritesScreen(): ReactNode {
   const [lookup, starred, habits] = [useFoodLookup(), useStarredIds(), useRecents()];
   const items = useMemo(() => inNameOrder(findLoggables(lookup, [...starred])), [lookup, starred]);
   const choices = useMemo(() => {
-    const foods = items.map((item) => ({ item }));
-    return habits ? foodChoices(foods, habits.lastQuantity) : [];
+    const rows = habits ? foodRows(items.map(listed), habits.lastQuantity) : [];
+    return rows.flatMap((row) => row.choice() ?? []);
   }, [items, habits]);
 
   return (

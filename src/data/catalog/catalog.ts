@@ -9,6 +9,7 @@ import { isNetworkFault } from "@/data/supabase/networkFault";
 import { Pace } from "@/data/supabase/pace";
 import { catalogExtentSchema, type CatalogHead } from "@/data/sync/accountServer";
 import { type Food, foodSchema, type Meal, mealSchema } from "@/domain/foods/food";
+import { warmUpSearch } from "@/domain/search/findFoods";
 import { FoodIndex } from "@/domain/search/foodIndex";
 import { fromColumns } from "@shared/columns";
 import { CachedTable, CHUNK_SIZE } from "./cachedTable";
@@ -25,6 +26,7 @@ export interface CatalogStatus {
 export const UNOPENED_CATALOG: CatalogStatus = { activity: "opening", extent: null, foodCount: 0 };
 
 const MOST_ROWS = 500;
+const INDEXED_AT_ONCE = 42;
 const EXTENT = "extent";
 
 type Row = Record<string, unknown>;
@@ -55,6 +57,9 @@ export class Catalog {
   readonly open = once(() =>
     this.work(async () => {
       this.report({ extent: (await this.folder.read(EXTENT, catalogExtentSchema)) ?? null });
+      await delay(0);
+      warmUpSearch();
+      await delay(0);
       // Meals first, so that a dish never shows as a plain food on the way.
       await this.meals.load((meals) => this.absorb(meals));
       await this.foods.load((foods) => this.absorb(foods));
@@ -163,12 +168,14 @@ export class Catalog {
 
   /** A ready-made meal is found through the food that shares its id. */
   private async absorb(items: (Food | Meal)[]): Promise<void> {
-    // Lets waiting taps through.
-    await delay(0);
-    for (const item of items) {
-      if (!("per100" in item)) continue;
-      if (item.deletedAt) this.index.remove(item.id);
-      else this.index.put(item);
+    const foods = items.filter((item) => "per100" in item);
+    for (const block of chunk(foods, INDEXED_AT_ONCE)) {
+      // Lets waiting taps through.
+      await delay(0);
+      for (const food of block) {
+        if (food.deletedAt) this.index.remove(food.id);
+        else this.index.put(food);
+      }
     }
     this.report({ foodCount: this.foods.size });
     await delay(0);

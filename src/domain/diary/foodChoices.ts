@@ -1,7 +1,8 @@
+import { memoize, pick } from "es-toolkit";
 import type { Result } from "@/core/result";
 import type { Loggable } from "@/domain/foods/loggable";
 import { saltIn } from "@/domain/foods/recipeSalt";
-import { distinctNames } from "@/domain/names/distinctNames";
+import { distinctNamer } from "@/domain/names/distinctNames";
 import type { Quantity } from "@/domain/units/quantity";
 import { asItIsNow, type FoodAmount } from "./recents";
 
@@ -21,6 +22,17 @@ interface ListedFood {
   said?: Result<Quantity> | null;
 }
 
+interface UnopenedFood extends Pick<Loggable, "id" | "name" | "isOwn"> {
+  open(): ListedFood | undefined;
+}
+
+/** A place in a list. Most are never scrolled to, so its food is worked out when it is drawn. */
+export interface FoodRow {
+  id: string;
+  /** Undefined if the food has gone since it was listed. */
+  choice(): FoodChoice | undefined;
+}
+
 type LastQuantity = (id: string) => Quantity | undefined;
 
 function amountOf(
@@ -34,13 +46,24 @@ function amountOf(
     : { quantity: item.serving, basis: "serving", amountNote: said?.message };
 }
 
+export const listed = (item: Loggable): UnopenedFood => ({
+  ...pick(item, ["id", "name", "isOwn"]),
+  open: () => ({ item }),
+});
+
 /** Each food at the amount typed, or else at the user's last amount of it, or else at its serving. */
-export function foodChoices(foods: ListedFood[], lastQuantity: LastQuantity): FoodChoice[] {
-  const names = distinctNames(foods.map(({ item }) => item));
-  return foods.map((food, index) => ({
-    ...amountOf(food, lastQuantity),
-    item: food.item,
-    name: names[index] ?? food.item.name,
-    withoutSalt: saltIn(food.item, food.item.id)?.isLeftOut ?? false,
-  }));
+export function foodRows(foods: UnopenedFood[], lastQuantity: LastQuantity): FoodRow[] {
+  const nameAt = distinctNamer(foods);
+  const choiceAt = memoize((index: number): FoodChoice | undefined => {
+    const food = foods[index]?.open();
+    return (
+      food && {
+        ...amountOf(food, lastQuantity),
+        item: food.item,
+        name: nameAt(index),
+        withoutSalt: saltIn(food.item, food.item.id)?.isLeftOut ?? false,
+      }
+    );
+  });
+  return foods.map(({ id }, index) => ({ id, choice: () => choiceAt(index) }));
 }

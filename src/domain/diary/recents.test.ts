@@ -5,7 +5,7 @@ import { GRAM } from "@/domain/units/quantity";
 import { SALT_ID } from "@shared/foodShapes";
 import { dishOf, entryOf, foodWith, lookupOf, mealOf, SOME_DAY } from "@testing/builders";
 import { shiftDay } from "./days";
-import { foodChoices } from "./foodChoices";
+import { foodRows } from "./foodChoices";
 import { Recents, repeated } from "./recents";
 
 const DINNER = { date: SOME_DAY, mealSlot: "dinner" };
@@ -19,7 +19,9 @@ const waterAt = (place) => ({ ...entryOf(tea, 250, place), refType: "fluid", ref
 
 function choiceOf(item, entries, said) {
   const recents = new Recents(entries);
-  return foodChoices([{ item, said }], (id) => recents.lastQuantity(id))[0];
+  return foodRows([{ ...item, open: () => ({ item, said }) }], (id) =>
+    recents.lastQuantity(id),
+  )[0].choice();
 }
 
 describe("the amount offered", () => {

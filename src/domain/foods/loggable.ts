@@ -1,4 +1,5 @@
 import { pick, sortBy } from "es-toolkit";
+import { oncePerObject } from "@/core/oncePerObject";
 import { shownName } from "@/domain/names/shownName";
 import { type Portion, type Recipe } from "@shared/foodShapes";
 import type { Food, Meal, MealComponent } from "./food";
@@ -60,7 +61,7 @@ const served = (
 });
 
 /** The food as one part. `findLoggable` also opens its recipe. */
-export function loggableFood(food: Food): Loggable & { whole: Part } {
+export const loggableFood = oncePerObject((food: Food): Loggable & { whole: Part } => {
   const whole = partOf(food, RECIPE_G, defaultFluidShare(food));
   return {
     ...served(food, { label: food.servingLabel, grams: food.servingG }),
@@ -71,11 +72,23 @@ export function loggableFood(food: Food): Loggable & { whole: Part } {
     parts: [whole],
     partsWeightG: RECIPE_G,
   };
-}
+});
 
 /** Until the catalog has recipes, a ready-made meal's components serve as one. */
 const recipeIn = ({ components }: Meal, { servingG }: Food): Recipe =>
   components.map(({ foodId, grams }) => ({ foodId, grams: (grams * RECIPE_G) / servingG }));
+
+/** Search opens the same dishes at every pause in typing. They last until an ingredient changes. */
+const openedDishes = new WeakMap<Recipe, { foods: (Food | undefined)[]; parts: Part[] }>();
+
+function partsOfDish(dish: Food, recipe: Recipe, lookup: FoodLookup): Part[] {
+  const foods = [dish, ...recipe.map(({ foodId }) => lookup.food(foodId))];
+  const known = openedDishes.get(recipe);
+  if (known?.foods.every((food, index) => food === foods[index])) return known.parts;
+  const parts = recipeParts(loggableFood(dish).whole, recipe, (id) => lookup.food(id));
+  openedDishes.set(recipe, { foods, parts });
+  return parts;
+}
 
 /** A dish shares its id with its ready-made meal: it is the meal while that lasts, then a food again. */
 function openedFood(food: Food, lookup: FoodLookup): Loggable {
@@ -83,8 +96,7 @@ function openedFood(food: Food, lookup: FoodLookup): Loggable {
   const isMeal = meal !== undefined && !meal.deletedAt;
   const recipe = food.recipe ?? (isMeal ? recipeIn(meal, food) : null);
   if (!recipe) return item;
-  const parts = recipeParts(item.whole, recipe, (id) => lookup.food(id));
-  return { ...item, refType: isMeal ? "meal" : "food", parts };
+  return { ...item, refType: isMeal ? "meal" : "food", parts: partsOfDish(food, recipe, lookup) };
 }
 
 type ComponentUse = Omit<MealComponent, "foodId">;

@@ -40,14 +40,15 @@ function notesFor({ id, name, isOwn }: Listed): string[] {
 }
 
 /**
- * The names on screen of a list of results, in its order, no two alike. Among namesakes the user's own
- * keeps the plain name, or else the first, so that a longer list renames nothing above.
+ * Gives the name on screen for a place in a list of results, no two alike. Among namesakes the user's
+ * own keeps the plain name, or else the first, so nothing below that place has to be named.
  */
-export function distinctNames(items: readonly Listed[]): string[] {
+export function distinctNamer(items: readonly Listed[]): (index: number) => string {
   const own = new Set(items.filter(({ isOwn }) => isOwn).map(({ name }) => name.toLowerCase()));
   const taken = new Set<string>();
+  const names: string[] = [];
 
-  return items.map((item) => {
+  function freeNameFor(item: Listed): string {
     const isFree = (name: string): boolean =>
       !taken.has(name.toLowerCase()) && (item.isOwn || !own.has(name.toLowerCase()));
     const shown = shownName(item);
@@ -58,5 +59,10 @@ export function distinctNames(items: readonly Listed[]): string[] {
     }
     taken.add(name.toLowerCase());
     return name;
-  });
+  }
+
+  return (index) => {
+    names.push(...items.slice(names.length, index + 1).map(freeNameFor));
+    return names[index] ?? "";
+  };
 }

@@ -1,7 +1,9 @@
-import { distinctNames } from "./distinctNames";
+import { distinctNamer } from "./distinctNames";
 import { shownName } from "./shownName";
 import { definiteName, everydayName, spokenName } from "./spokenName";
 import { holdsStarFruit } from "./starFruit";
+
+const distinctNames = (items) => [...items.keys()].map(distinctNamer(items));
 
 const usda = (name) => ({ name, source: "usda" });
 

@@ -124,7 +124,10 @@ export const detailTerms = {
     });
   }),
   aside: memoize((aside: string): ClauseTerm[] =>
-    termsOf(wordsOf(aside), () => (EMPTY.test(aside) ? 0 : COST.aside)),
+    termsOf(wordsOf(aside), (word) => {
+      if (EMPTY.test(aside)) return 0;
+      return ALTERED.has(termOf(word)) ? COST.altered : COST.aside;
+    }),
   ),
 };
 

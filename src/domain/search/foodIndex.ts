@@ -7,6 +7,7 @@ import { phraseKey } from "./words";
 
 export interface Candidate {
   readonly id: string;
+  readonly name: string;
   readonly isOwn: boolean;
   readonly foodGroup: Searchable["foodGroup"];
   readonly prior: number;
@@ -63,6 +64,7 @@ export class FoodIndex {
     const { prior, debt, terms, otherNames } = rankingOf(item, isOwn);
     const indexed: Indexed = {
       id: item.id,
+      name: item.name,
       isOwn,
       foodGroup: item.foodGroup,
       prior,

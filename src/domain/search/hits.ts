@@ -10,7 +10,9 @@ export interface SearchOptions {
   /** Starred and recent foods, which come first among equal matches. */
   familiar?: ReadonlySet<string>;
   /** Picks the first food from among equal matches, before being familiar does. */
-  prefers?: (id: string) => boolean;
+  prefers?: (id: string, bestId: string) => boolean;
+  /** The amount was in cans. */
+  isCanned?: boolean;
 }
 
 /** A food as one reading found it. */

@@ -1,8 +1,9 @@
 import { maxBy, partition, uniqBy } from "es-toolkit";
-import { byScore, type Hit, lackOf, type SearchOptions } from "./hits";
+import { byScore, type Hit, lackedWords, lackOf, type SearchOptions } from "./hits";
 
 /** Asking `prefers` is slow, and a food further down is seldom the one meant. */
 const MOST_TO_ASK = 8;
+const WHOLE_NAME_FIT = -100;
 
 /** The foods that match as well as the best one, whether or not they are its usual kind. */
 const equalsOf = (lists: Hit[][], best: Hit): Hit[] =>
@@ -14,12 +15,18 @@ const equalsOf = (lists: Hit[][], best: Hit): Hit[] =>
         fitsAsWell && isNamed === best.isNamed && food.foodGroup === best.food.foodGroup,
     );
 
+/** No word is let go from what is a food's whole name: a Big Mac is not a big macaroni. */
+function bestOf(firsts: Hit[]): Hit | undefined {
+  const best = maxBy(firsts, ({ score }) => score);
+  if (!best || lackedWords(best).length === 0) return best;
+  const isWholeName = (hit: Hit): boolean =>
+    hit.reading.kind === "typed" && hit.fit > WHOLE_NAME_FIT && lackedWords(hit).length === 0;
+  return firsts.find(isWholeName) ?? best;
+}
+
 /** Merges the hits of each reading, best first. A food may come more than once. */
 export function inOrder(lists: Hit[][], { familiar, prefers }: SearchOptions): Hit[] {
-  const best = maxBy(
-    lists.flatMap((hits) => hits.slice(0, 1)),
-    ({ score }) => score,
-  );
+  const best = bestOf(lists.flatMap((hits) => hits.slice(0, 1)));
   if (!best) return [];
   const lack = lackOf(best);
   const fitting = lists.filter(
@@ -29,7 +36,8 @@ export function inOrder(lists: Hit[][], { familiar, prefers }: SearchOptions): H
 
   const [known, others] = partition(equalsOf(fitting, best), ({ food }) => familiar?.has(food.id));
   const equals = uniqBy([...known, best, ...others.slice(0, MOST_TO_ASK)], ({ food }) => food);
-  const first = (prefers && equals.find(({ food }) => prefers(food.id))) ?? known[0] ?? best;
+  const first =
+    (prefers && equals.find(({ food }) => prefers(food.id, best.food.id))) ?? known[0] ?? best;
 
   // The user's own come first, unless they only mention a food that the catalog has by that name.
   const own = lists.flatMap((each) => each.filter((hit) => hit.food.isOwn && lackOf(hit) <= lack));

@@ -22,6 +22,8 @@ export interface Rewording {
   kind: Entry["kind"];
   /** A table knew the food itself, and not just a word of a longer name. */
   isComplete: boolean;
+  /** The words as typed, with those of a known name required: a stock cube is not stock. */
+  typed: QueryWord[];
 }
 
 const LONGEST_NAME = 4;
@@ -63,7 +65,11 @@ const tableWords = (wording: string, isRequired: boolean): QueryWord[] =>
 function longestNameAt(words: QueryWord[], start: number): [QueryWord[], Entry | undefined] {
   for (let end = Math.min(words.length, start + LONGEST_NAME); end > start; end--) {
     const name = words.slice(start, end);
-    const entry = entries().get(phraseKey(name));
+    const key = phraseKey(name);
+    // "Fillet of pork" is a pork fillet.
+    const isTurned = name.length === 3 && name[1]?.word === "of";
+    const entry =
+      entries().get(key) ?? (isTurned && entries().get(`${name[2]?.term} ${name[0]?.term}`));
     if (entry) return [name, entry];
   }
   return [words.slice(start, start + 1), undefined];
@@ -72,7 +78,7 @@ function longestNameAt(words: QueryWord[], start: number): [QueryWord[], Entry |
 /** The words with each everyday name in USDA's wording; null if they hold none. */
 export function reworded(typed: QueryWord[]): Rewording | null {
   const head = headOf(typed);
-  const words: QueryWord[] = [];
+  const [words, insisted]: [QueryWord[], QueryWord[]] = [[], []];
   const kinds = new Set<Entry["kind"]>();
   let isComplete = true;
   for (let start = 0; start < typed.length;) {
@@ -80,11 +86,14 @@ export function reworded(typed: QueryWord[]): Rewording | null {
     start += name.length;
     if (entry) kinds.add(entry.kind);
     else if (name.some(matters)) isComplete = false;
+    insisted.push(
+      ...(name.length > 1 ? name.map((word) => ({ ...word, isRequired: true })) : name),
+    );
     if (entry?.kind === "unlisted") {
-      const insisted = typed.map((word) =>
+      const whole = typed.map((word) =>
         name.includes(word) ? { ...word, isWhole: true, isRequired: true } : word,
       );
-      return { words: insisted, kind: "unlisted", isComplete };
+      return { words: whole, kind: "unlisted", isComplete, typed: whole };
     }
     words.push(
       ...(entry
@@ -96,7 +105,7 @@ export function reworded(typed: QueryWord[]): Rewording | null {
     );
   }
   return phraseKey(words) !== phraseKey(typed)
-    ? { words, kind: kinds.has("closest") ? "closest" : "same", isComplete }
+    ? { words, kind: kinds.has("closest") ? "closest" : "same", isComplete, typed: insisted }
     : null;
 }
 

@@ -9,7 +9,7 @@ import {
   type OtherName,
   Role,
 } from "./clauses";
-import { FILING_HEADS, IMPLIED } from "./tables/nameWords";
+import { EATEN_COOKED, FILING_HEADS, IMPLIED } from "./tables/nameWords";
 import { phraseKey, plainWordsOf, stem } from "./words";
 
 export type Searchable = Pick<Food, "id" | "name"> &
@@ -113,7 +113,8 @@ function inContext(use: ClauseTerm, { name, per100 }: Searchable): ClauseTerm {
   if (use.term !== "raw") return use;
   const isEatenCooked =
     (per100?.proteinG ?? 0) > MOST_IN_PRODUCE.proteinG ||
-    (per100?.kcal ?? 0) > MOST_IN_PRODUCE.kcal;
+    (per100?.kcal ?? 0) > MOST_IN_PRODUCE.kcal ||
+    EATEN_COOKED.test(name);
   return at(isEatenCooked ? COST.rawMeat : COST.rawProduce);
 }
 

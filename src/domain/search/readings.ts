@@ -1,6 +1,6 @@
 import type { FoodIndex } from "./foodIndex";
 import { reworded, type Rewording, withUsualKind } from "./phrasebook";
-import { FORMS } from "./tables/typedWords";
+import { FORMS, METHODS } from "./tables/typedWords";
 import {
   headOf,
   mayName,
@@ -38,13 +38,19 @@ const SHORTEST_HALF = 3;
 const MOST_WORDS_TO_REREAD = 8;
 const LONGEST_TO_SPLIT = 20;
 
+const insistedOn = (word: string): QueryWord => ({
+  ...queryWord(word),
+  isWhole: true,
+  isRequired: true,
+});
+
 /** "Corn bread" joined, and "meatloaf" split. */
 function respacings(words: QueryWord[], lexicon: Lexicon): QueryWord[][] {
   const isKnown = (word: string): boolean => lexicon.get(stem(word)) !== undefined;
   return words.flatMap(({ word }, index) => {
     const replacing = (count: number, ...others: string[]): QueryWord[] => [
       ...words.slice(0, index),
-      ...others.map((other) => ({ ...queryWord(other), isWhole: true, isRequired: true })),
+      ...others.map(insistedOn),
       ...words.slice(index + count),
     ];
     const next = words[index + 1]?.word;
@@ -79,6 +85,12 @@ const asUnsalted = (words: QueryWord[]): QueryWord[] | null =>
     ? words.map((word) => (word.term === "low_sodium" ? queryWord("no_salt") : word))
     : null;
 
+/** Where no dish is "bacon and eggs", bacon is nearer than a sandwich that holds both. */
+const asTwoFoods = (words: QueryWord[]): QueryWord[] | null =>
+  words.at(-2)?.word === "and"
+    ? words.map((word) => (word.word === "and" ? queryWord("with") : word))
+    : null;
+
 /** The words as they stand, and as the food's usual kind. */
 function readAs(kind: Reading["kind"], words: QueryWord[], bonus: number): Reading[] {
   const reading = (each: QueryWord[], earned: number): Reading => ({
@@ -91,6 +103,21 @@ function readAs(kind: Reading["kind"], words: QueryWord[], bonus: number): Readi
   const usual = kind === "unlisted" ? null : withUsualKind(words);
   return [...(usual ? [reading(usual, bonus + BONUS.usualKind)] : []), reading(words, bonus)];
 }
+
+/** "A can of corn" is canned corn. */
+export const asCanned = (reading: Reading): Reading => ({
+  ...reading,
+  words: wantedWords([insistedOn("canned"), ...reading.name], reading.bonus + BONUS.usualKind),
+  bonus: reading.bonus + BONUS.usualKind,
+});
+
+/** "Roasted cauliflower" as cooked cauliflower, which is nearer than the raw. */
+export const asCooked = ({ name }: Reading): Reading[] =>
+  readAs(
+    "closest",
+    name.map((word) => (METHODS.has(word.term) ? insistedOn("cooked") : word)),
+    0,
+  );
 
 function bonusOf({ kind, isComplete }: Rewording): number {
   if (isComplete) return BONUS.knownName;
@@ -107,13 +134,15 @@ export function readingsOf(typed: QueryWord[], lexicon: Lexicon): Reading[] {
   const mendedKnown = mended && !known ? reworded(mended) : null;
   if (mendedKnown?.kind === "unlisted") return readAs("unlisted", mendedKnown.words, 0);
   const unsalted = asUnsalted(known?.words ?? typed);
+  const twoFoods = known?.isComplete ? null : asTwoFoods(known?.words ?? typed);
   const form = asForm(known?.words ?? typed);
   const mendedKind = (known ?? mendedKnown)?.kind === "closest" ? "closest" : "respelled";
   return [
-    ...readAs("typed", typed, 0),
+    ...readAs("typed", known?.typed ?? typed, 0),
     ...(known ? readAs(known.kind, known.words, bonusOf(known)) : []),
     ...respacings(typed, lexicon).flatMap((words) => readAs("typed", words, BONUS.spacing)),
     ...(unsalted ? readAs("closest", unsalted, BONUS.unsalted) : []),
+    ...(twoFoods ? readAs(known?.kind ?? "typed", twoFoods, 0) : []),
     ...(form ? readAs(known?.kind ?? "typed", form, BONUS.form) : []),
     ...(mended ? readAs(known ? mendedKind : "respelled", mended, BONUS.respelled) : []),
     ...(mendedKnown

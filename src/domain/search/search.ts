@@ -1,17 +1,17 @@
 import { partition, uniqBy } from "es-toolkit";
 import type { Candidate, FoodIndex } from "./foodIndex";
-import { type Hit, hitsOf, type SearchOptions } from "./hits";
+import { type Hit, hitsOf, lackedWords, type SearchOptions } from "./hits";
 import { closestNote, CUT_NOTE, noteFor, unlistedNote } from "./notes";
 import { inOrder } from "./order";
 import { reworded } from "./phrasebook";
-import { type Reading, readingsOf } from "./readings";
-import { BINDING } from "./tables/typedWords";
+import { asCanned, asCooked, type Reading, readingsOf } from "./readings";
+import { BINDING, METHODS } from "./tables/typedWords";
 import { queryWord, type QueryWord, WORTH } from "./wantedWords";
 import { wordsOf } from "./words";
 
-export interface Matches {
+interface Matches {
   /** Best first. `asUnsalted`: it answers the words only if made without its recipe's salt. */
-  foods: { id: string; asUnsalted: boolean }[];
+  foods: (Pick<Candidate, "id" | "name" | "isOwn"> & { asUnsalted: boolean })[];
   /** How the foods differ from what was typed. */
   note: string | null;
 }
@@ -19,10 +19,13 @@ export interface Matches {
 const LONGEST_QUERY = 300;
 /** Each word takes one bit of a number. */
 const MOST_WORDS = 28;
+/** What "balsam" costs the fit of "balsam-pear" to "pear". */
+const ANOTHER_FOOD = 400;
 
 /** Words that matter are let go only if no food that holds them all fits well. */
 function hitsFor(index: FoodIndex, words: QueryWord[], options: SearchOptions): Hit[] {
-  const readings = readingsOf(words, index.lexicon);
+  const asTyped = readingsOf(words, index.lexicon);
+  const readings = options.isCanned ? [...asTyped.map(asCanned), ...asTyped] : asTyped;
   const whole = readings.map((reading) => hitsOf(index, reading, options, WORTH.incidental));
   // Tea on its own is nearer to "tea with lemon" than a lemon tea powder is.
   const hasAdditions = readings[0]?.words.some(({ isAddition }) => isAddition);
@@ -33,7 +36,17 @@ function hitsFor(index: FoodIndex, words: QueryWord[], options: SearchOptions): 
       ? (whole[at] ?? [])
       : hitsOf(index, reading, options, Infinity),
   );
-  return inOrder(lists, options);
+  const hits = inOrder(lists, options);
+  return (hits[0] && cookedOtherwise(index, hits[0], options)) ?? hits;
+}
+
+/** The same food cooked any way, where the best one lacks the method that was typed. */
+function cookedOtherwise(index: FoodIndex, best: Hit, options: SearchOptions): Hit[] | undefined {
+  const method = lackedWords(best).find(({ term }) => METHODS.has(term));
+  if (!method) return undefined;
+  const lists = asCooked(best.reading).map((reading) => hitsOf(index, reading, options, Infinity));
+  const hits = inOrder(lists, options);
+  return hits[0] && hits[0].fit > best.fit + method.worth - ANOTHER_FOOD ? hits : undefined;
 }
 
 function noteOn(hits: Hit[], typed: string, words: QueryWord[], index: FoodIndex): string | null {
@@ -70,7 +83,12 @@ export function searchName(index: FoodIndex, name: string, options: SearchOption
   ];
   const foods = uniqBy(found, ({ food }) => food)
     .slice(0, options.limit)
-    .map(({ food, reading }) => ({ id: food.id, asUnsalted: reading?.isUnsalted ?? false }));
+    .map(({ food: { id, name, isOwn }, reading }) => ({
+      id,
+      name,
+      isOwn,
+      asUnsalted: reading?.isUnsalted ?? false,
+    }));
 
   if (exact.length > 0) return { foods, note: null };
   const isCut = name.length > LONGEST_QUERY || everyWord.length > MOST_WORDS;

@@ -12,7 +12,7 @@ const SOUNDS: [RegExp, string][] = [
   [/c(?=[eiy])|[zx]/g, "s"],
   [/ch|[cq]/g, "k"],
   [/(.)h|e$/g, "$1"],
-  [/[aeiouy]+/g, "a"],
+  [/(ow|[aeiouy])+/g, "a"],
   [/(.)\1+/g, "$1"],
 ];
 

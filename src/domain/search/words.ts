@@ -45,6 +45,7 @@ export const textOf = (words: string[]): string =>
   words
     .join(" ")
     .replace("no_salt", "unsalted")
+    .replace(/no_(\w+[^e]ed)\b/g, "not $1")
     .replace(/no_(fat|sugar|gluten|caffeine|lactose|dairy)\b/g, "$1-free")
     .replaceAll("_", " ");
 

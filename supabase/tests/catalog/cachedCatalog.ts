@@ -1,6 +1,6 @@
 import { Catalog } from "@/data/catalog/catalog";
 import { findLoggable } from "@/domain/foods/loggable";
-import { searchText } from "@/domain/search/findFoods";
+import { findFoods } from "@/domain/search/findFoods";
 import { storageOver } from "@testing/memoryDisk";
 
 /** The catalog as a phone holds it after a launch and a sync. */
@@ -18,8 +18,8 @@ export const itemIn = ({ foods, meals }, id, ownMeal) =>
   );
 
 export const namesFor = ({ index, foods, meals }, query) =>
-  searchText(query, {
+  findFoods(query, {
     index,
     lookup: { food: (id) => foods.get(id), meal: (id) => meals.get(id) },
     limit: 50,
-  }).foods.map(({ id }) => foods.get(id).name);
+  }).results.map(({ name }) => name);

@@ -1,9 +1,11 @@
-import { distinctNames } from "@/domain/names/distinctNames";
+import { distinctNamer } from "@/domain/names/distinctNames";
 import { shownName } from "@/domain/names/shownName";
 import { everydayName } from "@/domain/names/spokenName";
 import { holdsStarFruit } from "@/domain/names/starFruit";
 import { usdaFoods } from "@testing/usdaCatalog";
 import { hasUsdaData } from "@testing/usdaData";
+
+const distinctNames = (items) => [...items.keys()].map(distinctNamer(items));
 
 (hasUsdaData ? describe : describe.skip)("the names of all USDA's foods", () => {
   it("show no filing word and no stray comma", () => {

@@ -9,7 +9,8 @@ import { CLOSEST_FOODS } from "@/domain/search/tables/closest";
 import { KITCHEN_NAMES } from "@/domain/search/tables/kitchen";
 import { UNLISTED_FOODS } from "@/domain/search/tables/unlisted";
 import { VARIETIES } from "@/domain/search/tables/varieties";
-import { gramsOf } from "@/domain/units/quantity";
+import { gramsOf, portionText } from "@/domain/units/quantity";
+import { readAmount } from "@/domain/units/readAmount";
 import { entryOf, foodWith, lookupOf } from "@testing/builders";
 import { missedPhrases } from "@testing/relevance";
 import { PHRASES } from "@testing/searchCases";
@@ -29,7 +30,7 @@ function first(text, options) {
     limit: 10,
     ...options,
   });
-  const [found] = results;
+  const found = results[0]?.open();
   const perUnit = found?.item.isDrink ? found.item.density : 1;
   const gOrMl = found?.said?.ok ? Math.round(gramsOf(found.said.value) / perUnit) : null;
   return { ...found, name: found?.item.name, gOrMl, note };
@@ -84,6 +85,58 @@ const idsOf = (...names) =>
     expect(first(text)).toMatchObject({ name: expect.stringMatching(name), gOrMl });
   });
 
+  it.each([
+    ["6 saltines", /^Crackers, saltine/, "6 crackers · 18 g"],
+    ["4 oreos", /^Cookie, chocolate sandwich/, "4 Oreo sandwich cookies · 44 g"],
+    ["5 gummy bears", /^Candy, gummy/, "5 pieces · 10 g"],
+    ["half a bagel", /^Bagel$/, "½ bagel · 52.5 g"],
+    ["1 blueberry muffin", /^Muffins, blueberry/, "1 medium muffin · 113 g"],
+    ["1 corn on the cob", /^Corn, fresh, cooked/, "1 ear · 105 g"],
+    ["1 string cheese", /Mozzarella/, "1 stick · 28.4 g"],
+    ["5 cocktail sausages", /^Sausage/, "5 cocktail links · 50 g"],
+    ["2 pineapple rings", /^Pineapple/, "2 slices · 112 g"],
+    ["2 pear halves", /^Pear/, "1 pear · 180 g"],
+    ["1/4 cantaloupe", /^Cantaloupe/, "¼ medium melon · 137.5 g"],
+    ["1/8 of an apple pie", /^Pie, apple/, "⅛ pie · 150 g"],
+    ["footlong meatball sub", /^Meatball sandwich/, "2 submarines · 540 g"],
+    ["small glass of oj", /^Orange juice/, "¾ glass · 186 g"],
+    ["large milk", /^Milk/, "12 fl oz · 366 g"],
+    ["small bowl of oatmeal", /^Oatmeal/, "1 cup, cooked · 240 g"],
+    ["heaped teaspoon of sugar", /^Sugar/, "1½ tsp · 6.3 g"],
+    ["handful of grapes", /^Grapes/, "1 handful · 75 g"],
+    ["handful of popcorn", /^Popcorn/, "1 handful · 14 g"],
+    ["half a can of corn", /^Corn, canned/, "½ can · 144.4 g"],
+    ["dad drank 6 ounces of coffee this morning", /^Coffee/, "6 fl oz · 180 g"],
+  ])("counts %j as it was said", (text, name, portion) => {
+    const { item, said } = first(text);
+    expect([item.name, portionText(said.value, item)]).toEqual([
+      expect.stringMatching(name),
+      portion,
+    ]);
+  });
+
+  it("gives no concentrate for the sake of its can", () => {
+    expect(first("can of lemonade").item.isDrink).toBe(true);
+  });
+
+  it.each([
+    [
+      "steamed broccoli no salt",
+      /^Broccoli, .*cooked/,
+      "The closest is “cooked broccoli unsalted”",
+    ],
+    ["roasted cauliflower", /^Cauliflower, .*cooked/, "The closest is “cooked cauliflower”"],
+    ["poached salmon", /^Fish, salmon, steamed/, "The closest is steamed, not poached"],
+    ["I had 2 eggs for lunch", /^Egg, whole/, "Searched without “I had”, “for lunch”"],
+    ["ham and eggs", /^Ham$/, "Searched without “eggs”"],
+    ["broccoli and cheese", /broccoli/, "No exact match"],
+  ])("says what it changed in %j", (text, name, note) => {
+    expect(first(text)).toMatchObject({
+      name: expect.stringMatching(name),
+      note: expect.stringContaining(note),
+    });
+  });
+
   it.each(["ice chips", "crushed ice"])("takes %j as a cup of ice", (text) => {
     expect([first(text).name, gramsOf(first(text).said.value)]).toEqual(["Water, tap", 110]);
   });
@@ -95,6 +148,10 @@ const idsOf = (...names) =>
     ["chocolate", /^Chocolate candy/],
     ["tomato sauce", /^Tomato products, canned, sauce$/],
     ["hard roll", /^Roll, hard/],
+    ["big mac", /^Big Mac/],
+    ["green beans", /^Green beans, .*cooked/],
+    ["raw green beans", /^Green beans, raw/],
+    ["fried chicken", /^Chicken, .*fried/],
     ["hamburger bun", /^Roll, white, hamburger bun/],
     ["skinless chicken breast", /^Chicken breast, .*skin not eaten/],
     ["unsalted butter", /^Butter, without salt/],
@@ -111,6 +168,9 @@ const idsOf = (...names) =>
     ["coffee black", /^Coffee, brewed$/],
     ["campbells chicken noodle", /^Soup, chicken noodle, canned$/],
     ["gammon", /^Ham$/],
+    ["fillet of beef", /^Beef, steak, tenderloin/],
+    ["fillet of pork", /^Pork, tenderloin/],
+    ["beef stock cube", /bouillon.*dry/],
     ["lager", /^Beer$/],
     ["wholemeal bread", /^Bread, whole wheat$/],
     ["skimmed milk", /^Milk, fat free/],
@@ -167,6 +227,7 @@ const idsOf = (...names) =>
     const namesIn = (...tables) => tables.flatMap(rowsOf).map(([name]) => name);
     const listed = namesIn(BRAND_NAMES, BRITISH_NAMES, CLOSEST_FOODS, KITCHEN_NAMES, VARIETIES);
     expect(listed.filter((name) => !finds(name))).toEqual([]);
+    expect(listed.filter((name) => readAmount(name).amount)).toEqual([]);
     expect(namesIn(UNLISTED_FOODS).filter(finds)).toEqual([]);
   });
 });
@@ -175,6 +236,6 @@ it("takes a number in an own food's name as part of that name", () => {
   const [index, food] = [new FoodIndex(), foodWith({}, { name: "2 egg omelet" })];
   index.setOwnItems([food]);
   expect(
-    findFoods("2 Egg omelet", { index, lookup: lookupOf([food]), limit: 1 }).results,
-  ).toMatchObject([{ item: { id: food.id }, said: null }]);
+    findFoods("2 Egg omelet", { index, lookup: lookupOf([food]), limit: 1 }).results[0].open(),
+  ).toMatchObject({ item: { id: food.id }, said: null });
 });

@@ -15,7 +15,7 @@ export const ORDINARY = stemsOf(`
 export const ALTERED = stemsOf(`
   sweetened presweetened candied glazed honey coated breaded fried fries smoked stuffed creamed
   flavored diet light lite decaffeinated no_fat no_sugar no_gluten nonalcoholic school fortified
-  frosted instant evaporated malted human syrup imported vegetarian solution calorie leaves`);
+  frosted instant evaporated malted human syrup imported vegetarian solution calorie leaves plus`);
 
 /** Kept in a can or a freezer, which fresh food comes before. */
 export const PRESERVED = stemsOf("canned frozen salted with_salt bottled");
@@ -25,6 +25,10 @@ export const UNUSUAL = stemsOf(`
   dry dried dehydrated powder powdered mix concentrate condensed unprepared uncooked unheated
   undiluted no_reconstituted imitation substitute meatless dough ingredient pickled low_sodium no_salt
   industrial sprouted giblets mechanically`);
+
+/** Vegetables that are seldom eaten raw, by the start of their description. */
+export const EATEN_COOKED =
+  /^((sweet )?potato|corn,|green beans|beans, snap|(green )?peas, (?!edible)|asparagus|brussels|eggplant|okra|collards|(mustard|turnip) greens|rutabaga|beets|turnip|parsnip|squash, winter|winter squash|succotash|yam,)/i;
 
 /** After another word these only name its class: a kiwi fruit is a kiwi. */
 export const CLASS_WORDS = stemsOf("fruit melon lettuce root bulb weed candy grain groats meat");
@@ -39,8 +43,8 @@ export const IMPLIED = new Map(
     roasted: "cooked baked roast",
     rotisserie: "cooked roasted roast",
     broiled: "cooked grilled",
-    grilled: "cooked broiled",
-    boiled: "cooked steamed",
+    grilled: "cooked broiled barbecued blackened charred seared",
+    boiled: "cooked",
     steamed: "cooked",
     stewed: "cooked boiled braised poached",
     braised: "cooked stewed",

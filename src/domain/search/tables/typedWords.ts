@@ -26,9 +26,10 @@ const PIECES = `piece slice chunk cube wedge half segment section sprig stalk st
 export const INCIDENTAL = stemsOf([SIZES, PRAISE, TEMPERATURES, KNIFE_WORK, PIECES].join(" "));
 
 const COLOURS = "red green yellow white black brown purple pink golden dark pale";
-const COOKING = `raw cooked uncooked baked boiled steamed grilled broiled roasted roast fried sauteed
-  poached braised stewed toasted seared blackened barbecued microwaved mashed pureed blanched pan
-  deep oven air stir charred caramelized caramelised wilted ground dried dry frozen iced hot
+const WAYS_TO_COOK = `baked boiled steamed grilled broiled roasted roast fried sauteed poached braised
+  stewed seared blackened barbecued microwaved blanched charred caramelized caramelised wilted`;
+const COOKING = `${WAYS_TO_COOK} raw cooked uncooked toasted mashed pureed pan
+  deep oven air stir ground dried dry frozen iced hot
   instant quick active prepared ready rolled brewed cooking process processed smoked whipped spiced seasoned marinated`;
 const KINDS = `plain whole baby young new mature aged mild sharp strong sweet spicy tender soft hard firm
   crisp crispy crunchy creamy smooth chunky crusty stale lean wild mixed seedless flat curly long
@@ -49,11 +50,15 @@ const MAKERS = `campbells progresso heinz hunts kraft kelloggs quaker nabisco ke
 /** They pick a kind of the food where USDA lists one, and may be let go where it does not. */
 export const DESCRIBING = stemsOf([COLOURS, COOKING, KINDS, PLACES, MAKERS].join(" "));
 
-/** After a food's name these may only give its class or shape: "chayote squash", "pumpkin puree". */
+/** Where USDA lacks the one typed, the food cooked another way is nearer than the raw one. */
+export const METHODS = stemsOf(WAYS_TO_COOK);
+
+/** After a food's name these may only give its class, shape or style: "chayote squash", "pumpkin puree". */
 export const FORMS = stemsOf(`
   squash fruit melon nut berry herb grain fish seed spice crumb puree paste pulp flesh tail steak loin joint
   leg shank claw top tip heart ring strip bit ball bar round medallion escalope loaf shoot drink
-  cap cheek breast thigh wing neck shoulder rump saddle belly rib chop knuckle tentacle bud husk`);
+  cap cheek breast thigh wing neck shoulder rump saddle belly rib chop knuckle tentacle bud husk
+  blend medley compote piccata scallopini francese florentine provencal almondine amandine lyonnaise`);
 
 /** These say nothing without the word before them: one powder is no stand-in for another. */
 export const SHAPES = stemsOf("powder paste puree dough crumb extract mix tail ball bit");

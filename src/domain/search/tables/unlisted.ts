@@ -10,4 +10,5 @@ vanilla pod, vanilla bean, vanilla seed, vanilla paste, almond extract, almond e
 rose water, rosewater, orange blossom water, orange flower water, elderflower, lavender, lovage, samphire, shiso
 food coloring, food colouring, xanthan, citric acid, liquid smoke, angostura, bouquet garni, herbes de provence
 duck fat, truffle oil, black truffle, white truffle, haggis, kangaroo, quorn, mochi, kava, perry
+jaffa cake, fish pie, scotch egg, ploughmans, mint sauce
 `;

@@ -52,8 +52,8 @@ export function FoodPicker({ source, onClose }: Props): ReactNode {
             leading={<IconButton label="Close" icon="close" onPress={onClose} />}
           />
           <FlatList
-            data={search.choices}
-            keyExtractor={({ item }) => item.id}
+            data={search.rows}
+            keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             initialNumToRender={5}
             contentContainerStyle={styles.results}
@@ -69,7 +69,9 @@ export function FoodPicker({ source, onClose }: Props): ReactNode {
                 <Caption>No foods match. Try another name.</Caption>
               ) : null
             }
-            renderItem={({ item: choice }) => {
+            renderItem={({ item: row }) => {
+              const choice = row.choice();
+              if (!choice) return null;
               const typed = choice.basis === "typed" ? choice.quantity : undefined;
               const { swap, change } = standIn(choice.item, source, inquiry, typed);
               return (

@@ -18,12 +18,13 @@ export function ComponentSearch({ onPick }: Props): ReactNode {
   const search = useFoodSearch();
   const hasSearched = search.holds === "results";
   // A component is always a food, so a ready-made dish goes in as USDA's food of the same id.
-  const found = (hasSearched ? search.choices : [])
-    .flatMap((choice) => {
-      const food = search.lookup.food(choice.item.id);
-      return food ? [{ choice, food }] : [];
-    })
-    .slice(0, MOST_SHOWN);
+  const found = (hasSearched ? search.rows : [])
+    .filter(({ id }) => search.lookup.food(id))
+    .slice(0, MOST_SHOWN)
+    .flatMap((row) => {
+      const [choice, food] = [row.choice(), search.lookup.food(row.id)];
+      return choice && food ? [{ choice, food }] : [];
+    });
 
   function pick(food: Food, choice: FoodChoice): void {
     search.searchFor("");

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Filter } from "@/domain/search/filters";
-import { readAmount } from "@/domain/units/readAmount";
 import { Caption } from "@/presentation/components/ui/AppText";
 import { Button } from "@/presentation/components/ui/Button";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
@@ -30,7 +29,7 @@ const notFound = (filter: Filter): typeof NOTHING_TYPED => ({
 
 /** What follows the results, or stands in their place. */
 export function SearchEnding({
-  search: { choices, holds, name, query, isStale },
+  search: { rows, holds, name, amount, isStale },
   filter,
 }: {
   search: FoodSearch;
@@ -41,14 +40,14 @@ export function SearchEnding({
     ({ activity, extent }) => activity === "ready" && extent !== null,
   );
   if (holds === "nothingYet") return null;
-  const isNotFound = holds === "results" && choices.length === 0;
+  const isNotFound = holds === "results" && rows.length === 0;
   const noMatch = isLoaded ? notFound(filter) : NOT_LOADED;
   return (
     <View style={layout.listRow}>
-      {choices.length === 0 && (
+      {rows.length === 0 && (
         <EmptyCard icon="magnify" {...(isNotFound ? noMatch : NOTHING_TYPED)} />
       )}
-      {choices.length === MOST_RESULTS && (
+      {rows.length === MOST_RESULTS && (
         <Caption>These are the first {MOST_RESULTS}. Type more to find others.</Caption>
       )}
       <Button
@@ -58,7 +57,7 @@ export function SearchEnding({
         onPress={() =>
           navigation.navigate("CustomFood", {
             name,
-            amount: readAmount(query).amount,
+            amount,
             thenLog: true,
           })
         }

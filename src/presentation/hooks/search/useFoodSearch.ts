@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { useMemo } from "react";
 import type { LogEntry } from "@/domain/diary/entry";
-import { type FoodChoice, foodChoices } from "@/domain/diary/foodChoices";
+import { type FoodRow, foodRows, listed } from "@/domain/diary/foodChoices";
 import {
   findLoggables,
   type FoodLookup,
@@ -10,6 +10,7 @@ import {
 } from "@/domain/foods/loggable";
 import { type Filter, passesFilter } from "@/domain/search/filters";
 import { findFoods } from "@/domain/search/findFoods";
+import type { SaidAmount } from "@/domain/units/readAmount";
 import { useFoodLookup } from "@/presentation/hooks/foods/useFoodLookup";
 import { useOwnItems } from "@/presentation/hooks/foods/useOwnFoods";
 import { useStarredIds } from "@/presentation/hooks/foods/useStarredIds";
@@ -22,12 +23,13 @@ export const MOST_RESULTS = 50;
 
 interface Listing {
   /** With nothing typed, the tab's own foods or the recent ones. */
-  choices: FoodChoice[];
+  rows: FoodRow[];
   holds: "results" | "recents" | "tab" | "nothingYet";
   /** How the results differ from what was typed. */
   note: string | null;
   /** The query without its amount. */
   name: string;
+  amount: SaidAmount | null;
   /** The last occurrence of the meal being logged to, when recent foods are listed. */
   toRepeat: LogEntry[];
 }
@@ -36,7 +38,14 @@ export interface FoodSearch extends SearchText, Listing {
   lookup: FoodLookup;
 }
 
-const EMPTY: Listing = { choices: [], holds: "nothingYet", note: null, name: "", toRepeat: [] };
+const EMPTY: Listing = {
+  rows: [],
+  holds: "nothingYet",
+  note: null,
+  name: "",
+  amount: null,
+  toRepeat: [],
+};
 
 function firstReadyMeals(lookup: FoodLookup, accepts: (id: string) => boolean): Loggable[] {
   const meals = catalog.meals
@@ -57,22 +66,24 @@ export function useFoodSearch(filter: Filter = "All"): FoodSearch {
     if (!habits) return EMPTY;
     const { recents, lastQuantity } = habits;
     const accepts = (id: string): boolean => passesFilter(filter, id, lookup, starred);
-    const listOf = (holds: Listing["holds"], items: Loggable[]): Listing => {
-      const foods = items.map((item) => ({ item }));
-      return { ...EMPTY, holds, choices: foodChoices(foods, lastQuantity) };
-    };
+    const listOf = (holds: Listing["holds"], items: Loggable[]): Listing => ({
+      ...EMPTY,
+      holds,
+      rows: foodRows(items.map(listed), lastQuantity),
+    });
 
     if (query) {
       const familiar = new Set([...starred, ...recents.foodIds()]);
       const options = { index: catalog.index, lookup, limit: MOST_RESULTS, accepts, familiar };
-      const { results, note, name } = findFoods(query, options);
+      const { results, note, name, amount } = findFoods(query, options);
       return {
         ...EMPTY,
         holds: "results",
         // A list that is still loading cannot say that it lacks a food.
         note: results.length > 0 || catalog.status.activity === "ready" ? note : null,
         name,
-        choices: foodChoices(results, lastQuantity),
+        amount,
+        rows: foodRows(results, lastQuantity),
       };
     }
     if (filter === "Ready meals") return listOf("tab", firstReadyMeals(lookup, accepts));

@@ -1,7 +1,7 @@
 import { type RefObject, useCallback, useRef, useState } from "react";
 import type { FlatList, TextInput } from "react-native";
 import type { LogEntry } from "@/domain/diary/entry";
-import type { FoodChoice } from "@/domain/diary/foodChoices";
+import type { FoodChoice, FoodRow } from "@/domain/diary/foodChoices";
 import { useDay } from "@/presentation/hooks/diary/useDiary";
 import { useShownDay } from "@/presentation/state/calendar";
 import { logFood, repeatMeal } from "@/presentation/state/diaryActions";
@@ -9,7 +9,7 @@ import type { FoodSearch } from "./useFoodSearch";
 
 interface MealLogging {
   fieldRef: RefObject<TextInput | null>;
-  listRef: RefObject<FlatList<FoodChoice> | null>;
+  listRef: RefObject<FlatList<FoodRow> | null>;
   /** Logged on this visit and not undone. */
   addedCount: number;
   log(choice: FoodChoice): Promise<void>;
@@ -19,7 +19,7 @@ interface MealLogging {
 /** Logs one food after another, leaving the search ready for the next. */
 export function useMealLogging({ query, searchFor, toRepeat, lookup }: FoodSearch): MealLogging {
   const fieldRef = useRef<TextInput>(null);
-  const listRef = useRef<FlatList<FoodChoice>>(null);
+  const listRef = useRef<FlatList<FoodRow>>(null);
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const { entries } = useDay(useShownDay());
 
