@@ -6,8 +6,8 @@ import { RefusedNotices, UnreadableNotice } from "@/presentation/components/sync
 import { SyncLine } from "@/presentation/components/sync/SyncLine";
 import { useFitsColumns } from "@/presentation/components/today/Columns";
 import { DayBar } from "@/presentation/components/today/DayBar";
+import { DiaryRow } from "@/presentation/components/today/DiaryRow";
 import { GoalBars } from "@/presentation/components/today/GoalBars";
-import { MealRow } from "@/presentation/components/today/MealRow";
 import { QuickAdd } from "@/presentation/components/today/QuickAdd";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
 import { Notice } from "@/presentation/components/ui/Notice";
@@ -36,7 +36,7 @@ export function TodayScreen(): ReactNode {
     <ListScreen
       header={<DayBar />}
       data={isLoaded ? dayRows(day, fitsColumns) : []}
-      renderItem={({ item }) => <MealRow row={item} />}
+      renderItem={({ item }) => <DiaryRow row={item} />}
       initialNumToRender={ROWS_OF_AN_ORDINARY_DAY}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
     >

@@ -19,7 +19,7 @@ const NOT_LOADED = {
   hint: "The food list has not fully loaded. Wait for it, or enter the food from its label.",
 };
 
-const notFound = (filter: Filter): typeof NOTHING_TYPED => ({
+const noMatchIn = (filter: Filter): typeof NOTHING_TYPED => ({
   title: "Food not found",
   hint:
     filter === "All"
@@ -41,7 +41,7 @@ export function SearchEnding({
   );
   if (holds === "nothingYet") return null;
   const isNotFound = holds === "results" && rows.length === 0;
-  const noMatch = isLoaded ? notFound(filter) : NOT_LOADED;
+  const noMatch = isLoaded ? noMatchIn(filter) : NOT_LOADED;
   return (
     <View style={layout.listRow}>
       {rows.length === 0 && (

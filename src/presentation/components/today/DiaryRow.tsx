@@ -70,8 +70,8 @@ function MealHeading({ slot }: { slot: MealSlot }): ReactNode {
   );
 }
 
-export const MealRow = memo(
-  function MealRow({ row }: { row: DayRow<DiaryEntry> }): ReactNode {
+export const DiaryRow = memo(
+  function DiaryRow({ row }: { row: DayRow<DiaryEntry> }): ReactNode {
     const styles = useStyles();
     switch (row.kind) {
       case "heading":
