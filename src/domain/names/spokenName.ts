@@ -1,5 +1,5 @@
-import { isUsdaNamed, type Named } from "./named";
 import { everydayWords } from "./everydayWords";
+import { isUsdaNamed, type Named } from "./named";
 import { shownName } from "./shownName";
 
 /** Null where a short name would mislead, and for what the user named. */
