@@ -1,5 +1,6 @@
 import { memoize } from "es-toolkit";
 import type { Food } from "@/domain/foods/food";
+import { isSaltOptional } from "@/domain/swaps/homeCooked";
 import { isFullyListed, SALT_ID } from "@shared/foodShapes";
 import {
   aliasTerms,
@@ -97,13 +98,15 @@ const impliedBy = memoize((term: string): ClauseTerm[] =>
 const UNSALTED = unsaid("no_salt", COST.unsaidSalt);
 const SALTED = unsaid("with_salt", COST.unsaidSalt);
 
-/** A food is unsalted if it has next to no sodium, or would have little without its recipe's salt. */
-function saltTerms({ recipe, per100 }: Searchable): ClauseTerm[] {
+/** A food is unsalted if it has next to no sodium, or would have little without salt that the eater can leave out. */
+function saltTerms({ name, category = "", recipe, per100 }: Searchable): ClauseTerm[] {
   const sodiumMg = per100?.sodiumMg ?? Infinity;
   const salt = recipe?.find(({ foodId }) => foodId === SALT_ID);
   if (!salt) return sodiumMg <= MOST_SODIUM_MG.withNoSalt ? [UNSALTED] : [];
   const leftMg = sodiumMg - salt.grams * SODIUM_MG_PER_G_OF_SALT;
-  return leftMg <= MOST_SODIUM_MG.withSaltLeftOut ? [UNSALTED, SALTED] : [SALTED];
+  return leftMg <= MOST_SODIUM_MG.withSaltLeftOut && isSaltOptional({ name, category })
+    ? [UNSALTED, SALTED]
+    : [SALTED];
 }
 
 /** Two words cost more or less according to the food that they describe. */

@@ -203,6 +203,16 @@ const idsOf = (...names) =>
     },
   );
 
+  it.each(["unsalted chicken breast", "chicken thigh no salt"])(
+    "cooks %j at home, since nobody can unsalt a restaurant's",
+    (text) => {
+      expect(first(text)).toMatchObject({
+        name: expect.stringMatching(/from raw$/),
+        withoutSalt: true,
+      });
+    },
+  );
+
   it("gives a drink before a powder whose name does not say that it is one", () => {
     expect(first("tea with lemon").item.isDrink).toBe(true);
   });
