@@ -1,7 +1,7 @@
 import { attempt, chunk, groupBy, zip } from "es-toolkit";
 import { z } from "zod";
 import { serialQueue } from "@/core/serialQueue";
-import { ignoreFullDisk, type JsonFolder } from "@/core/storage/jsonFolder";
+import type { JsonFolder } from "@/core/storage/jsonFolder";
 import { isReadable, isUnreadable, periodOfStored, readRow, type StoredRow } from "./storedRows";
 import { type Content, periodOf, type Row, rowsKey, type Table } from "./tables";
 
@@ -104,7 +104,7 @@ export class ConfirmedRows {
     const lists: StoredRow[][] = [];
     for (const [index, key] of keys.entries()) {
       const { rows, isDamaged } = readList(table, stored[index] ?? []);
-      if (isDamaged) await this.folder.salvage(key, rows).catch(ignoreFullDisk);
+      if (isDamaged) await this.folder.salvage(key, rows);
       lists.push(rows);
     }
     return lists;

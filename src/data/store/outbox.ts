@@ -1,7 +1,7 @@
 import { keyBy } from "es-toolkit";
 import { z } from "zod";
 import { serialQueue } from "@/core/serialQueue";
-import { ignoreFullDisk, type JsonFolder } from "@/core/storage/jsonFolder";
+import type { JsonFolder } from "@/core/storage/jsonFolder";
 import { anyRowSchema, isReadable, readRow, type UnreadableRow } from "./storedRows";
 import { type Row, type Table, TABLES } from "./tables";
 
@@ -60,8 +60,7 @@ export class Outbox {
         continue;
       }
       this.unreadableChanges.set(key, { table: change.table, row });
-      if (!change.wasReported)
-        await folder.salvage(key, { ...change, wasReported: true }).catch(ignoreFullDisk);
+      if (!change.wasReported) await folder.salvage(key, { ...change, wasReported: true });
     }
   }
 
