@@ -43,6 +43,21 @@ it(
   SCHEDULES * 10_000,
 );
 
+it("keeps a goal changed after a restore, though its sync is cut short and the app relaunched", () => {
+  const steps = [
+    ...["log", "kcal", "star"].map((action) => ({ kind: "change", action, link: "online" })),
+    { kind: "disaster" },
+    { kind: "change", action: "potassiumMg", link: "later" },
+    { kind: "sync", mishap: "replyLost", at: 5 },
+    { kind: "relaunch" },
+  ];
+  return play({
+    clockHoursOff: [0, 0],
+    disaster: "restore",
+    steps: steps.map((step) => ({ phone: 0, pick: 0, ...step })),
+  });
+});
+
 it("fails without the outbox's version check", () =>
   expectToCatch([change("log", "later"), sync("editDuring"), { kind: "relaunch", phone: 0 }], () =>
     stub(Outbox, "stillHolds", true),

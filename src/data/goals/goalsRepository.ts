@@ -70,7 +70,7 @@ export class GoalsRepository {
     const moment = this.now();
     const today = dayOf(moment);
     const typed = this.areSet() ? changes : changedFields(DEFAULT_GOALS, changes);
-    const areFirst = this.onServer().length === 0;
+    const areFirst = this.areFirst();
     await this.store.edit(() =>
       areFirst ? this.firstEdits(today, typed, moment.getTime()) : this.edits(today, typed),
     );
@@ -81,6 +81,12 @@ export class GoalsRepository {
     return this.store.confirmed.rows(rowsKey("goals", UNDATED)) ?? [];
   }
 
+  /** After a restore, goals that the server once had can all be back in the outbox. */
+  private areFirst(): boolean {
+    const unsent = this.store.outbox.all().filter(({ table }) => table === "goals");
+    return this.onServer().length === 0 && unsent.every(({ isProvisional }) => isProvisional);
+  }
+
   private inForce(day: Day): Goals | undefined {
     return this.areSet() ? goalsOn(this.history(), day) : undefined;
   }
@@ -88,7 +94,7 @@ export class GoalsRepository {
   /** Rows dated later change too: a phone in an earlier time zone can have left them. */
   private edits(from: Day, changes: Partial<Goals>): Edit[] {
     const later = this.store.rows("goals").map(({ effectiveFrom }) => effectiveFrom);
-    const isProvisional = this.onServer().length === 0;
+    const isProvisional = this.areFirst();
     return union([from], later).flatMap((day): Edit[] => {
       const newest = this.inForce(day);
       const goals = { ...DEFAULT_GOALS, ...newest, ...changes };
