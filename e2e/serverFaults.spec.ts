@@ -5,12 +5,17 @@ test("a food list that the server does not send says so, and loads on Retry", as
   app,
   user,
 }) => {
-  await app.page.route(/owner_id=is.null/, (route) => route.fulfill({ status: 503 }));
+  let isDown = true;
+  await app.page.route(/owner_id=is.null/, (route) =>
+    isDown ? route.fulfill({ status: 503 }) : route.continue(),
+  );
   await app.signIn(user);
   await app.tap("Add to Dinner");
   await expect(app.text(/0 foods so far. The server did not send the rest/)).toBeVisible();
-  await app.page.unrouteAll();
-  await app.tap("Retry");
+  // Not before the tap, or the app's own retry could take the button away.
+  await app.page.exposeFunction("recover", () => (isDown = false));
+  await app.page.evaluate(() => addEventListener("pointerdown", () => window.recover(), true));
+  await app.role("button", "Retry").click({ delay: 100 });
   await expect(app.text(/starter list/)).toBeVisible();
   await app.pick(GREENS);
 });
