@@ -15,12 +15,14 @@ const project = (displayName, patterns, options) => ({
   ...options,
 });
 
+const WITH_EMULATOR = { setupFilesAfterEnv: ["<rootDir>/supabase/tests/closedConnections.ts"] };
+
 const phone = (platform, name = platform, pattern = "e2e/phone/*.test.tsx") =>
   project(name, [pattern], {
     preset: `jest-expo/${platform}`,
     // The sheet's source, as Metro picks it: in the CommonJS build its worklets capture whole modules.
     moduleNameMapper: { ...moduleNameMapper, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
-    setupFilesAfterEnv: ["<rootDir>/e2e/phone/setup.ts"],
+    setupFilesAfterEnv: [...WITH_EMULATOR.setupFilesAfterEnv, "<rootDir>/e2e/phone/setup.ts"],
     transformIgnorePatterns: [
       "node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation))",
     ],
@@ -34,8 +36,8 @@ module.exports = {
       "scripts/**/*.test.ts",
       "supabase/functions/**/*.test.ts",
     ]),
-    project("database", ["supabase/tests/*.test.ts"]),
-    project("catalog", ["supabase/tests/catalog/*.test.ts"]),
+    project("database", ["supabase/tests/*.test.ts"], WITH_EMULATOR),
+    project("catalog", ["supabase/tests/catalog/*.test.ts"], WITH_EMULATOR),
     phone("ios"),
     phone("android"),
     phone("ios", "renders", "bench/renders.test.tsx"),
