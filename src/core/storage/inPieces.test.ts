@@ -40,3 +40,12 @@ it("gives back values of any length from short keys, and leaves no piece behind"
     }),
     SEEDED,
   ));
+
+it("writes again after the disk once failed to list its keys", async () => {
+  const disk = storageOver(new Map());
+  jest.spyOn(disk, "keys").mockRejectedValueOnce(new Error("Busy"));
+  const storage = inPieces(disk, MOST);
+  await expect(storage.write([["v1/a", "1"]])).rejects.toThrow("Busy");
+  await storage.write([["v1/a", "2"]]);
+  expect(await storage.read(["v1/a"])).toEqual(["2"]);
+});

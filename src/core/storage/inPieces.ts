@@ -1,4 +1,4 @@
-import { once, range } from "es-toolkit";
+import { range } from "es-toolkit";
 import type { KeyValueStorage } from "./keyValue";
 
 const PIECES = "pieces/";
@@ -10,7 +10,13 @@ const ownerOf = (piece: string): string => piece.slice(PIECES.length, piece.last
 
 /** Storage for values of any length, over a disk that takes `most` characters under one key. */
 export function inPieces(disk: KeyValueStorage, most: number): KeyValueStorage {
-  const storedPieces = once(async () => new Set(await disk.keys(PIECES)));
+  let known: Set<string> | undefined;
+
+  /** Only a listing that worked is kept, or one failure would fail every later write. */
+  async function storedPieces(): Promise<Set<string>> {
+    const listed = known ?? (await disk.keys(PIECES));
+    return (known ??= new Set(listed));
+  }
 
   function split([key, text]: [string, string]): [string, string][] {
     if (text.length <= most) return [[key, text]];
