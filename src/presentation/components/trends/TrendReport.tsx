@@ -8,7 +8,7 @@ import { MissingEntriesNotice } from "@/presentation/components/sync/MissingEntr
 import { AppText, Caption } from "@/presentation/components/ui/AppText";
 import { Card } from "@/presentation/components/ui/Card";
 import { EmptyCard } from "@/presentation/components/ui/EmptyCard";
-import { useDays } from "@/presentation/hooks/diary/useDiary";
+import { useDays, useWholeDays } from "@/presentation/hooks/diary/useDiary";
 import { useGoalHistory } from "@/presentation/hooks/goals/useGoals";
 import { useToday } from "@/presentation/state/calendar";
 import { layout } from "@/presentation/theme/layout";
@@ -38,7 +38,8 @@ export function TrendReport({
 }): ReactNode {
   const today = useToday();
   const days = useMemo(() => daysEnding(today, PERIOD_DAYS[period]), [today, period]);
-  const { entriesByDay, wholeDays, isLoaded, isWhole } = useDays(days);
+  const { entriesByDay, isLoaded, isWhole } = useDays(days);
+  const wholeDays = useWholeDays(days);
   const goalHistory = useGoalHistory();
   if (!isLoaded) return null;
 

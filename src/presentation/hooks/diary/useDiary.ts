@@ -42,16 +42,13 @@ export function useLoadedDays(days: Day[]): Readiness {
   };
 }
 
-interface DiaryDays extends Readiness {
-  entriesByDay: (readonly DiaryEntry[])[];
-  wholeDays: Day[];
-}
+export const useWholeDays = (days: Day[]): Day[] =>
+  useAccount(({ diary }) => days.filter((day) => diary.isWhole(day)));
 
-export function useDays(days: Day[]): DiaryDays {
+export function useDays(days: Day[]): Readiness & { entriesByDay: (readonly DiaryEntry[])[] } {
   return {
     ...useLoadedDays(days),
     entriesByDay: useAccount(({ diary }) => days.map((day) => diary.entriesOn(day))),
-    wholeDays: useAccount(({ diary }) => days.filter((day) => diary.isWhole(day))),
   };
 }
 
